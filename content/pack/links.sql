@@ -1,0 +1,24 @@
+-- A reference as it stands in a text: what the reader taps.
+CREATE TABLE citation (
+  article_id TEXT NOT NULL REFERENCES article (id),
+  lang TEXT NOT NULL CHECK (lang IN ('zh', 'en')),
+  span_start INTEGER NOT NULL, -- UTF-16 units; spans never overlap or cross a line
+  span_end INTEGER NOT NULL,
+  to_id TEXT NOT NULL, -- an article or a toc_node
+  paragraph INTEGER, -- set only where the target has that paragraph or item
+  item INTEGER,
+  PRIMARY KEY (article_id, lang, span_start)
+) WITHOUT ROWID;
+
+-- One row for each pair of texts, however often the one cites the other.
+CREATE TABLE link (
+  from_id TEXT NOT NULL REFERENCES article (id),
+  to_id TEXT NOT NULL, -- an article or a toc_node
+  kind TEXT NOT NULL CHECK (kind IN ('interprets', 'applies', 'explains', 'cites')),
+  origin TEXT NOT NULL CHECK (origin IN ('text', 'editorial')), -- knowledge points are editorial
+  earlier_law INTEGER NOT NULL, -- 1: a case names it only as today's equivalent of a repealed law
+  span_start INTEGER, -- the first such reference in the Chinese text; null where there is none
+  span_end INTEGER,
+  PRIMARY KEY (from_id, to_id)
+) WITHOUT ROWID;
+CREATE INDEX link_by_target ON link (to_id);

@@ -1,0 +1,29 @@
+/** In the order that the Library lists them. */
+export const DOCUMENT_TYPES = [
+  'code',
+  'interpretation',
+  'regulation',
+  'case',
+  'knowledge',
+] as const;
+export type DocumentType = (typeof DOCUMENT_TYPES)[number];
+
+export type Language = 'zh' | 'en';
+
+/** A stretch of a text, in UTF-16 units; `end` is exclusive. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** A stretch of one article in one language. */
+export interface Passage extends Span {
+  articleId: string;
+  lang: Language;
+}
+
+/** A paragraph (款) of an article, or one of its items (项). Both count from 1. */
+export interface Pinpoint {
+  paragraph?: number;
+  item?: number;
+}
