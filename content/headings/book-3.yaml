@@ -24,7 +24,7 @@
 484: { zh: "承诺的生效时间", en: "When an acceptance becomes effective", aliases: ["意思实现", "acceptance by conduct"] }
 485: { zh: "承诺的撤回", en: "Withdrawal of an acceptance" }
 486: { zh: "逾期承诺", en: "Late acceptance", aliases: ["迟发的承诺", "承诺迟延"] }
-487: { zh: "因其他原因迟到的承诺", en: "Acceptance delayed in transmission", aliases: ["承诺迟到"] }
+487: { zh: "按期发出但迟到的承诺", en: "Acceptance sent in time but arriving late", aliases: ["承诺迟到"] }
 488: { zh: "承诺对要约的实质性变更", en: "Acceptance that materially alters the offer", aliases: ["反要约", "镜像规则", "counter-offer", "mirror image rule"] }
 489: { zh: "承诺对要约的非实质性变更", en: "Acceptance with non-material alterations" }
 490: { zh: "书面合同的成立与履行补正", en: "Formation of written contracts by signing or performance", aliases: ["履行治愈"] }
@@ -76,7 +76,7 @@
 536: { zh: "债权到期前的代位权", en: "Subrogation before the creditor's claim is due", aliases: ["代位保存权"] }
 537: { zh: "代位权成立的效果", en: "Effect of an established right of subrogation" }
 538: { zh: "债权人对无偿处分等行为的撤销权", en: "Creditor's revocation of gratuitous dispositions and malicious extensions", aliases: ["债权人撤销权", "actio Pauliana", "fraudulent conveyance"] }
-539: { zh: "债权人对不合理交易的撤销权", en: "Creditor's revocation of unreasonably priced dealings or security", aliases: ["债权人撤销权", "actio Pauliana", "transaction at an undervalue"] }
+539: { zh: "债权人对不合理交易等行为的撤销权", en: "Creditor's revocation: unreasonable prices, or securing another's debt", aliases: ["债权人撤销权", "actio Pauliana", "transaction at an undervalue"] }
 540: { zh: "债权人撤销权的范围与费用", en: "Scope and expenses of the creditor's revocation" }
 541: { zh: "债权人撤销权的行使期间", en: "Time limits for the creditor's revocation" }
 542: { zh: "债务人行为被撤销的效果", en: "Effect of revoking the debtor's act" }
@@ -117,11 +117,11 @@
 577: { zh: "违约责任的一般规定", en: "General rule on default liability", aliases: ["违约责任", "breach of contract", "default liability"] }
 578: { zh: "预期违约", en: "Default before performance is due", aliases: ["先期违约", "anticipatory breach", "anticipatory repudiation"] }
 579: { zh: "金钱债务的继续履行", en: "Enforcing pecuniary obligations", aliases: ["action for the price"] }
-580: { zh: "非金钱债务的继续履行与合同终止", en: "Enforcing non-pecuniary obligations; exceptions and termination", aliases: ["继续履行", "合同僵局", "违约方解除", "司法终止", "specific performance", "contract deadlock"] }
+580: { zh: "非金钱债务的继续履行与合同终止", en: "Enforcing non-pecuniary obligations; exceptions and termination", aliases: ["继续履行", "合同僵局", "司法终止", "specific performance", "contract deadlock"] }
 581: { zh: "第三人替代履行的费用", en: "Expenses of substitute performance by a third person", aliases: ["替代履行"] }
 582: { zh: "履行不符合约定的违约责任", en: "Remedies for non-conforming performance", aliases: ["瑕疵履行", "减价", "defective performance", "price reduction"] }
 583: { zh: "履行或补救后的损失赔偿", en: "Compensation for loss remaining after performance or cure" }
-584: { zh: "违约损失赔偿的范围", en: "Measure of compensation for default", aliases: ["可得利益", "可预见性规则", "履行利益", "expectation damages", "foreseeability", "remoteness of damage"] }
+584: { zh: "违约损失赔偿的范围", en: "Measure of compensation for default", aliases: ["违约损害赔偿", "可得利益", "可预见性规则", "履行利益", "damages for breach", "expectation damages", "foreseeability", "remoteness of damage"] }
 585: { zh: "违约金及其调整", en: "Liquidated damages and their adjustment", aliases: ["违约金", "违约金酌减", "liquidated damages", "penalty clause"] }
 586: { zh: "定金合同的成立与定金数额", en: "Earnest money: formation and amount", aliases: ["定金", "earnest money"] }
 587: { zh: "定金的返还与定金罚则", en: "Refund, forfeiture and double return of earnest money", aliases: ["定金罚则", "双倍返还定金", "forfeiture of deposit"] }
@@ -129,7 +129,7 @@
 589: { zh: "债权人受领迟延", en: "Creditor's delay in accepting performance", aliases: ["受领迟延", "债权人迟延", "mora creditoris"] }
 590: { zh: "因不可抗力不能履行合同", en: "Inability to perform due to force majeure", aliases: ["不可抗力免责"] }
 591: { zh: "防止损失扩大的义务", en: "Duty to prevent further loss", aliases: ["减损规则", "减损义务", "mitigation", "duty to mitigate"] }
-592: { zh: "双方违约与受损方的过错", en: "Default by both parties; fault of the injured party", aliases: ["双方违约", "与有过失", "过失相抵"] }
+592: { zh: "双方违约与受损方的过错", en: "Default by both parties; fault of the injured party", aliases: ["双方违约", "违约责任的与有过失", "违约责任的过失相抵"] }
 593: { zh: "因第三人原因违约", en: "Default caused by a third person" }
 594: { zh: "国际货物买卖与技术进出口合同时效", en: "Limitation period: international sales and technology import or export" }
 595: { zh: "买卖合同的定义", en: "Definition of a sales contract", aliases: ["买卖合同", "contract of sale"] }
@@ -150,7 +150,7 @@
 610: { zh: "质量不符时的拒收、解除与风险", en: "Rejection, rescission and risk for serious quality defects" }
 611: { zh: "风险负担不影响违约责任", en: "Passing of risk does not affect default liability" }
 612: { zh: "出卖人的权利瑕疵担保义务", en: "Seller's guarantee against third-person rights", aliases: ["权利瑕疵担保", "warranty of title"] }
-613: { zh: "权利瑕疵担保义务的免除", en: "Buyer's actual or constructive knowledge of third-person rights" }
+613: { zh: "权利瑕疵担保义务的免除", en: "When the guarantee against third-person rights does not apply" }
 614: { zh: "买受人中止支付价款的权利", en: "Buyer's suspension of payment over third-person rights" }
 615: { zh: "标的物的质量要求", en: "Quality requirements for the subject matter", aliases: ["物的瑕疵担保", "warranty of quality"] }
 616: { zh: "质量要求不明的处理", en: "Where quality requirements are unclear" }
@@ -344,7 +344,7 @@
 804: { zh: "因发包人原因停建、缓建的责任", en: "Stoppage or suspension caused by the contract-offering party" }
 805: { zh: "因发包人原因增加的勘察、设计费用", en: "Extra prospecting or designing fees owed by contract-offering party" }
 806: { zh: "建设工程合同的解除及其后果", en: "Rescission of a construction project contract and its effects" }
-807: { zh: "工程欠款的催告与优先受偿", en: "Unpaid project price and the contractor's priority", aliases: ["建设工程价款优先受偿权", "工程款优先受偿权", "construction lien"] }
+807: { zh: "工程欠款的催告与优先受偿", en: "Unpaid project price and the contractor's priority", aliases: ["建设工程价款优先受偿权", "工程款优先受偿权"] }
 808: { zh: "建设工程合同适用承揽合同的规定", en: "Work contract rules apply to construction projects" }
 809: { zh: "运输合同的定义", en: "Definition of a transport contract", aliases: ["运输合同", "contract of carriage"] }
 810: { zh: "公共运输承运人的强制缔约义务", en: "Public carrier may not refuse reasonable requests", aliases: ["common carrier"] }
@@ -366,7 +366,7 @@
 826: { zh: "托运人提交审批、检验文件的义务", en: "Consignor's submission of approval and inspection documents" }
 827: { zh: "托运人的包装义务", en: "Consignor's duty to package the goods" }
 828: { zh: "危险物品的托运", en: "Consigning dangerous goods" }
-829: { zh: "托运人中止或变更运输的权利", en: "Consignor's right to stop or redirect the goods", aliases: ["中途停运权", "货物控制权", "stoppage in transit"] }
+829: { zh: "托运人中止或变更运输的权利", en: "Consignor's right to stop or redirect the goods", aliases: ["中途停运权", "货物控制权", "right of control"] }
 830: { zh: "到货通知与提货", en: "Notice of arrival and taking delivery" }
 831: { zh: "收货人对货物的检验", en: "Consignee's inspection of the goods" }
 832: { zh: "承运人对货损的赔偿责任", en: "Carrier's liability for damaged or lost goods" }
@@ -463,7 +463,7 @@
 923: { zh: "亲自处理与转委托", en: "Acting in person and sub-entrustment", aliases: ["转委托"] }
 924: { zh: "受托人的报告义务", en: "Agent's duty to report" }
 925: { zh: "第三人知道代理关系时的合同效力", en: "Contract in agent's name: third person aware of agency", aliases: ["隐名代理", "间接代理"] }
-926: { zh: "委托人的介入权与第三人的选择权", en: "Contract in agent's name: third person unaware of agency", aliases: ["间接代理", "介入权", "undisclosed principal", "undisclosed agency"] }
+926: { zh: "委托人的介入权与第三人的选择权", en: "Undisclosed principal's intervention and the third person's election", aliases: ["间接代理", "介入权", "undisclosed principal", "undisclosed agency"] }
 927: { zh: "受托人转交财产的义务", en: "Agent's duty to hand over property" }
 928: { zh: "受托人的报酬", en: "Agent's remuneration" }
 929: { zh: "受托人的赔偿责任", en: "Agent's liability for the principal's losses" }
@@ -523,6 +523,6 @@
 983: { zh: "无因管理人的报告与转交义务", en: "Duty to report and hand over to the beneficiary" }
 984: { zh: "受益人追认管理事务", en: "Beneficiary's ratification of the management" }
 985: { zh: "不当得利的返还及其例外", en: "Restitution of unjust enrichment and its exceptions", aliases: ["不当得利", "非债清偿", "unjust enrichment"] }
-986: { zh: "善意得利人返还义务的免除", en: "No restitution of benefits an innocent recipient has lost", aliases: ["得利丧失抗辩", "change of position"] }
+986: { zh: "利益已不存在时善意得利人免予返还", en: "No restitution of benefits an innocent recipient has lost", aliases: ["得利丧失抗辩", "change of position"] }
 987: { zh: "恶意得利人的返还与赔偿", en: "Restitution and compensation by a bad-faith recipient" }
 988: { zh: "无偿受让利益的第三人的返还义务", en: "Restitution by a third person who received gratuitously" }

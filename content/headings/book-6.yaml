@@ -6,7 +6,7 @@
 1122: { zh: "遗产的范围", en: "What an estate comprises", aliases: ["遗产", "estate"] }
 1123: { zh: "各种继承方式的适用顺序", en: "Precedence among intestacy, wills and support agreements" }
 1124: { zh: "继承与受遗赠的接受和放弃", en: "Accepting or disclaiming an inheritance or testamentary gift", aliases: ["放弃继承", "renunciation of inheritance"] }
-1125: { zh: "继承权、受遗赠权的丧失与宽恕", en: "Disinheritance, forgiveness and loss of testamentary gifts", aliases: ["丧失继承权", "继承宽恕制度", "unworthiness to inherit", "forfeiture rule", "slayer rule"] }
+1125: { zh: "继承权、受遗赠权的丧失与宽恕", en: "Forfeiture of inheritance or testamentary gift; forgiveness", aliases: ["丧失继承权", "继承宽恕制度", "unworthiness to inherit", "forfeiture rule", "slayer rule"] }
 1126: { zh: "继承权男女平等", en: "Equal right of men and women to inherit" }
 1127: { zh: "法定继承人的范围与顺序", en: "Intestate successors and their order", aliases: ["法定继承", "法定继承人", "继承顺序", "第一顺序继承人", "intestate succession", "statutory heirs"] }
 1128: { zh: "代位继承", en: "Inheritance in subrogation", aliases: ["succession by representation", "per stirpes"] }
@@ -14,7 +14,7 @@
 1130: { zh: "同一顺序继承人的遗产份额", en: "Shares of successors in the same order", aliases: ["应继份"] }
 1131: { zh: "继承人以外的人酌情分得遗产", en: "Shares for dependants and supporters who are not successors", aliases: ["遗产酌给请求权", "酌分遗产"] }
 1132: { zh: "继承问题的协商与纠纷处理", en: "Settling succession issues by consultation, mediation or suit" }
-1133: { zh: "以遗嘱处分个人财产", en: "Disposing of property by will", aliases: ["遗嘱继承", "遗赠", "遗嘱信托", "遗嘱自由", "testamentary freedom", "testamentary trust"] }
+1133: { zh: "以遗嘱处分个人财产", en: "Disposing of property by will", aliases: ["遗嘱", "遗嘱继承", "遗赠", "遗嘱信托", "遗嘱自由", "bequest", "testamentary freedom", "testamentary trust"] }
 1134: { zh: "自书遗嘱", en: "Holographic wills", aliases: ["handwritten will"] }
 1135: { zh: "代书遗嘱", en: "Wills written on the testator's behalf", aliases: ["allographic will"] }
 1136: { zh: "打印遗嘱", en: "Printed wills" }
@@ -22,7 +22,7 @@
 1138: { zh: "口头遗嘱", en: "Nuncupative wills", aliases: ["oral will"] }
 1139: { zh: "公证遗嘱", en: "Notarised wills", aliases: ["notarial will"] }
 1140: { zh: "不能作为遗嘱见证人的人员", en: "Persons who may not witness a will", aliases: ["遗嘱见证人"] }
-1141: { zh: "遗嘱应保留的必要份额", en: "Necessary portion to be reserved in a will", aliases: ["必留份", "compulsory portion"] }
+1141: { zh: "遗嘱应保留的必要份额", en: "Necessary portion to be reserved in a will", aliases: ["必留份"] }
 1142: { zh: "遗嘱的撤回、变更与抵触", en: "Revocation, alteration and conflict of wills" }
 1143: { zh: "遗嘱无效的情形", en: "When a will is void", aliases: ["遗嘱无效", "遗嘱能力", "testamentary capacity"] }
 1144: { zh: "附义务的遗嘱继承或遗赠", en: "Testate succession or gifts subject to an obligation", aliases: ["附义务遗嘱", "附负担遗赠"] }

@@ -16,7 +16,7 @@
 1177: { zh: "自助行为", en: "Self-help", aliases: ["私力救济"] }
 1178: { zh: "其他免责或减责规定的适用", en: "Other provisions excluding or mitigating liability" }
 1179: { zh: "人身损害赔偿的范围", en: "Heads of compensation for personal injury", aliases: ["人身损害赔偿", "误工费", "残疾赔偿金", "死亡赔偿金", "personal injury damages"] }
-1180: { zh: "多人死亡时的相同数额赔偿", en: "Equal death compensation for multiple deaths", aliases: ["同命同价"] }
+1180: { zh: "同一侵权致多人死亡的死亡赔偿金", en: "Death compensation where one tort causes multiple deaths" }
 1181: { zh: "死亡或组织分立合并时的请求权人", en: "Who may claim after death, division or merger", aliases: ["wrongful death"] }
 1182: { zh: "侵害人身权益的财产损失赔偿", en: "Property damage from infringing personal rights and interests", aliases: ["获利返还", "disgorgement"] }
 1183: { zh: "精神损害赔偿", en: "Compensation for mental distress", aliases: ["精神损失费", "精神抚慰金", "emotional distress", "non-pecuniary damages"] }
@@ -27,7 +27,7 @@
 1188: { zh: "监护人责任", en: "Guardian's liability for damage caused by a ward", aliases: ["parental liability"] }
 1189: { zh: "委托监护时的责任", en: "Liability where guardianship duties are delegated", aliases: ["委托监护"] }
 1190: { zh: "暂时无意识或失去控制时的责任", en: "Damage caused during temporary unconsciousness or loss of control", aliases: ["醉酒侵权"] }
-1191: { zh: "用人单位与劳务派遣中的责任", en: "Liability of employers and in labour dispatch", aliases: ["用人单位责任", "雇主责任", "替代责任", "vicarious liability", "respondeat superior"] }
+1191: { zh: "用人单位与劳务派遣中的责任", en: "Liability of employers and in labour dispatch", aliases: ["用人单位责任", "职务侵权", "雇主责任", "替代责任", "vicarious liability", "respondeat superior"] }
 1192: { zh: "个人劳务关系中的责任", en: "Liability in labour services between individuals", aliases: ["提供劳务者受害责任", "提供劳务者致害责任"] }
 1193: { zh: "承揽中定作人的责任", en: "Ordering party's liability for a contractor's work", aliases: ["定作人责任", "independent contractor"] }
 1194: { zh: "网络侵权责任", en: "Tort liability of network users and service providers", aliases: ["网络侵权", "online infringement"] }
@@ -37,7 +37,7 @@
 1198: { zh: "安全保障义务人的责任", en: "Safety duty of premises operators and event organisers", aliases: ["安全保障义务", "安保义务", "occupiers' liability", "premises liability"] }
 1199: { zh: "教育机构对无行为能力人的责任", en: "Educational institution's liability to persons with no capacity", aliases: ["校园伤害"] }
 1200: { zh: "教育机构对限制行为能力人的责任", en: "Educational institution's liability to persons with limited capacity", aliases: ["校园伤害"] }
-1201: { zh: "第三人致害时教育机构的补充责任", en: "Injury by a third person at an educational institution" }
+1201: { zh: "第三人致害时教育机构的补充责任", en: "Injury by an outsider: educational institution's supplementary liability" }
 1202: { zh: "生产者的产品责任", en: "Manufacturer's liability for defective products", aliases: ["产品责任", "product liability"] }
 1203: { zh: "向生产者、销售者索赔及相互追偿", en: "Claims against, and indemnity between, manufacturer and seller" }
 1204: { zh: "对造成产品缺陷的第三人的追偿", en: "Indemnity from a third person who caused the defect" }
@@ -56,7 +56,7 @@
 1217: { zh: "无偿搭乘的事故责任", en: "Liability to a guest passenger riding for free", aliases: ["好意同乘", "gratuitous passenger"] }
 1218: { zh: "医疗机构的过错责任", en: "Medical institution's liability for fault", aliases: ["医疗损害责任", "medical malpractice", "medical negligence"] }
 1219: { zh: "医务人员的说明与取得同意义务", en: "Medical staff's duty to explain and obtain consent", aliases: ["知情同意", "知情同意权", "informed consent"] }
-1220: { zh: "紧急情况下的医疗措施", en: "Emergency treatment where consent cannot be obtained", aliases: ["紧急救治"] }
+1220: { zh: "紧急情况下的医疗措施", en: "Medical measures in an emergency", aliases: ["紧急救治"] }
 1221: { zh: "未尽诊疗义务的责任", en: "Liability for treatment below the current medical level", aliases: ["医疗水平标准", "medical standard of care"] }
 1222: { zh: "推定医疗机构有过错的情形", en: "When a medical institution is presumed at fault" }
 1223: { zh: "缺陷医疗产品与不合格血液的责任", en: "Liability for defective medical products and substandard blood", aliases: ["医疗产品责任"] }
