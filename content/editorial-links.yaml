@@ -2,7 +2,7 @@
 # Model-written from both texts: unofficial, and not reviewed by a lawyer.
 betrothal-gifts-2024:2: [cc-2020:1042] # repeats the ban on exacting property through marriage, and orders return
 
-personal-injury-2022:1: [cc-2020:1179, cc-2020:1181] # who may claim for personal injury, including a dead victim's close relatives
+personal-injury-2022:1: [cc-2020:1181] # a dead victim's close relatives may claim
 personal-injury-2022:2: [cc-2020:1168] # joint tortfeasors' liability when the claim against one is waived
 personal-injury-2022:6: [cc-2020:1179] # medical expenses
 personal-injury-2022:7: [cc-2020:1179] # lost earnings

@@ -23,5 +23,5 @@ exceptions:
     en: "Where the counterparty has no reason to believe in the authority, the unauthorised act is not effective against a principal who has not ratified it."
     cites: [cc-2020:171(1), cc-2020:172]
   - zh: "相对人知道或者应当知道行为人无权代理的，相对人和行为人按照各自的过错承担责任。"
-    en: "Where the counterparty knows or should have known that the person has no authority, the two bear liability according to their respective fault."
+    en: "Where the counterparty knows or should have known that the person has no authority, the counterparty and that person bear liability according to their respective fault."
     cites: [cc-2020:171(4)]

@@ -11,8 +11,8 @@ elements:
   - zh: "重大变化须发生在合同成立之后，且为当事人订立合同时所无法预见。"
     en: "The significant change must occur after the contract is formed and have been unforeseeable to the parties when they concluded it."
     cites: [cc-2020:533(1)]
-  - zh: "合同成立后，因政策调整或者市场供求关系异常变动等导致价格发生订约时无法预见、不属于商业风险的涨跌，继续履行对一方明显不公平的，应当认定为重大变化。"
-    en: "A price rise or fall after formation, caused by a policy adjustment, an abnormal shift in supply and demand or the like, is a significant change if it was unforeseeable at conclusion, is not a commercial risk and makes continued performance obviously unfair to one party."
+  - zh: "例如，合同成立后，因政策调整或者市场供求关系异常变动等导致价格发生订约时无法预见、不属于商业风险的涨跌，继续履行对一方明显不公平的，除涉及特定大宗商品、风险投资型金融产品的合同外，应当认定为重大变化。"
+    en: "For example, a price rise or fall after formation, caused by a policy adjustment, an abnormal shift in supply and demand or the like, is a significant change if it was unforeseeable at conclusion, is not a commercial risk and makes continued performance obviously unfair to one party, except in contracts involving certain bulk commodities or risk-investment financial products."
     cites: [contract-2023:32(1)]
 effect:
   - zh: "法院或者仲裁机构应当结合案件实际情况，根据公平原则变更或者解除合同。"

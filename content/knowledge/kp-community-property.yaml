@@ -28,6 +28,6 @@ exceptions:
   - zh: "双方可以书面约定婚后所得财产及婚前财产归各自所有、共同所有或者部分各自所有、部分共同所有，约定对双方有法律约束力；没有约定或者约定不明确的，适用法定规则。"
     en: "The couple may agree in writing that property acquired during the marriage and premarital property be owned separately, jointly or partly each way, and the agreement binds them both; the statutory rules apply where there is no agreement or it is unclear."
     cites: [cc-2020:1065(1), cc-2020:1065(2)]
-  - zh: "婚姻关系存续期间购房由一方父母全额出资，赠与合同明确只赠与自己子女的，从其约定；没有约定或者约定不明确的，离婚分割时法院可以判决房屋归该子女所有，并综合共同生活、孕育子女、离婚过错、家庭贡献、房屋市价等因素确定是否补偿另一方及其数额。"
-    en: "Where one spouse's parents pay in full for a home bought during the marriage, a gift contract expressly benefiting their child alone governs; absent clear agreement, the court on divorce may award the home to that child and decide whether and how much to compensate the other spouse, weighing factors such as their life together, children, fault for the divorce, contributions to the family and the market price."
+  - zh: "婚姻关系存续期间购房由一方父母全额出资，赠与合同明确只赠与自己子女的，从其约定；没有约定或者约定不明确的，离婚分割时法院可以判决房屋归该子女所有，并综合共同生活、孕育共同子女、离婚过错、家庭贡献、离婚时房屋市价等因素确定是否补偿另一方及其数额。"
+    en: "Where one spouse's parents pay in full for a home bought during the marriage, a gift contract expressly benefiting their child alone governs; absent clear agreement, the court on divorce may award the home to that child and decide whether and how much to compensate the other spouse, weighing factors such as their life together, conceiving and raising children together, fault for the divorce, contributions to the family and the home's market price at the time of divorce."
     cites: [family-2-2025:8(1)]

@@ -2,7 +2,7 @@
 title: { zh: "债权人撤销权", en: "Creditor's right of revocation" }
 rule:
   - zh: "债务人以放弃债权、放弃债权担保、无偿转让财产等方式无偿处分财产权益，或者恶意延长其到期债权的履行期限，影响债权实现的，债权人可以请求法院撤销该行为。"
-    en: "A creditor may request a court to revoke the debtor's act where enforcement of its claim is adversely affected by the debtor's gratuitous disposal of proprietary rights and interests, as by waiving a claim or its security or giving property away, or by the debtor's maliciously extending the time for performance of a due claim."
+    en: "A creditor may request a court to revoke the debtor's act where enforcement of its claim is adversely affected by the debtor's gratuitous disposal of proprietary rights and interests, as by waiving a claim or its security or giving property away, or by the debtor's maliciously extending the time for performance of a due claim that the debtor holds."
     cites: [cc-2020:538]
   - zh: "债务人以明显不合理的低价转让财产、以明显不合理的高价受让财产或者为他人债务提供担保，影响债权实现，且相对人知道或者应当知道该情形的，债权人也可以请求法院撤销。"
     en: "It may also do so where enforcement of its claim is adversely affected by the debtor's securing another's obligation, transferring property at an obviously unreasonably low price or acquiring property at an obviously unreasonably high price, and the counterparty knows or should have known of this."

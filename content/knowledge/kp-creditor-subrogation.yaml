@@ -6,13 +6,13 @@ rule:
     cites: [cc-2020:535(1)]
 elements:
   - zh: "债务人不履行到期债务，又不以诉讼或者仲裁方式向相对人主张债权或者有关从权利，致使债权人的到期债权未能实现的，可以认定为怠于行使权利并影响债权实现。"
-    en: "That condition may be found where the debtor neither performs its due obligation nor pursues its claim or accessory right against the counterparty by litigation or arbitration, so that the creditor's due claim goes unsatisfied."
+    en: "Indolence that adversely affects the claim may be found where the debtor neither performs its due obligation nor pursues its claim or accessory right against the counterparty by litigation or arbitration, so that the creditor's due claim goes unsatisfied."
     cites: [contract-2023:33]
   - zh: "行使范围以债权人的到期债权为限，必要费用由债务人负担。"
     en: "Subrogation is limited to the creditor's due claim, and the debtor bears the necessary expenses."
     cites: [cc-2020:535(2)]
-  - zh: "相对人不能仅以债权人与债务人之间的债权债务关系未经生效法律文书确认为由，主张不符合代位权行使条件。"
-    en: "The counterparty cannot defeat the action merely because the debt between creditor and debtor has not been confirmed by an effective legal document."
+  - zh: "相对人不能仅以起诉时债权人与债务人之间的债权债务关系未经生效法律文书确认为由，主张不符合代位权行使条件。"
+    en: "The counterparty cannot defeat the action merely because the debt between creditor and debtor had not been confirmed by an effective legal document when the action was brought."
     cites: [contract-2023:40(2)]
 effect:
   - zh: "法院认定代位权成立的，由相对人向债权人履行，债权人接受履行后，债权人与债务人、债务人与相对人之间相应的权利义务终止；债务人对相对人的权利被保全、执行或者债务人破产的，依照相关法律处理。"

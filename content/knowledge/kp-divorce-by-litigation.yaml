@@ -2,11 +2,11 @@
 title: { zh: "诉讼离婚", en: "Divorce by litigation" }
 rule:
   - zh: "夫妻一方可以直接向法院起诉离婚；法院应当进行调解，感情确已破裂且调解无效的，应当准予离婚。"
-    en: "Either spouse may file for divorce directly with a court, which must offer mediation and must grant the divorce if mutual affection has indeed broken down and mediation fails."
+    en: "Either spouse may file for divorce directly with a court, which must conduct mediation and must grant the divorce if mutual affection has indeed broken down and mediation fails."
     cites: [cc-2020:1079(2), cc-2020:1079(1)]
 elements:
-  - zh: "有重婚或者与他人同居，实施家庭暴力或者虐待、遗弃家庭成员，赌博、吸毒等恶习屡教不改，因感情不和分居满二年，或者其他导致感情破裂的情形，调解无效的，应当准予离婚。"
-    en: "If mediation fails, divorce must be granted for bigamy or cohabitation with another person; domestic violence or maltreatment or desertion of a family member; gambling, drug abuse or a like habit persisting despite repeated warnings; two full years' separation due to marital discord; or another circumstance causing the breakdown of mutual affection."
+  - zh: "有重婚或者与他人同居，实施家庭暴力或者虐待、遗弃家庭成员，赌博、吸毒等恶习屡教不改，因感情不和分居满二年，或者其他导致感情破裂的情形之一，调解无效的，应当准予离婚。"
+    en: "If mediation fails, divorce must be granted on any one of these grounds: bigamy or cohabitation with another person; domestic violence or maltreatment or desertion of a family member; gambling, drug abuse or a like habit persisting despite repeated warnings; two full years' separation due to marital discord; or another circumstance causing the breakdown of mutual affection."
     cites: [cc-2020:1079(3)]
   - zh: "一方被宣告失踪而另一方起诉离婚，或者判决不准离婚后双方又分居满一年而一方再次起诉离婚的，应当准予离婚。"
     en: "Divorce must also be granted where one spouse has been declared missing and the other files, or where a spouse files again after a judgment against divorce and a further full year's separation."

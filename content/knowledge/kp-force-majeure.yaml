@@ -8,12 +8,12 @@ elements:
   - zh: "不可抗力须为不能预见、不能避免且不能克服的客观情况。"
     en: "Force majeure is an objective condition that is unforeseeable, unavoidable and insurmountable."
     cites: [cc-2020:180(2)]
-  - zh: "因不可抗力不能履行合同的一方，应当及时通知对方以减轻其可能遭受的损失，并在合理期限内提供证明。"
-    en: "A party unable to perform a contract because of force majeure must promptly notify the other party, so as to mitigate its possible loss, and provide proof within a reasonable time."
-    cites: [cc-2020:590(1)]
 effect:
   - zh: "因不可抗力不能履行合同的，根据不可抗力的影响部分或者全部免除责任，但法律另有规定的除外。"
     en: "A party unable to perform a contract because of force majeure is exempted from liability in part or in whole according to its impact, unless otherwise provided by law."
+    cites: [cc-2020:590(1)]
+  - zh: "因不可抗力不能履行合同的一方，应当及时通知对方以减轻可能给对方造成的损失，并在合理期限内提供证明。"
+    en: "A party unable to perform a contract because of force majeure must promptly notify the other party, so as to mitigate the loss that the other party may suffer, and provide proof within a reasonable time."
     cites: [cc-2020:590(1)]
   - zh: "因不可抗力致使不能实现合同目的的，当事人可以解除合同。"
     en: "A party may rescind the contract where force majeure makes its purpose unachievable."

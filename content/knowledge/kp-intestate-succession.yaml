@@ -28,6 +28,9 @@ exceptions:
   - zh: "有遗嘱的，按照遗嘱继承或者遗赠办理；有遗赠扶养协议的，按照协议办理。"
     en: "Where there is a will, the estate passes by testate succession or testamentary gift; where there is an agreement on testamentary gift for inter vivos support, it passes under that agreement."
     cites: [cc-2020:1123]
-  - zh: "故意杀害被继承人或者为争夺遗产杀害其他继承人的，丧失继承权；遗弃被继承人，或者虐待被继承人、以法定列举的方式干预遗嘱而情节严重的，亦丧失继承权，但后一类情形中确有悔改表现，且被继承人表示宽恕或者事后在遗嘱中将其列为继承人的除外。"
-    en: "A successor who intentionally kills the decedent, or kills another successor in a fight over the estate, is disinherited; so is one who abandons the decedent or, in serious circumstances, maltreats the decedent or interferes with a will in a listed way, but in these latter cases not if they truly repent and the decedent forgives them or later names them as a successor in a will."
-    cites: [cc-2020:1125(1), cc-2020:1125(2)]
+  - zh: "继承人故意杀害被继承人，或者为争夺遗产而杀害其他继承人的，丧失继承权。"
+    en: "A successor who intentionally kills the decedent, or kills another successor in a fight over the estate, is disinherited."
+    cites: [cc-2020:1125(1)(1), cc-2020:1125(1)(2)]
+  - zh: "继承人有下列行为之一的，也丧失继承权：遗弃被继承人；虐待被继承人情节严重；伪造、篡改、隐匿或者销毁遗嘱，情节严重；以欺诈、胁迫手段迫使或者妨碍被继承人设立、变更或者撤回遗嘱，情节严重。但有这些行为的继承人确有悔改表现，被继承人表示宽恕或者事后在遗嘱中将其列为继承人的，不丧失继承权。"
+    en: "A successor is also disinherited for abandoning the decedent or, where the circumstances are serious, for any of these: maltreating the decedent; forging, tampering with, concealing or destroying a will; or using fraud or duress to compel or hinder the decedent's making, altering or revoking a will. A successor who has done one of these acts is not disinherited if they truly repent and the decedent forgives them or later names them as a successor in a will."
+    cites: [cc-2020:1125(1)(3), cc-2020:1125(1)(4), cc-2020:1125(1)(5), cc-2020:1125(2)]

@@ -25,7 +25,7 @@ exceptions:
   - zh: "法律规定或者当事人约定不得留置的动产，不得留置。"
     en: "Movable property may not be retained where the law or the parties' agreement forbids it."
     cites: [cc-2020:449]
-  - zh: "企业之间留置的动产与债权并非同一法律关系，且该债权不属于企业持续经营中发生的债权或者所留置的是第三人财产的，债务人或者该第三人可以分别请求返还。"
+  - zh: "企业之间留置的动产与债权并非同一法律关系的：该债权不属于企业持续经营中发生的债权的，债务人可以请求返还；所留置的是第三人财产的，该第三人可以请求返还。"
     en: "Where a lien between enterprises does not arise from the same legal relationship as the claim, the debtor may recover the property if the claim did not arise in the enterprise's continuing business, and a third person may recover property that is theirs."
     cites: [security-2020:62(2), security-2020:62(3)]
   - zh: "留置权人丧失对留置财产的占有或者接受债务人另行提供的担保的，留置权消灭。"

@@ -5,11 +5,11 @@ rule:
     en: "A natural person who suffers serious mental distress from an infringement of their personal rights and interests may claim compensation for pain and suffering."
     cites: [cc-2020:1183(1)]
 elements:
-  - zh: "侵害自然人具有人身意义的特定物的，须行为人有故意或者重大过失，并造成严重精神损害。"
-    en: "Where what is infringed is a natural person's object of personal significance, the actor must have acted intentionally or with gross negligence and caused serious mental distress."
+  - zh: "侵害自然人具有人身意义的特定物的，也可以请求精神损害赔偿，但须行为人有故意或者重大过失，并造成严重精神损害。"
+    en: "A claim also lies for infringement of a natural person's object of personal significance, but the actor must have acted intentionally or with gross negligence and caused serious mental distress."
     cites: [cc-2020:1183(2)]
-  - zh: "非法使被监护人脱离监护，导致父母子女关系或者其他近亲属关系受到严重损害的，构成严重精神损害。"
-    en: "Unlawfully removing a ward from guardianship, so that the relationship between parent and child or other close relatives is seriously harmed, amounts to serious mental distress."
+  - zh: "严重精神损害的情形之一，是非法使被监护人脱离监护，导致父母子女关系或者其他近亲属关系受到严重损害。"
+    en: "One instance of serious mental distress is where a ward is unlawfully removed from guardianship, so that the relationship between parent and child or other close relatives is seriously harmed."
     cites: [tort-1-2024:2]
   - zh: "死者的姓名、肖像、名誉、荣誉、隐私、遗体、遗骨等受到侵害的，其配偶、子女、父母可以依法请求精神损害赔偿；死者没有配偶、子女且父母已经死亡的，其他近亲属可以请求。"
     en: "Where a deceased person's name, likeness, reputation, honour, privacy, remains, bones or the like are infringed, the spouse, children and parents may claim in accordance with law; other close relatives may do so if there is no spouse or child and the parents have died."

@@ -22,9 +22,9 @@ effect:
     en: "The right is extinguished when its term expires or its holder dies, and must then be deregistered promptly."
     cites: [cc-2020:370]
 exceptions:
-  - zh: "居住权无偿设立，但当事人可以另行约定。"
-    en: "The right is created free of charge, unless the parties agree otherwise."
+  - zh: "当事人可以约定有偿设立居住权；没有另行约定的，居住权无偿设立。"
+    en: "The parties may agree that the right is created for payment; otherwise it is created free of charge."
     cites: [cc-2020:368]
-  - zh: "设立居住权的住宅不得出租，但当事人可以另行约定。"
-    en: "The dwelling may not be let, unless the parties agree otherwise."
+  - zh: "当事人可以约定设立居住权的住宅可以出租；没有另行约定的，不得出租。"
+    en: "The parties may agree that the dwelling can be let; otherwise it may not be let."
     cites: [cc-2020:369]

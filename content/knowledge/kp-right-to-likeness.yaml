@@ -18,8 +18,8 @@ elements:
     en: "Even the holder of rights in a work bearing the image may not use or publicise the image by publishing, duplicating, distributing, leasing, exhibiting or the like without the consent of the person portrayed."
     cites: [cc-2020:1019(2)]
 effect:
-  - zh: "受害人有权依法请求行为人承担民事责任，其停止侵害、消除影响、赔礼道歉等请求权不适用诉讼时效。"
-    en: "The injured person may hold the actor civilly liable in accordance with law, and limitation does not apply to claims such as those to stop the infringement, eliminate its adverse effects or obtain an apology."
+  - zh: "受害人有权依法请求行为人承担民事责任，其停止侵害、排除妨碍、消除危险、消除影响、恢复名誉、赔礼道歉请求权不适用诉讼时效。"
+    en: "The injured person may hold the actor civilly liable in accordance with law, and limitation does not apply to claims to stop the infringement, remove the nuisance, eliminate the danger or adverse effects, rehabilitate reputation or obtain an apology."
     cites: [cc-2020:995, cc-2020:990(1)]
   - zh: "造成财产损失的，按被侵权人的损失或者侵权人的获利赔偿；二者难以确定，双方协商不一致而起诉的，由法院根据实际情况确定数额。"
     en: "Property loss is compensated by the infringed person's loss or the tortfeasor's gain; where both are hard to determine and the parties fail to agree and go to court, the court fixes the amount on the actual circumstances."

@@ -8,8 +8,8 @@ elements:
   - zh: "隐私包括自然人的私人生活安宁，以及不愿为他人知晓的私密空间、私密活动、私密信息。"
     en: "Privacy is a natural person's undisturbed private life, and the private space, activities and information that they do not want others to know."
     cites: [cc-2020:1032(2)]
-  - zh: "侵害行为包括以电话、短信等侵扰私人生活安宁，进入、拍摄、窥视私密空间，拍摄、窥视、窃听、公开私密活动，拍摄、窥视身体私密部位，以及处理私密信息等。"
-    en: "Infringing acts include disturbing private life by calls, messages or the like; entering, photographing or peeping into private spaces; photographing, peeping at, eavesdropping on or disclosing private activities; photographing or peeping at private parts of the body; and processing private information."
+  - zh: "除法律另有规定或者权利人明确同意外，不得实施下列任一行为：以电话、短信等侵扰他人的私人生活安宁；进入、拍摄、窥视他人的私密空间；拍摄、窥视、窃听、公开他人的私密活动；拍摄、窥视他人身体的私密部位；处理他人的私密信息；以其他方式侵害他人的隐私权。"
+    en: "Unless the law provides otherwise or the right holder expressly consents, each of these is prohibited: disturbing another's private life by calls, messages or the like; entering, photographing or peeping into their private spaces; photographing, peeping at, eavesdropping on or disclosing their private activities; photographing or peeping at private parts of their body; processing their private information; and infringing their privacy by other means."
     cites: [cc-2020:1033]
   - zh: "个人信息中的私密信息适用隐私权的规定；没有规定的，适用个人信息保护的规定。"
     en: "Personal information that is private is governed by the rules on privacy and, where they are silent, by those on the protection of personal information."
@@ -25,6 +25,6 @@ effect:
     en: "Where the infringement causes serious mental distress, the infringed person may claim compensation for pain and suffering."
     cites: [cc-2020:1183(1)]
 exceptions:
-  - zh: "法律另有规定或者权利人明确同意的，有关行为不在禁止之列。"
-    en: "Such acts are not prohibited where the law provides otherwise or the right holder expressly consents."
+  - zh: "法律另有规定或者权利人明确同意的，上述涉及他人隐私的行为不在禁止之列。"
+    en: "The listed acts affecting another's privacy are not prohibited where the law provides otherwise or the right holder expressly consents."
     cites: [cc-2020:1033]

@@ -4,18 +4,18 @@ rule:
   - zh: "因不可抗力或者一方违约致使合同目的不能实现，或者有其他法定解除情形的，当事人可以解除合同。"
     en: "A party may rescind a contract where force majeure or a party's breach makes its purpose unachievable, or on another ground provided by law."
     cites: [cc-2020:563(1)]
+  - zh: "一方在履行期限届满前明确表示或者以行为表明不履行主要债务，或者迟延履行主要债务且经催告后在合理期限内仍未履行的，也各自构成解除事由。"
+    en: "Each of these is also a ground in itself: that a party, before the time for performance expires, states or shows by conduct that it will not perform the principal obligation; or that it delays the principal obligation and still fails to perform within a reasonable time after demand."
+    cites: [cc-2020:563(1)(2), cc-2020:563(1)(3)]
   - zh: "以持续履行的债务为内容的不定期合同，当事人可以随时解除，但应当在合理期限之前通知对方。"
     en: "Either party may at any time rescind a contract for continuous performance over an indefinite period, on reasonable prior notice."
     cites: [cc-2020:563(2)]
 elements:
-  - zh: "一方在履行期限届满前明确表示或者以行为表明不履行主要债务，或者迟延履行主要债务且经催告后在合理期限内仍未履行的，构成解除事由。"
-    en: "It is a ground for rescission that a party, before the time for performance expires, states or shows by conduct that it will not perform the principal obligation, or that it delays the principal obligation and still fails to perform within a reasonable time after demand."
-    cites: [cc-2020:563(1)(2), cc-2020:563(1)(3)]
   - zh: "主张解除应当通知对方，合同自通知到达时解除；通知载明一定期限内不履行则自动解除，而债务人未在期限内履行的，自该期限届满时解除。"
     en: "The rescinding party must notify the other, and the contract is rescinded when the notice arrives; if the notice states that rescission is automatic failing performance within a set period, and the debtor does not perform, it is rescinded when that period expires."
     cites: [cc-2020:565(1)]
-  - zh: "未经通知而直接起诉或者申请仲裁主张解除，并获法院或者仲裁机构确认的，合同自起诉状副本或者仲裁申请书副本送达对方时解除。"
-    en: "Where a party sues or applies for arbitration to rescind without giving notice and the claim is upheld, the contract is rescinded when the copy of the complaint or application is served on the other party."
+  - zh: "也可以不经通知而直接起诉或者申请仲裁主张解除；该主张获法院或者仲裁机构确认的，合同自起诉状副本或者仲裁申请书副本送达对方时解除。"
+    en: "A party may instead sue or apply for arbitration to rescind without giving notice; if the claim is upheld, the contract is rescinded when the copy of the complaint or application is served on the other party."
     cites: [cc-2020:565(2)]
 effect:
   - zh: "解除后，尚未履行的终止履行；已经履行的，当事人可以根据履行情况和合同性质请求恢复原状或者采取其他补救措施，并有权请求赔偿损失。"

@@ -25,8 +25,8 @@ effect:
     en: "Unless otherwise agreed, a surety who has borne liability may to that extent claim indemnification from the debtor and enjoys the creditor's rights against the debtor, but may not harm the creditor's interests."
     cites: [cc-2020:700]
 exceptions:
-  - zh: "债务人下落不明且无财产可供执行，法院已受理债务人破产案件，债权人有证据证明债务人财产不足以履行全部债务或者丧失履行能力，或者保证人书面放弃该权利的，一般保证人不得以债务人财产未经强制执行为由拒绝承担责任。"
-    en: "A general surety cannot insist on prior enforcement against the debtor if the debtor's whereabouts are unknown and there is no property to enforce against, a court has accepted the debtor's bankruptcy case, the creditor has evidence that the debtor's property is insufficient for the whole obligation or that the debtor has lost the ability to perform, or the surety has waived the right in writing."
+  - zh: "有下列情形之一的，一般保证人不得以主合同纠纷未经审判或者仲裁、债务人财产未经强制执行为由拒绝承担责任：债务人下落不明且无财产可供执行；法院已受理债务人破产案件；债权人有证据证明债务人财产不足以履行全部债务或者丧失履行能力；保证人书面放弃这一拒绝的权利。"
+    en: "A general surety cannot insist on prior adjudication or arbitration and enforcement against the debtor in any of these cases: the debtor's whereabouts are unknown and there is no property to enforce against; a court has accepted the debtor's bankruptcy case; the creditor has evidence that the debtor's property is insufficient for the whole obligation or that the debtor has lost the ability to perform; or the surety has waived this right of refusal in writing."
     cites: [cc-2020:687(2)]
   - zh: "在保证期间内，一般保证的债权人未对债务人起诉或者申请仲裁，或者连带责任保证的债权人未请求保证人承担责任的，保证人不再承担保证责任。"
     en: "The surety is released if, within the term, the creditor under a general suretyship does not sue or apply for arbitration against the debtor, or the creditor under a joint and several suretyship does not claim against the surety."

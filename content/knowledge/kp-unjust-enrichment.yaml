@@ -13,14 +13,14 @@ effect:
     en: "Where the enriched person knows or should have known that the benefit has no legal basis, the person who suffers loss may claim both its return and compensation in accordance with law."
     cites: [cc-2020:987]
   - zh: "得利人已将利益无偿转让给第三人的，受损失的人可以请求第三人在相应范围内返还。"
-    en: "Where the benefit has been transferred gratuitously to a third person, that person may be required to return it to the corresponding extent."
+    en: "Where the enriched person has transferred the benefit gratuitously to a third person, the person who suffers loss may require the third person to return it to the corresponding extent."
     cites: [cc-2020:988]
   - zh: "返还请求权的诉讼时效期间，自当事人知道或者应当知道不当得利事实及对方当事人之日起计算。"
     en: "The limitation period for the claim runs from the day the party knows or should have known of the unjust enrichment and of who the other party is."
     cites: [limitation-2020:6]
 exceptions:
   - zh: "为履行道德义务进行的给付、债务到期之前的清偿，以及明知无给付义务而进行的债务清偿，不得请求返还。"
-    en: "There is no claim to the return of a payment made to perform a moral obligation, to satisfy an obligation not yet due, or to discharge a debt while knowing that there is no obligation to pay."
+    en: "There is no claim to the return of what is paid or otherwise rendered to perform a moral obligation, to satisfy an obligation not yet due, or to discharge a debt while knowing that there is no obligation to do so."
     cites: [cc-2020:985]
   - zh: "得利人不知道且不应当知道得利没有法律根据，而所得利益已经不存在的，不承担返还义务。"
     en: "An enriched person who neither knew nor should have known that the benefit had no legal basis need not return it if it no longer exists."

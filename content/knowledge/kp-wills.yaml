@@ -8,8 +8,8 @@ elements:
   - zh: "自书遗嘱由遗嘱人亲笔书写、签名并注明年、月、日；公证遗嘱由遗嘱人经公证机构办理。"
     en: "A holographic will is handwritten and signed by the testator and dated with the year, month and day; a notarised will is made by the testator through a notary agency."
     cites: [cc-2020:1134, cc-2020:1139]
-  - zh: "代书、打印和录音录像遗嘱均须两个以上见证人在场见证并载明年、月、日：代书遗嘱由一名见证人代书，遗嘱人和各见证人签名；打印遗嘱由遗嘱人和见证人在每一页签名；录音录像中应当记录遗嘱人和见证人的姓名或者肖像。"
-    en: "A will written on the testator's behalf, a printed will and an audio or video will each need two or more witnesses present and the year, month and day: the first is written by one witness and signed by the testator and every witness; the second is signed by the testator and witnesses on every page; the third records their names or likenesses."
+  - zh: "代书、打印和录音录像遗嘱均须两个以上见证人在场见证：代书遗嘱由一名见证人代书，遗嘱人和各见证人签名，注明年、月、日；打印遗嘱由遗嘱人和见证人在每一页签名，注明年、月、日；录音录像遗嘱由遗嘱人和见证人在录音录像中记录其姓名或者肖像，以及年、月、日。"
+    en: "A will written on the testator's behalf, a printed will and an audio or video will each need two or more witnesses present: the first is written by one witness, and the testator and every witness sign it and state the year, month and day; in the second, the testator and witnesses sign every page and state the year, month and day; in the third, they record their names or likenesses and the year, month and day in the recording."
     cites: [cc-2020:1135, cc-2020:1136, cc-2020:1137]
   - zh: "危急情况下可以立口头遗嘱，须两个以上见证人在场见证；危急情况消除后，遗嘱人能够以书面或者录音录像形式立遗嘱的，口头遗嘱无效。"
     en: "A nuncupative will may be made in imminent danger before two or more witnesses; it becomes invalid if, once the danger has passed, the testator is able to make a will in writing or by audio or video recording."
