@@ -51,7 +51,7 @@
 49: { zh: "被宣告死亡而未死亡者行为的效力", en: "Acts of a living person declared dead" }
 50: { zh: "死亡宣告的撤销", en: "Revoking a declaration of death" }
 51: { zh: "死亡宣告及其撤销对婚姻的影响", en: "Marriage after a death declaration or its revocation" }
-52: { zh: "死亡宣告撤销后子女收养的效力", en: "Child's adoption after a death declaration is revoked" }
+52: { zh: "被宣告死亡期间子女被收养的效力", en: "Validity of a child's adoption while parent declared dead" }
 53: { zh: "死亡宣告撤销后的财产返还与赔偿", en: "Restitution and compensation after a death declaration is revoked" }
 54: { zh: "个体工商户", en: "Individual-run industrial and commercial households", aliases: ["个体户", "sole trader"] }
 55: { zh: "农村承包经营户", en: "Rural-land contractual management households" }
@@ -133,7 +133,7 @@
 131: { zh: "行使权利时应履行义务", en: "Performing obligations while exercising rights" }
 132: { zh: "不得滥用民事权利", en: "No abuse of civil-law rights", aliases: ["禁止权利滥用", "权利滥用", "abuse of rights"] }
 133: { zh: "民事法律行为的定义", en: "Definition of a civil juristic act", aliases: ["民事法律行为", "法律行为", "civil juristic act", "legal transaction"] }
-134: { zh: "民事法律行为的成立", en: "How a civil juristic act is accomplished" }
+134: { zh: "民事法律行为的成立", en: "How a civil juristic act is accomplished", aliases: ["决议行为"] }
 135: { zh: "民事法律行为的形式", en: "Form of a civil juristic act" }
 136: { zh: "民事法律行为的生效时间与拘束力", en: "When a civil juristic act takes effect and binds" }
 137: { zh: "有相对人的意思表示何时生效", en: "When an expression of intent to another takes effect", aliases: ["到达主义", "了解主义", "receipt rule"] }
@@ -161,7 +161,7 @@
 159: { zh: "不正当阻止或促成条件成就", en: "Improperly obstructing or facilitating fulfilment of a condition", aliases: ["条件成就的拟制", "prevention doctrine"] }
 160: { zh: "附期限的民事法律行为", en: "Civil juristic acts subject to a term" }
 161: { zh: "代理的适用范围", en: "Acts that may be performed through an agent" }
-162: { zh: "代理行为的效力", en: "Effect of an agent's acts on the principal" }
+162: { zh: "代理行为的效力", en: "Effect of an agent's acts on the principal", aliases: ["直接代理", "direct agency"] }
 163: { zh: "委托代理与法定代理", en: "Agency by agreement and by operation of law", aliases: ["委托代理", "法定代理", "意定代理"] }
 164: { zh: "代理人失职或恶意串通的责任", en: "Agent's liability for breach of duty or malicious collusion" }
 165: { zh: "授权委托书", en: "Letter of authorisation", aliases: ["power of attorney"] }
@@ -186,7 +186,7 @@
 184: { zh: "自愿紧急救助致受助人损害免责", en: "Voluntary emergency rescuer not liable to the person rescued", aliases: ["好人条款", "好人法", "紧急救助", "Good Samaritan"] }
 185: { zh: "侵害英雄烈士等人格利益的责任", en: "Liability for infringing personality interests of heroes and martyrs", aliases: ["英烈条款"] }
 186: { zh: "违约责任与侵权责任的竞合", en: "Election between liability for breach and in tort", aliases: ["责任竞合", "请求权竞合", "concurrent liability"] }
-187: { zh: "民事责任的独立与优先承担", en: "Civil liability alongside administrative and criminal liability", aliases: ["民事责任优先", "责任聚合", "priority of civil liability"] }
+187: { zh: "民事责任的独立与优先承担", en: "Independence and priority of civil liability", aliases: ["民事责任优先", "责任聚合", "priority of civil liability"] }
 188: { zh: "诉讼时效期间及其起算", en: "Length and start of the limitation period", aliases: ["诉讼时效", "普通诉讼时效", "最长诉讼时效", "statute of limitations", "limitation period"] }
 189: { zh: "分期履行债务的时效起算", en: "Start of limitation for debts payable by instalment" }
 190: { zh: "对法定代理人请求权的时效起算", en: "Start of limitation for claims against a legal representative" }

@@ -10,7 +10,7 @@
 212: { zh: "登记机构的职责", en: "Responsibilities of the registration authority" }
 213: { zh: "登记机构不得实施的行为", en: "Acts forbidden to the registration authority" }
 214: { zh: "不动产物权变动的生效时间", en: "When changes in immovable real rights take effect" }
-215: { zh: "未办理物权登记不影响合同效力", en: "Contract's validity unaffected by failure to register", aliases: ["区分原则", "principle of separation"] }
+215: { zh: "未办理物权登记不影响合同效力", en: "Contract's validity unaffected by failure to register", aliases: ["区分原则"] }
 216: { zh: "不动产登记簿的效力与管理", en: "Effect and keeping of the register of immovable property", aliases: ["不动产登记簿", "登记推定力", "land register"] }
 217: { zh: "权属证书与不动产登记簿的关系", en: "Real right certificates and the register", aliases: ["不动产权属证书", "房产证", "title certificate"] }
 218: { zh: "不动产登记资料的查询与复制", en: "Retrieving and copying registered information" }
@@ -20,7 +20,7 @@
 222: { zh: "虚假申请与登记错误的赔偿责任", en: "Liability for false materials and registration errors" }
 223: { zh: "不动产登记按件收费", en: "Registration fees charged piece by piece" }
 224: { zh: "动产物权设立和转让自交付生效", en: "Real rights in movables take effect on delivery", aliases: ["交付生效主义", "现实交付", "actual delivery"] }
-225: { zh: "船舶航空器机动车等的登记对抗", en: "Unregistered rights in vessels, aircraft and motor vehicles", aliases: ["特殊动产", "登记对抗主义"] }
+225: { zh: "船舶航空器机动车等的登记对抗", en: "Vessels, aircraft and motor vehicles: third-party effect of registration", aliases: ["特殊动产", "登记对抗主义"] }
 226: { zh: "权利人已占有动产时的物权变动", en: "Movables already in the right holder's possession", aliases: ["简易交付", "traditio brevi manu"] }
 227: { zh: "转让返还请求权代替交付", en: "Transferring a right to restitution in lieu of delivery", aliases: ["指示交付", "返还请求权让与"] }
 228: { zh: "约定由出让人继续占有动产", en: "Transferor remaining in possession by agreement", aliases: ["占有改定", "constitutum possessorium"] }
@@ -30,8 +30,8 @@
 232: { zh: "处分非依法律行为取得的不动产物权", en: "Disposing of immovable rights acquired otherwise than by transaction", aliases: ["宣示登记"] }
 233: { zh: "物权受侵害的解决途径", en: "Means of resolving infringement of real rights" }
 234: { zh: "请求确认物权", en: "Request for confirmation of a real right", aliases: ["物权确认请求权", "确权"] }
-235: { zh: "对无权占有请求返还原物", en: "Restitution from a person not entitled to possession", aliases: ["返还原物请求权", "原物返还请求权", "rei vindicatio"] }
-236: { zh: "请求排除妨害或消除危险", en: "Removal of nuisance or elimination of danger", aliases: ["排除妨害请求权", "消除危险请求权", "actio negatoria"] }
+235: { zh: "对无权占有请求返还原物", en: "Restitution from a person not entitled to possession", aliases: ["返还原物请求权", "原物返还请求权", "物权请求权", "物上请求权", "rei vindicatio"] }
+236: { zh: "请求排除妨害或消除危险", en: "Removal of nuisance or elimination of danger", aliases: ["排除妨害请求权", "消除危险请求权", "物权请求权", "物上请求权", "actio negatoria"] }
 237: { zh: "请求修理、重作、更换或恢复原状", en: "Repair, redoing, replacement or restoration of property", aliases: ["恢复原状请求权"] }
 238: { zh: "侵害物权的损害赔偿等责任", en: "Damages and other liability for infringing real rights" }
 239: { zh: "物权保护方式的单用与并用", en: "Separate or concurrent forms of real right protection" }
@@ -154,7 +154,7 @@
 356: { zh: "建筑物随建设用地使用权一并处分", en: "Buildings pass with the construction land right", aliases: ["房随地走", "房地一体"] }
 357: { zh: "建设用地使用权随建筑物一并处分", en: "Construction land right passes with the buildings", aliases: ["地随房走", "房地一体"] }
 358: { zh: "因公共利益提前收回土地的补偿", en: "Compensation for land taken back early for public interest" }
-359: { zh: "建设用地使用权的续期", en: "Renewal of construction land rights", aliases: ["住宅用地自动续期", "自动续期", "70年产权", "automatic renewal"] }
+359: { zh: "建设用地使用权的续期", en: "Renewal of construction land rights", aliases: ["住宅用地自动续期", "自动续期", "automatic renewal"] }
 360: { zh: "建设用地使用权的注销登记", en: "Deregistration of construction land rights" }
 361: { zh: "集体土地作建设用地的法律适用", en: "Law governing collectively owned land used for construction" }
 362: { zh: "宅基地使用权的内容", en: "Content of the right to use a house site", aliases: ["宅基地使用权", "宅基地", "rural homestead"] }
@@ -182,7 +182,7 @@
 384: { zh: "供役地权利人解除地役权合同", en: "Rescission of easement contract by the servient right holder" }
 385: { zh: "地役权的变更和注销登记", en: "Registering alteration, transfer or extinguishment of an easement" }
 386: { zh: "担保物权人的优先受偿权", en: "Security interest holder's priority to be paid", aliases: ["担保物权", "security interest"] }
-387: { zh: "担保物权的适用范围与反担保", en: "Availability of security interests and counter-security", aliases: ["反担保", "counter-guarantee"] }
+387: { zh: "担保物权的适用范围与反担保", en: "Availability of security interests and counter-security", aliases: ["反担保", "counter-security"] }
 388: { zh: "担保合同及其从属性", en: "Security contracts and their accessory nature", aliases: ["担保合同", "担保的从属性", "非典型担保"] }
 389: { zh: "担保物权的担保范围", en: "Scope covered by a security interest" }
 390: { zh: "就保险金、赔偿金等优先受偿", en: "Priority over insurance payments, compensation or indemnity for collateral", aliases: ["物上代位", "物上代位性", "real subrogation"] }
@@ -191,7 +191,7 @@
 393: { zh: "担保物权消灭的情形", en: "Extinguishment of a security interest" }
 394: { zh: "抵押权的定义", en: "Definition of a mortgage", aliases: ["抵押权", "抵押", "mortgage", "hypothec"] }
 395: { zh: "可以抵押的财产", en: "Property that may be mortgaged" }
-396: { zh: "以现有及将有的动产抵押", en: "Mortgage of present and future equipment, materials and products", aliases: ["浮动抵押", "动产浮动抵押", "floating charge"] }
+396: { zh: "生产设备、产品等的浮动抵押", en: "Floating mortgage of production equipment, materials and products", aliases: ["浮动抵押", "动产浮动抵押", "floating charge"] }
 397: { zh: "建筑物与建设用地使用权一并抵押", en: "Buildings and construction land rights mortgaged together", aliases: ["房地一体抵押"] }
 398: { zh: "乡镇村企业建设用地使用权的抵押", en: "Mortgage of township or village enterprises' construction land rights" }
 399: { zh: "不得抵押的财产", en: "Property that may not be mortgaged" }

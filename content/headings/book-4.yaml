@@ -4,19 +4,19 @@
 990: { zh: "人格权与其他人格权益", en: "Personality rights and other personality interests", aliases: ["人格权", "一般人格权", "personality rights", "general personality right"] }
 991: { zh: "人格权受法律保护", en: "Personality rights protected by law" }
 992: { zh: "人格权不得放弃、转让或继承", en: "No waiver, transfer or inheritance of personality rights", aliases: ["人格权的专属性"] }
-993: { zh: "姓名、名称、肖像等的许可使用", en: "Authorising use of a name, entity name or likeness", aliases: ["人格标识许可使用", "人格权商业化利用", "right of publicity"] }
+993: { zh: "姓名、名称、肖像等的许可使用", en: "Authorising use of a name, entity name or likeness", aliases: ["人格标识许可使用", "人格权商业化利用"] }
 994: { zh: "死者人格利益的保护", en: "Protection of the personality interests of the deceased", aliases: ["死者人格利益", "post-mortem personality rights"] }
 995: { zh: "人格权受侵害的请求权及时效例外", en: "Claims for infringed personality rights and exemptions from limitation", aliases: ["人格权请求权"] }
 996: { zh: "违约损害人格权的精神损害赔偿", en: "Emotional distress damages where a breach harms personality rights", aliases: ["违约精神损害赔偿"] }
 997: { zh: "申请法院责令停止侵害人格权", en: "Court order to stop infringement of personality rights", aliases: ["人格权侵害禁令", "人格权禁令", "personality rights injunction"] }
-998: { zh: "非物质性人格权侵权责任的认定因素", en: "Factors in liability for infringing non-physical personality rights", aliases: ["动态系统论"] }
+998: { zh: "非物质性人格权侵权责任的认定因素", en: "Factors in liability for infringing non-physical personality rights" }
 999: { zh: "为公共利益合理使用姓名肖像等", en: "Reasonable public-interest use of names, likenesses and personal information", aliases: ["人格利益的合理使用"] }
 1000: { zh: "消除影响、赔礼道歉等责任的承担", en: "Proportionality and enforcement of apologies and similar remedies" }
 1001: { zh: "身份权利保护的法律适用", en: "Law governing protection of relation-based rights", aliases: ["身份权的保护"] }
 1002: { zh: "生命权", en: "Right to life" }
 1003: { zh: "身体权", en: "Right to corporeal integrity", aliases: ["bodily integrity"] }
 1004: { zh: "健康权", en: "Right to health" }
-1005: { zh: "负有法定救助义务者应及时施救", en: "Prompt rescue by those legally obliged to aid", aliases: ["法定救助义务", "duty to rescue"] }
+1005: { zh: "负有法定救助义务者应及时施救", en: "Prompt rescue by those legally obliged to aid", aliases: ["法定救助义务", "statutory duty to rescue"] }
 1006: { zh: "人体细胞、组织、器官和遗体的捐献", en: "Donation of human cells, tissues, organs and remains", aliases: ["器官捐献", "遗体捐献", "organ donation"] }
 1007: { zh: "禁止买卖人体细胞组织器官和遗体", en: "No trade in human cells, tissues, organs or remains" }
 1008: { zh: "人体临床试验", en: "Clinical trials" }
@@ -34,7 +34,7 @@
 1020: { zh: "肖像的合理使用", en: "Reasonable use of a likeness without consent", aliases: ["fair use of likeness"] }
 1021: { zh: "肖像许可使用条款的解释", en: "Interpreting clauses authorising the use of an image" }
 1022: { zh: "肖像许可使用合同的解除", en: "Rescinding a contract authorising the use of an image" }
-1023: { zh: "姓名许可与声音保护的参照适用", en: "Likeness rules applied to name authorisation and voice protection", aliases: ["声音权益", "声音权", "voice rights"] }
+1023: { zh: "姓名许可与声音保护的参照适用", en: "Likeness rules applied to name authorisation and voice protection", aliases: ["声音权益", "声音保护", "voice protection"] }
 1024: { zh: "名誉权及名誉的定义", en: "Right to reputation and definition of reputation", aliases: ["名誉权", "诽谤", "right to reputation", "defamation", "libel", "slander"] }
 1025: { zh: "新闻报道等影响名誉的免责及例外", en: "Public-interest reporting affecting reputation: exemption and exceptions", aliases: ["public interest defence"] }
 1026: { zh: "认定合理核实义务的考量因素", en: "Factors in assessing the obligation to reasonably verify", aliases: ["合理核实义务"] }
@@ -49,5 +49,5 @@
 1035: { zh: "处理个人信息的原则和条件", en: "Principles and conditions for processing personal information", aliases: ["告知同意", "合法正当必要原则"] }
 1036: { zh: "处理个人信息的免责情形", en: "Exemptions from liability for processing personal information" }
 1037: { zh: "个人信息的查阅、复制、更正与删除", en: "Retrieving, copying, correcting and deleting personal information", aliases: ["删除权", "查阅复制权", "right to erasure", "subject access"] }
-1038: { zh: "信息处理者的信息安全义务", en: "Information processors' duties of confidentiality and security", aliases: ["个人信息泄露", "data breach"] }
+1038: { zh: "信息处理者的保密与安全义务", en: "Information processors' duties of confidentiality and security", aliases: ["个人信息泄露", "data breach"] }
 1039: { zh: "国家机关等对隐私和个人信息保密", en: "Official duty to keep privacy and personal information confidential" }

@@ -19,7 +19,7 @@
 1056: { zh: "夫妻各自使用姓名的权利", en: "Each spouse's right to use their own name", aliases: ["夫妻姓名权"] }
 1057: { zh: "夫妻参加工作学习等活动的自由", en: "Spouses' freedom to work, study and join social activities" }
 1058: { zh: "夫妻平等抚养教育保护未成年子女", en: "Spouses' equal rights and joint duties towards minor children", aliases: ["共同亲权", "joint parental responsibility"] }
-1059: { zh: "夫妻相互扶养的义务", en: "Spouses' duty to support each other", aliases: ["夫妻扶养义务", "扶养费", "spousal support", "spousal maintenance"] }
+1059: { zh: "夫妻相互扶养的义务", en: "Spouses' duty to support each other", aliases: ["夫妻扶养义务", "扶养费", "spousal support"] }
 1060: { zh: "夫妻一方为日常生活所为行为的效力", en: "Effect of one spouse's acts for daily family needs", aliases: ["家事代理权", "日常家事代理权", "日常家事代理", "agency for household necessaries"] }
 1061: { zh: "夫妻相互继承遗产的权利", en: "Spouses' right to inherit from each other", aliases: ["配偶继承权"] }
 1062: { zh: "夫妻共同财产", en: "Community property of spouses", aliases: ["婚后所得共同制", "法定财产制", "community property", "marital property", "matrimonial property"] }
@@ -52,14 +52,14 @@
 1089: { zh: "离婚时共同债务的清偿", en: "Paying off community debts on divorce" }
 1090: { zh: "离婚时对生活困难一方的帮助", en: "Assistance on divorce for a spouse in financial hardship", aliases: ["离婚经济帮助"] }
 1091: { zh: "离婚损害赔偿", en: "No-fault spouse's claim for compensation on divorce", aliases: ["离婚过错赔偿", "divorce damages"] }
-1092: { zh: "隐藏转移共同财产等行为的后果", en: "Consequences of dissipating community property or fabricating debts", aliases: ["dissipation of assets"] }
+1092: { zh: "侵害共同财产或伪造共同债务的后果", en: "Consequences of dissipating community property or fabricating debts", aliases: ["dissipation of assets"] }
 1093: { zh: "可以被收养的未成年人", en: "Minors who may be adopted" }
 1094: { zh: "可以作送养人的个人和组织", en: "Who may place a minor for adoption" }
-1095: { zh: "父母欠缺行为能力且有危害时的送养", en: "Placement where parents lacking full capacity endanger the minor" }
+1095: { zh: "父母欠缺行为能力时的送养条件", en: "Conditions for placement where both parents lack full capacity" }
 1096: { zh: "监护人送养孤儿", en: "Guardian's placement of an orphan for adoption" }
 1097: { zh: "生父母送养子女", en: "Placement for adoption by natural parents" }
 1098: { zh: "收养人的条件", en: "Conditions a prospective adopter must meet", aliases: ["收养条件"] }
-1099: { zh: "收养三代以内旁系同辈血亲的子女", en: "Adopting the child of a same-generation collateral relative", aliases: ["亲属收养", "kinship adoption"] }
+1099: { zh: "收养三代以内旁系同辈血亲的子女", en: "Adoption from same-generation collateral blood relatives within three generations", aliases: ["亲属收养", "kinship adoption"] }
 1100: { zh: "收养子女的人数", en: "Number of children who may be adopted" }
 1101: { zh: "有配偶者应夫妻共同收养", en: "Joint adoption by spouses" }
 1102: { zh: "无配偶者收养异性子女的年龄差", en: "Age gap for single adopters of opposite-sex children" }
@@ -74,7 +74,7 @@
 1111: { zh: "收养的效力", en: "Effect of adoption", aliases: ["收养的拟制效力", "收养的解消效力", "拟制血亲"] }
 1112: { zh: "养子女的姓氏", en: "Surname of an adopted child" }
 1113: { zh: "收养行为的无效", en: "Void adoptions", aliases: ["无效收养"] }
-1114: { zh: "被收养人成年前解除收养的限制", en: "Limits on dissolving the adoption of a minor" }
+1114: { zh: "被收养人成年前收养关系的解除", en: "Dissolving an adoption while the adoptee is a minor" }
 1115: { zh: "与成年养子女解除收养", en: "Dissolving an adoption with an adult adopted child" }
 1116: { zh: "协议解除收养的登记", en: "Registering dissolution of an adoption by agreement" }
 1117: { zh: "收养解除后的亲属关系", en: "Family relationships after dissolution of an adoption" }
