@@ -1,0 +1,36 @@
+import { DatabaseSync } from 'node:sqlite';
+import { createTables } from './pack/createTables';
+import { insertDocument } from './pack/insertDocument';
+import type { ParsedDocument } from './pack/types';
+import { readLibrary, type LibraryOptions } from './readLibrary';
+import { writeAtomically } from './writeAtomically';
+
+const META = { content_version: '1', law_as_of: '2026-05-16' };
+
+export interface BuildOptions extends LibraryOptions {
+  output: string;
+}
+
+function writeTexts(db: DatabaseSync, library: ParsedDocument[]): void {
+  createTables(db);
+  const insertMeta = db.prepare('INSERT INTO meta (key, value) VALUES (?, ?)');
+  for (const [key, value] of Object.entries(META)) insertMeta.run(key, value);
+  for (const parsed of library) insertDocument(db, parsed);
+}
+
+/** Writes the pack. If anything fails, whatever was at `output` stays as it was. */
+export async function buildPack({ output, ...options }: BuildOptions): Promise<void> {
+  const library = await readLibrary(options);
+
+  writeAtomically(output, (file) => {
+    const db = new DatabaseSync(file);
+    try {
+      // A failed build is thrown away, so it need not survive a crash.
+      db.exec('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
+      writeTexts(db, library);
+      db.exec('VACUUM');
+    } finally {
+      db.close();
+    }
+  });
+}

@@ -1,0 +1,58 @@
+import type { DocumentType } from '../../src/store/law/types';
+
+// These mirror texts.sql. A field that is left out is stored as null.
+
+export interface DocumentRow {
+  id: string;
+  type: DocumentType;
+  titleZh: string;
+  titleEn?: string;
+  shortTitle: string;
+  issuer?: string;
+  docNumber?: string;
+  amendedBy?: string;
+  publishedDate?: string;
+  effectiveDate?: string;
+  version: number;
+  officialUrl?: string;
+  sourceRepo?: string;
+  noticeZh?: string;
+  noticeEn?: string;
+}
+
+export type TocKind = 'book' | 'part' | 'chapter' | 'section' | 'group';
+
+export interface TocNodeRow {
+  id: string;
+  parentId?: string;
+  kind: TocKind;
+  labelZh: string;
+  labelEn?: string;
+}
+
+export interface ArticleRow {
+  id: string;
+  tocNodeId?: string;
+  /** Left out in a section row. */
+  number?: number;
+  numberLabel: string;
+  labelEn?: string;
+  heading?: string;
+  headingEn?: string;
+  aliases?: string[];
+  /** One paragraph or item a line, without the label. */
+  textZh: string;
+  textEn?: string;
+  omissionZh?: string;
+  omissionEn?: string;
+}
+
+/** A document's divisions and rows, each in reading order. */
+export interface DocumentBody {
+  toc: TocNodeRow[];
+  articles: ArticleRow[];
+}
+
+export interface ParsedDocument extends DocumentBody {
+  document: DocumentRow;
+}

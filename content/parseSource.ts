@@ -1,0 +1,43 @@
+import { checkDocument } from './checkDocument';
+import { bodyLines } from './chinese/bodyLines';
+import { parseCase } from './chinese/parseCase';
+import { parseReply } from './chinese/parseReply';
+import { parseStatute } from './chinese/parseStatute';
+import { ContentError } from './ContentError';
+import type { DocumentBody, DocumentRow, ParsedDocument } from './pack/types';
+import type { Source, SourceFile } from './sources/catalogue';
+
+function documentRow(source: Source): DocumentRow {
+  return {
+    id: source.id,
+    type: source.type,
+    titleZh: source.title,
+    shortTitle: source.short_title,
+    issuer: source.issuer,
+    docNumber: source.doc_number,
+    amendedBy: source.amended_by,
+    publishedDate: source.published_date,
+    effectiveDate: source.effective_date,
+    version: 1,
+    officialUrl: source.official_url,
+    sourceRepo: source.zh.repo,
+  };
+}
+
+function parseChinese(source: Source, text: string): DocumentBody {
+  if (source.type === 'case') return parseCase(source, text);
+  const parse = source.articles > 0 ? parseStatute : parseReply;
+  return parse(source.id, bodyLines(source, text));
+}
+
+/** Turns a catalogue entry and its files into checked rows of official text. */
+export function parseSource(source: Source, textOf: (file: SourceFile) => string): ParsedDocument {
+  try {
+    const parsed = { document: documentRow(source), ...parseChinese(source, textOf(source.zh)) };
+    checkDocument(parsed, source.articles);
+    return parsed;
+  } catch (error) {
+    if (error instanceof ContentError) throw new ContentError(`${source.id}: ${error.message}`);
+    throw error;
+  }
+}
