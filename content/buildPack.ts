@@ -1,4 +1,5 @@
 import { DatabaseSync } from 'node:sqlite';
+import { writeLinks } from './links/writeLinks';
 import { createTables } from './pack/createTables';
 import { insertDocument } from './pack/insertDocument';
 import type { ParsedDocument } from './pack/types';
@@ -28,6 +29,7 @@ export async function buildPack({ output, ...options }: BuildOptions): Promise<v
       // A failed build is thrown away, so it need not survive a crash.
       db.exec('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
       writeTexts(db, library);
+      writeLinks(db, options.onProgress);
       db.exec('VACUUM');
     } finally {
       db.close();

@@ -1,0 +1,25 @@
+import type { Document } from './library';
+
+const AMENDMENT_YEAR = /(\d{4})(?:年[\d月日]*)?修[正订]/;
+const DOCUMENT_NUMBER = /法释[〔[（(【](\d{4})[〕\]）)】]第?(\d+)号/;
+const SUPERSEDED = /^(?:原|旧|当时|修[正订改]前)|试行|次修[正订]/;
+
+/**
+ * Whether a note such as （2015年修正） or 法释〔2020〕25号 describes the edition that we hold;
+ * undefined if it says nothing about the edition.
+ */
+export function namesOurEdition(note: string, held: Document): boolean | undefined {
+  if (SUPERSEDED.test(note)) return false;
+
+  // An amended text keeps its first number, so the year of amendment says more than the number.
+  const amended = AMENDMENT_YEAR.exec(note)?.[1];
+  if (amended) return held.publishedDate?.startsWith(amended) ?? false;
+
+  const number = DOCUMENT_NUMBER.exec(note);
+  if (number)
+    return [held.docNumber, held.amendedBy].includes(`法释〔${number[1]}〕${number[2]}号`);
+
+  const year = /\d{4}/.exec(note)?.[0];
+  if (!year) return undefined;
+  return [held.publishedDate, held.effectiveDate].some((date) => date?.startsWith(year));
+}

@@ -1,0 +1,113 @@
+import { decidedBefore, isTodaysEquivalent } from './caseFacts';
+import { namesOurEdition } from './edition';
+import type { Document } from './library';
+import { lookUpName, type Names } from './names';
+import type { Reference, Source } from './reference';
+
+/** Why a reference stays plain text. */
+export type Reason =
+  | 'a text that the library does not hold'
+  | 'another edition'
+  | 'no text is named'
+  | 'the words of another text'
+  | 'no such provision'
+  | 'the text that it stands in';
+
+/** Where a reference stands. */
+export interface Context {
+  document: Document;
+  names: Names;
+  line: string;
+  /** The references before it in the line, each with what its source came to. */
+  earlier: { reference: Reference; cited: Document | Reason }[];
+}
+
+/** All that may part two references to one text: 民法典第五条规定：“……”第六条规定. */
+const ONLY_A_QUOTATION = /^(?:的?规定|所称)?[：，]?“[^“”]*”[、，；。和及]?$/;
+/** Another text may be named here, which 该法 would then mean. 法院 and 依法 name none. */
+const MAY_NAME_A_TEXT = /《|(?<![依合违非无不方])法(?![院律人定庭])|解释|条例/;
+
+function isCalled(document: Document, word: string | undefined): boolean {
+  if (word === undefined) return true;
+  if (document.type === 'interpretation') return ['解释', '规定', '批复'].includes(word);
+  return document.title.endsWith(word) || (word === '法' && document.type === 'code');
+}
+
+function isQuoted(line: string, index: number): boolean {
+  return line.lastIndexOf('“', index) > line.lastIndexOf('”', index);
+}
+
+function resolveNamed(
+  { name, edition }: Extract<Source, { type: 'named' }>,
+  reference: Reference,
+  { document, names, line }: Context,
+): Document | Reason {
+  const named = lookUpName(names, name);
+  const cited = named?.document;
+  if (!cited) return 'a text that the library does not hold';
+
+  const ours = namesOurEdition(edition, cited) ?? namesOurEdition(named.edition, cited);
+  if (ours !== undefined) return ours ? cited : 'another edition';
+  // The Code has had one edition, so a case decided before it can only mean that one.
+  if (cited.type === 'code' || isTodaysEquivalent(line, reference)) return cited;
+  const isOlder =
+    document.type === 'case'
+      ? decidedBefore(document, cited)
+      : (document.publishedDate ?? '') < (cited.publishedDate ?? '');
+  return isOlder ? 'another edition' : cited;
+}
+
+function articleNumbers({ members }: Reference): number[] {
+  return members.flatMap(({ locator }) =>
+    locator.type === 'article' && typeof locator.number === 'number' ? [locator.number] : [],
+  );
+}
+
+/** The source of a reference that names none, where the line leaves no doubt of it. */
+function resolveUnstated(reference: Reference, { line, earlier }: Context): Document | Reason {
+  const last = earlier.at(-1);
+  if (!last) return 'no text is named';
+  if (ONLY_A_QUOTATION.test(line.slice(last.reference.end, reference.start))) return last.cited;
+
+  // It repeats a number that the line has just cited in full, and calls it a provision.
+  const repeats =
+    line.startsWith('规定', reference.end) &&
+    articleNumbers(reference).every((number) => articleNumbers(last.reference).includes(number));
+  return repeats && articleNumbers(reference).length ? last.cited : 'no text is named';
+}
+
+function resolveAforesaid(
+  word: string | undefined,
+  reference: Reference,
+  { line, earlier }: Context,
+): Document | Reason {
+  const last = earlier.at(-1);
+  if (!last) return 'no text is named';
+  if (typeof last.cited === 'string' || word === undefined) return last.cited;
+  const between = line.slice(last.reference.end, reference.start);
+  return isCalled(last.cited, word) && !MAY_NAME_A_TEXT.test(between)
+    ? last.cited
+    : 'no text is named';
+}
+
+/** The document that a reference cites, or why there is none to link to. */
+export function resolveSource(reference: Reference, context: Context): Document | Reason {
+  const { source } = reference;
+  const { document, line } = context;
+  switch (source.type) {
+    case 'named':
+      return resolveNamed(source, reference, context);
+    case 'own':
+      return document.type === 'case' ||
+        isQuoted(line, reference.start) ||
+        !isCalled(document, source.word)
+        ? 'the words of another text'
+        : document;
+    case 'aforesaid':
+      return resolveAforesaid(source.word, reference, context);
+    case 'unstated':
+      return resolveUnstated(reference, context);
+    case 'unknown':
+      return 'a text that the library does not hold';
+  }
+}
