@@ -4,6 +4,10 @@ import { parseCase } from './chinese/parseCase';
 import { parseReply } from './chinese/parseReply';
 import { parseStatute } from './chinese/parseStatute';
 import { ContentError } from './ContentError';
+import { readNotices } from './editorial/notices';
+import { parseTranslation } from './english/parseTranslation';
+import { readRepairs } from './english/repairs';
+import { withTranslation } from './english/withTranslation';
 import type { DocumentBody, DocumentRow, ParsedDocument } from './pack/types';
 import type { Source, SourceFile } from './sources/catalogue';
 
@@ -33,7 +37,11 @@ function parseChinese(source: Source, text: string): DocumentBody {
 /** Turns a catalogue entry and its files into checked rows of official text. */
 export function parseSource(source: Source, textOf: (file: SourceFile) => string): ParsedDocument {
   try {
-    const parsed = { document: documentRow(source), ...parseChinese(source, textOf(source.zh)) };
+    let parsed = { document: documentRow(source), ...parseChinese(source, textOf(source.zh)) };
+    if (source.en) {
+      const translation = parseTranslation(textOf(source.en), readRepairs());
+      parsed = withTranslation(parsed, translation, readNotices().omissions);
+    }
     checkDocument(parsed, source.articles);
     return parsed;
   } catch (error) {
