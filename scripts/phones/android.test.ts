@@ -1,0 +1,126 @@
+import { existsSync, globSync, readFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { XMLParser } from 'fast-xml-parser';
+import { name as moduleName } from '../../app.json';
+import packageJson from '../../package.json';
+import { ROOT, STAGED_PACK } from './paths';
+
+const SOURCES = join(ROOT, 'android/app/src');
+const read = (path) => readFileSync(join(SOURCES, path), 'utf8');
+const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' });
+const xml = (path) => parser.parse(read(path), true);
+const manifest = (sourceSet) => xml(`${sourceSet}/AndroidManifest.xml`).manifest;
+const resources = (path) => xml(`main/res/${path}.xml`).resources;
+const valueOf = (entries, name) => [entries].flat().find((entry) => entry.name === name)['#text'];
+
+const { application } = manifest('main');
+const gradle = read('../build.gradle');
+const INTERNET = { 'android:name': 'android.permission.INTERNET' };
+
+describe('the Android project', () => {
+  it("has the app's id, version, module and entry file", () => {
+    expect(gradle).toContain('applicationId "org.civilcodereference.app"');
+    expect(gradle).toContain(`versionName "${packageJson.version}"`);
+    expect(gradle).toContain('entryFile = file("../../index.ts")');
+    expect(read('main/java/org/civilcodereference/app/MainActivity.kt')).toContain(
+      `getMainComponentName(): String = "${moduleName}"`,
+    );
+  });
+
+  it.each([
+    ['values', 'Civil Code'],
+    ['values-zh', '民法典'],
+    ['values-b+zh+Hant', '民法典'],
+  ])('is named in %s as %s', (folder, name) => {
+    expect(valueOf(resources(`${folder}/strings`).string, 'app_name')).toBe(name);
+  });
+
+  it('asks for no permission in a release, and strips INTERNET from libraries', () => {
+    expect(manifest('main')['uses-permission']).toBeUndefined();
+    expect(manifest('release')['uses-permission']).toEqual({ ...INTERNET, 'tools:node': 'remove' });
+  });
+
+  it.each(['debug', 'debugOptimized'])('lets a %s build reach Metro', (sourceSet) => {
+    expect(manifest(sourceSet)['uses-permission']).toEqual(INTERNET);
+  });
+
+  it('links no library whose own manifest asks for a permission', () => {
+    const manifests = Object.keys(packageJson.devDependencies).flatMap((name) =>
+      globSync(join(ROOT, 'node_modules', name, '{android,ReactAndroid}/src/main/*.xml')),
+    );
+    expect(manifests).not.toEqual([]);
+    expect(
+      manifests.filter((path) => readFileSync(path, 'utf8').includes('uses-permission')),
+    ).toEqual([]);
+  });
+
+  it('never signs a release with the debug key', () => {
+    expect(gradle).not.toMatch(/signingConfigs\.debug|debug\.keystore/);
+  });
+
+  it('turns every way without restarting, edge to edge, and opens no URL', () => {
+    const { activity } = application;
+    expect(activity['android:screenOrientation']).toBeUndefined();
+    expect(activity['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['orientation', 'screenSize', 'uiMode']),
+    );
+    expect(activity['intent-filter']).toEqual({
+      action: { 'android:name': 'android.intent.action.MAIN' },
+      category: { 'android:name': 'android.intent.category.LAUNCHER' },
+    });
+    expect(read('../../gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+  });
+
+  it('sets the fragment factory of react-native-screens before restoring the activity', () => {
+    expect(read('main/java/org/civilcodereference/app/MainActivity.kt')).toMatch(
+      /fragmentFactory = RNScreensFragmentFactory\(\)\s+super\.onCreate/,
+    );
+  });
+
+  it('backs up the folder of the user database and nothing else, in both rule formats', () => {
+    const userDataAlone = { include: { domain: 'file', path: 'user-data/' } };
+    expect(application).toMatchObject({
+      'android:allowBackup': 'true',
+      'android:fullBackupContent': '@xml/backup_rules',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+    expect(xml('main/res/xml/backup_rules.xml')['full-backup-content']).toEqual(userDataAlone);
+    expect(xml('main/res/xml/data_extraction_rules.xml')['data-extraction-rules']).toEqual({
+      'cloud-backup': userDataAlone,
+      'device-transfer': userDataAlone,
+    });
+  });
+
+  it('launches on paper, light and dark', () => {
+    expect(valueOf(resources('values/styles').style.item, 'android:windowBackground')).toBe(
+      '@color/paper',
+    );
+    expect(valueOf(resources('values/colors').color, 'paper')).toBe('#F7F3EA');
+    expect(valueOf(resources('values-night/colors').color, 'paper')).toBe('#171513');
+  });
+
+  it('builds the pack and ships it, with FTS5 to read it', () => {
+    expect(packageJson.scripts).toHaveProperty('build:phone-pack');
+    expect(gradle).toContain('commandLine "node", "--run", "build:phone-pack"');
+    expect(gradle).toContain('preBuild.dependsOn(buildContentPack)');
+    expect(gradle).toContain(`"${relative(ROOT, STAGED_PACK).replaceAll('\\', '/')}"`);
+    expect(gradle).toContain('assets.srcDirs += new File(stagedPack, "assets")');
+    expect(packageJson['op-sqlite']).toEqual({ fts5: true });
+  });
+
+  it.each(['ic_launcher', 'ic_launcher_round'])(
+    'has every layer of %s at every density',
+    (name) => {
+      const { foreground, monochrome } = xml(`main/res/mipmap-anydpi-v26/${name}.xml`)[
+        'adaptive-icon'
+      ];
+      const layers = [foreground, monochrome].map(
+        (layer) => layer['android:drawable'].split('/')[1],
+      );
+      const files = ['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'].flatMap((density) =>
+        [name, ...layers].map((icon) => `main/res/mipmap-${density}/${icon}.png`),
+      );
+      expect(files.filter((file) => !existsSync(join(SOURCES, file)))).toEqual([]);
+    },
+  );
+});
