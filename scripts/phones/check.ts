@@ -1,0 +1,23 @@
+/** `npm run check:phones`: all of a phone build that needs neither Apple's SDK nor Google's. */
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { PACK_FILE } from '../../content/paths';
+import { checkBundle } from './checkBundle';
+import { checkLinking } from './checkLinking';
+import { CHECK_OUTPUT, STAGED_PACK } from './paths';
+import { run } from './run';
+import { stagePack } from './stagePack';
+
+try {
+  rmSync(CHECK_OUTPUT, { recursive: true, force: true });
+  mkdirSync(CHECK_OUTPUT, { recursive: true });
+  if (!existsSync(PACK_FILE)) run(process.execPath, ['--run', 'build:pack']);
+  const packFileName = stagePack(PACK_FILE, STAGED_PACK);
+
+  console.log(checkLinking());
+  console.log(checkBundle('ios', packFileName));
+  console.log(checkBundle('android', packFileName));
+} catch (error) {
+  console.error('The phone check failed.');
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
