@@ -1,20 +1,14 @@
-import { linesAt, splitLines } from '../../src/store/law/structure';
-import type { Language, Passage, Pinpoint, Span } from '../../src/store/law/types';
+import { splitLines } from '../../src/store/law/structure';
+import type { Language, Passage, Span } from '../../src/store/law/types';
 import { isTodaysEquivalent } from './caseFacts';
+import type { Context, Reason } from './context';
 import { findChineseReferences } from './findChinese';
 import { findEnglishReferences } from './findEnglish';
-import { findArticle, type Document, type Library, type Row } from './library';
+import type { Document, Library, Row } from './library';
 import { namesIn, type Names } from './names';
-import type { Locator, Reference } from './reference';
-import { resolveDivision } from './resolveDivision';
-import { resolveSource, type Context, type Reason } from './resolveSource';
-
-interface Target {
-  toId: string;
-  pinpoint: Pinpoint;
-  /** Undefined for a division. */
-  number?: number;
-}
+import type { Reference } from './reference';
+import { resolveLocator, type Target } from './resolveLocator';
+import { resolveSource } from './resolveSource';
 
 export interface Citation extends Passage, Target {
   cited: Document;
@@ -32,42 +26,7 @@ export interface Findings {
   unlinked: Unlinked[];
 }
 
-/** As much of a pinpoint as the article has. */
-function existingPart(textZh: string, pinpoint: Pinpoint): Pinpoint {
-  const candidates = [pinpoint, { paragraph: pinpoint.paragraph }];
-  return candidates.find((candidate) => linesAt(textZh, candidate).length) ?? {};
-}
-
-/** What 该条 means: the article of the reference before it, if that names just one. */
-function aforesaidNumber(earlier: Context['earlier']): number | 'preceding' | null {
-  const numbers = earlier
-    .map(({ reference }) =>
-      reference.members.map(({ locator }) => (locator.type === 'article' ? locator.number : null)),
-    )
-    .findLast(([first]) => first !== 'aforesaid');
-  const [number = null, rival] = new Set(numbers);
-  return rival === undefined && number !== 'aforesaid' ? number : null;
-}
-
-function resolveLocator(
-  locator: Locator,
-  cited: Document,
-  row: Row,
-  { earlier }: Context,
-): Target | Reason {
-  if (locator.type === 'division') {
-    if (locator.path.every((step) => 'enclosing' in step)) return 'the text that it stands in';
-    const division = resolveDivision(cited, locator.path, row);
-    return division ? { toId: division.id, pinpoint: {} } : 'no such provision';
-  }
-  const stated = locator.number === 'aforesaid' ? aforesaidNumber(earlier) : locator.number;
-  const number = stated === 'preceding' ? (row.number ?? 0) - 1 : stated;
-  const article = number === null ? undefined : findArticle(cited, number);
-  if (!article) return 'no such provision';
-  if (article.id === row.id) return 'the text that it stands in';
-  const pinpoint = existingPart(article.textZh, locator.pinpoint);
-  return { toId: article.id, number: article.number, pinpoint };
-}
+type Finding = Citation | Unlinked;
 
 function articlesBetween(document: Document, first = Infinity, last = 0): string[] {
   return document.rows
@@ -75,60 +34,66 @@ function articlesBetween(document: Document, first = Infinity, last = 0): string
     .map(({ id }) => id);
 }
 
-function readRow(document: Document, names: Names, row: Row, lang: Language): Findings {
-  const findings: Findings = { citations: [], unlinked: [] };
-  const find = (line: string): Reference[] =>
-    lang === 'zh' ? findChineseReferences(line, [...names.keys()]) : findEnglishReferences(line);
-
-  for (const line of splitLines((lang === 'zh' ? row.textZh : row.textEn) ?? '')) {
-    const context: Context = { document, names, line: line.text, earlier: [] };
-    const passage = ({ start, end }: Span): Passage => ({
-      articleId: row.id,
-      lang,
-      start: line.start + start,
-      end: line.start + end,
-    });
-
-    for (const reference of find(line.text)) {
-      const cited = resolveSource(reference, context);
-      let previous: Citation | undefined;
-      for (const member of reference.members) {
-        const target =
-          typeof cited === 'string' ? cited : resolveLocator(member.locator, cited, row, context);
-        const opening = member.closesRange ? previous : undefined;
-        previous = undefined;
-        if (typeof target === 'string') {
-          findings.unlinked.push({ ...passage(member), reason: target });
-        } else if (typeof cited !== 'string') {
-          previous = {
-            ...passage(member),
-            ...target,
-            cited,
-            range: opening && {
-              start: opening.start,
-              end: passage(member).end,
-              ids: articlesBetween(cited, opening.number, target.number),
-            },
-            todaysEquivalent: isTodaysEquivalent(line.text, reference),
-          };
-          findings.citations.push(previous);
-        }
-      }
-      context.earlier.push({ reference, cited });
+function resolveMembers(
+  reference: Reference,
+  cited: Document,
+  context: Context,
+  place: (span: Span) => Passage,
+): Finding[] {
+  const todaysEquivalent = isTodaysEquivalent(context.line, reference);
+  const findings: Finding[] = [];
+  for (const member of reference.members) {
+    const passage = place(member);
+    const target = resolveLocator(member.locator, cited, context);
+    if (typeof target === 'string') {
+      findings.push({ ...passage, reason: target });
+      continue;
     }
+    const citation: Citation = { ...passage, ...target, cited, todaysEquivalent };
+    const opening = findings.at(-1);
+    if (member.closesRange && opening && 'toId' in opening) {
+      const ids = articlesBetween(cited, opening.number, target.number);
+      citation.range = { start: opening.start, end: passage.end, ids };
+    }
+    findings.push(citation);
   }
   return findings;
+}
+
+function readRow(document: Document, names: Names, row: Row, lang: Language): Finding[] {
+  const text = (lang === 'zh' ? row.textZh : row.textEn) ?? '';
+  return splitLines(text).flatMap(({ text: line, start: offset }) => {
+    const context: Context = { document, row, names, line, earlier: [] };
+    const place = ({ start, end }: Span): Passage => ({
+      articleId: row.id,
+      lang,
+      start: offset + start,
+      end: offset + end,
+    });
+    const references =
+      lang === 'zh' ? findChineseReferences(line, [...names.keys()]) : findEnglishReferences(line);
+
+    return references.flatMap((reference) => {
+      const cited = resolveSource(reference, context);
+      const findings =
+        typeof cited === 'string'
+          ? reference.members.map((member) => ({ ...place(member), reason: cited }))
+          : resolveMembers(reference, cited, context, place);
+      context.earlier.push({ reference, cited });
+      return findings;
+    });
+  });
 }
 
 /** Finds and resolves every reference in a document, in both languages. */
 export function readCitations(document: Document, library: Library): Findings {
   const names = namesIn(document, library);
   const findings = document.rows.flatMap((row) => [
-    readRow(document, names, row, 'zh'),
-    readRow(document, names, row, 'en'),
+    ...readRow(document, names, row, 'zh'),
+    ...readRow(document, names, row, 'en'),
   ]);
   return {
-    citations: findings.flatMap(({ citations }) => citations),
-    unlinked: findings.flatMap(({ unlinked }) => unlinked),
+    citations: findings.filter((finding) => 'toId' in finding),
+    unlinked: findings.filter((finding) => 'reason' in finding),
   };
 }

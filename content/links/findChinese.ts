@@ -22,9 +22,14 @@ const NUMBERED_STEP = new RegExp(
 // The titles of interpretations name Books too: …《民法典》合同编通则若干问题的解释.
 const TITLED_STEP =
   /(?:(总则|物权|合同|人格权|婚姻家庭|继承|侵权责任)编|(通则))(?!(?:通则)?(?:若干问题)?的?(?:司法)?解释)/y;
-const RELATIVE_STEP = new RegExp(`[前该]${ARTICLE_WORD}|本[编章]`, 'y');
+// 条 is also a measure word (该条道路, 民法典1260条), so some uses need the next words to tell.
+const AS_A_PROVISION = '第|[的之所]?规定|所称|中的|关于|同时|明确';
+const RELATIVE_STEP = new RegExp(`前${ARTICLE_WORD}|该条(?=${AS_A_PROVISION})|本[编章]`, 'y');
+const FOLLOWS_A_PROVISION = new RegExp(AS_A_PROVISION, 'y');
 const NEXT_MEMBER = new RegExp(SEPARATOR, 'y');
-const CLOSES_RANGE = new RegExp(RANGE_WORD);
+/** Items of one paragraph may each take a noun: 第一项规定的财产或者第五项规定的建筑物. */
+const NEXT_ITEM = new RegExp(`规定的[^，。；条款]{1,8}?(?:或者|和)(?=第${NUMBER}项)`, 'y');
+const CLOSES_RANGE = new RegExp(`^(?:${RANGE_WORD})$`);
 
 /** One number and its unit, such as 第三款, or a word that stands for them, such as 前条. */
 interface Step extends Span {
@@ -97,8 +102,9 @@ function locatorOf(path: Step[]): Locator {
 function nextInList(line: string, path: Step[]): { step: Step; separator: string } | undefined {
   const last = path.at(-1);
   if (!last) return undefined;
+  const nextItem = last.unit === '项' ? matchAt(NEXT_ITEM, line, last.end) : null;
   // An article may follow its chapter directly: 第六章第一百四十三条.
-  const separator = matchAt(NEXT_MEMBER, line, last.end)?.[0] ?? '';
+  const separator = (nextItem ?? matchAt(NEXT_MEMBER, line, last.end))?.[0] ?? '';
   const step = stepAt(line, last.end + separator.length);
   if (!step || step.relative) return undefined;
 
@@ -129,8 +135,10 @@ function referenceAt(line: string, index: number, names: string[]): Reference | 
   const { source, start } = first.relative
     ? { source: relativeSource, start: index }
     : sourceBefore(line.slice(0, index), names);
-  // Without 第, 条 is a measure word (鳗鱼苗40263条) unless a title stands right before it.
-  if (!first.ordinal && !first.relative && source.type !== 'named') return undefined;
+  if (!first.ordinal && !first.relative) {
+    const isCited = first.title ?? matchAt(FOLLOWS_A_PROVISION, line, first.end);
+    if (source.type !== 'named' || !isCited) return undefined;
+  }
 
   const [head, ...rest] = membersFrom(line, first);
   if (!head) return undefined;

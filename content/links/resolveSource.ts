@@ -1,31 +1,16 @@
 import { decidedBefore, isTodaysEquivalent } from './caseFacts';
+import type { Context, Reason } from './context';
 import { namesOurEdition } from './edition';
 import type { Document } from './library';
-import { lookUpName, type Names } from './names';
+import { lookUpName } from './names';
 import type { Reference, Source } from './reference';
-
-/** Why a reference stays plain text. */
-export type Reason =
-  | 'a text that the library does not hold'
-  | 'another edition'
-  | 'no text is named'
-  | 'the words of another text'
-  | 'no such provision'
-  | 'the text that it stands in';
-
-/** Where a reference stands. */
-export interface Context {
-  document: Document;
-  names: Names;
-  line: string;
-  /** The references before it in the line, each with what its source came to. */
-  earlier: { reference: Reference; cited: Document | Reason }[];
-}
 
 /** All that may part two references to one text: 民法典第五条规定：“……”第六条规定. */
 const ONLY_A_QUOTATION = /^(?:的?规定|所称)?[：，]?“[^“”]*”[、，；。和及]?$/;
 /** Another text may be named here, which 该法 would then mean. 法院 and 依法 name none. */
 const MAY_NAME_A_TEXT = /《|(?<![依合违非无不方])法(?![院律人定庭])|解释|条例/;
+/** A clause such as 第6.1条, which is no reference, and which 该条 would then mean. */
+const NUMBERED_CLAUSE = /\d条/;
 
 function isCalled(document: Document, word: string | undefined): boolean {
   if (word === undefined) return true;
@@ -83,11 +68,10 @@ function resolveAforesaid(
 ): Document | Reason {
   const last = earlier.at(-1);
   if (!last) return 'no text is named';
-  if (typeof last.cited === 'string' || word === undefined) return last.cited;
+  if (typeof last.cited === 'string') return last.cited;
   const between = line.slice(last.reference.end, reference.start);
-  return isCalled(last.cited, word) && !MAY_NAME_A_TEXT.test(between)
-    ? last.cited
-    : 'no text is named';
+  const rival = word === undefined ? NUMBERED_CLAUSE : MAY_NAME_A_TEXT;
+  return isCalled(last.cited, word) && !rival.test(between) ? last.cited : 'no text is named';
 }
 
 /** The document that a reference cites, or why there is none to link to. */
