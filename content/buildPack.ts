@@ -4,6 +4,7 @@ import { createTables } from './pack/createTables';
 import { insertDocument } from './pack/insertDocument';
 import type { ParsedDocument } from './pack/types';
 import { readLibrary, type LibraryOptions } from './readLibrary';
+import { writeSearchIndex } from './search/writeSearchIndex';
 import { writeAtomically } from './writeAtomically';
 
 const META = { content_version: '1', law_as_of: '2026-05-16' };
@@ -30,6 +31,7 @@ export async function buildPack({ output, ...options }: BuildOptions): Promise<v
       db.exec('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
       writeTexts(db, library);
       writeLinks(db, options.onProgress);
+      writeSearchIndex(db);
       db.exec('VACUUM');
     } finally {
       db.close();

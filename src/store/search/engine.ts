@@ -1,0 +1,84 @@
+import type { Sql } from '../db/sql';
+import { cleanQuery, foldText, simplify } from '../law/fold';
+import type { HitPattern } from '../law/hits';
+import { queryProblem, type QueryProblem } from '../law/terms';
+import { readCatalogue } from './catalogue';
+import { findTerms, type FoundQuery } from './findTerms';
+import { readIndexMeta, type IndexMeta } from './indexMeta';
+import { lookUp } from './lookUp';
+import { rank } from './ranking';
+import { readRows } from './readRows';
+import type { SearchEngine } from './types';
+
+export type { SearchEngine };
+
+export const MAX_MATCHES = 200;
+export const PAGE_SIZE = 20;
+
+/** Loads on first use, and again after a failure. */
+function lazily<Value>(load: () => Promise<Value>): () => Promise<Value> {
+  let loading: Promise<Value> | undefined;
+  return () =>
+    (loading ??= load().catch((error: unknown) => {
+      loading = undefined;
+      throw error;
+    }));
+}
+
+interface Search {
+  meta: IndexMeta;
+  found: FoundQuery;
+  pattern: HitPattern;
+}
+
+export function openSearch(pack: Sql): SearchEngine {
+  const indexMeta = lazily(() => readIndexMeta(pack));
+  const catalogue = lazily(() => readCatalogue(pack));
+
+  async function begin(typed: string): Promise<Search | QueryProblem> {
+    const query = foldText(cleanQuery(typed));
+    const problem = queryProblem(query);
+    if (problem) return problem;
+    const meta = await indexMeta();
+    const found = await findTerms(pack, meta.alphabet, simplify(query, meta));
+    return { meta, found, pattern: { terms: found.terms.map(({ term }) => term) } };
+  }
+
+  return {
+    async search(query, filter) {
+      const search = await begin(query);
+      if (typeof search === 'string') return { status: search };
+      const { meta, found, pattern } = search;
+      const ranking = rank(found, meta.typeEnds, filter, MAX_MATCHES);
+      const firstPage = ranking.matches.slice(0, PAGE_SIZE);
+      const rows = await readRows(pack, meta.alphabet, pattern, firstPage);
+      return { status: 'done', ...ranking, rows };
+    },
+
+    async rows(query, positions) {
+      const search = await begin(query);
+      if (typeof search === 'string') return [];
+      return readRows(pack, search.meta.alphabet, search.pattern, positions);
+    },
+
+    async matching(query, filter) {
+      const search = await begin(query);
+      if (typeof search === 'string') return { ids: [], pattern: { terms: [] } };
+      const { matches } = rank(search.found, search.meta.typeEnds, filter, Infinity);
+      const rows = await pack.all<{ id: string }>(
+        'SELECT id FROM article WHERE position IN (SELECT value FROM json_each(?)) ORDER BY position',
+        [JSON.stringify(matches)],
+      );
+      return { ids: rows.map((row) => row.id), pattern: search.pattern };
+    },
+
+    async lookUp(query) {
+      const typed = cleanQuery(query);
+      const folded = foldText(typed);
+      const problem = queryProblem(folded);
+      // One digit is too short to search for, but it is an article's number.
+      if (problem === 'empty' || problem === 'too-long') return { kind: 'none' };
+      return lookUp(pack, catalogue, { typed, folded: simplify(folded, await indexMeta()) });
+    },
+  };
+}
