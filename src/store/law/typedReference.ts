@@ -14,7 +14,7 @@ export interface TypedReference {
 
 const NUMERAL = `(\\d+|[${NUMERAL_CHARACTERS}]+)`;
 const PROVISION = new RegExp(
-  `^(第|(?:articles?|arts?|sections?|sec)\\.?|§+)? ?${NUMERAL} ?(条)?(.*)$`,
+  `^(?:(第|(?:articles?|arts?|sections?|sec)\\.?|§+) ?)?${NUMERAL}( ?条)?(.*)$`,
 );
 
 /** Each captures a paragraph, then an item. */
