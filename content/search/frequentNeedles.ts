@@ -1,9 +1,10 @@
-import type { HitCounts } from '../../src/store/search/postings';
-
 /** A needle in this many lines gets a stored list, which bounds the work left for query time. */
 const MIN_LINES = 64;
 /** Longer needles have bigrams enough to find few lines but their own. */
 const MAX_LENGTH = 24;
+
+/** Hits by article position. */
+type HitCounts = Map<number, number>;
 
 export interface EncodedLine {
   position: number;

@@ -8,9 +8,9 @@ import {
   encodeText,
   INITIAL_DIGITS,
   markWordStarts,
-  unitsOf,
+  tokensOf,
 } from '../../src/store/search/needles';
-import { encodeRanked, MAX_STORED_NUMBER, type TypeEnds } from '../../src/store/search/postings';
+import { encodeRanked, RANKED_MARK, type TypeEnds } from '../../src/store/search/postings';
 import { ContentError } from '../ContentError';
 import { findFrequentNeedles, type EncodedLine } from './frequentNeedles';
 import { namesOf, readSearchableRows, type SearchableRow } from './searchableRows';
@@ -46,8 +46,8 @@ function typeEndsOf(rows: SearchableRow[]): TypeEnds {
     const type = DOCUMENT_TYPES.indexOf(documentType);
     if (ends[type] !== ends.at(-1)) throw new ContentError(`${id} stands after a later type.`);
     ends.fill(position, type);
-    if (position > MAX_STORED_NUMBER) {
-      throw new ContentError(`The search index holds at most ${MAX_STORED_NUMBER} rows.`);
+    if (position >= RANKED_MARK) {
+      throw new ContentError(`The search index holds at most ${RANKED_MARK - 1} rows.`);
     }
   }
   return ends;
@@ -61,12 +61,6 @@ function alphabetOf(lines: FoldedLine[]): string[] {
     }
   }
   return [...counts].sort(([, a], [, b]) => b - a).map(([char]) => char);
-}
-
-/** A bigram at each unit, and the last unit alone: a prefix query then finds any single unit. */
-function tokensOf(folded: string, alphabet: string): string {
-  const units = unitsOf(folded, alphabet);
-  return units.map((unit, at) => unit + (units[at + 1] ?? '')).join(' ');
 }
 
 function writeLines(db: DatabaseSync, lines: FoldedLine[], alphabet: string): EncodedLine[] {

@@ -1,16 +1,11 @@
 import type { Sql } from '../db/sql';
 import { splitTerms } from '../law/terms';
-import { candidateQuery, encodeText, needlesOf } from './needles';
-import { walkVerified } from './postings';
-
-/** One needle's posting list: stored if the needle is frequent, and otherwise made on the spot. */
-export interface PostingList {
-  ranked: string | null;
-  verified: string | null;
-}
+import { AFTER_EVERY_CODE, candidateQuery, encodeText, needlesOf } from './needles';
+import { hasHits, type PostingList } from './postings';
 
 export interface FoundTerm {
   term: string;
+  /** One for each of its needles. */
   lists: PostingList[];
 }
 
@@ -20,27 +15,15 @@ export interface FoundQuery {
   named: number[];
 }
 
-// The first stored needle from ours on serves it too, if it starts with ours: see schema.sql.
-const FIND_NEEDLES = `
-  WITH probe AS MATERIALIZED (
-    SELECT value ->> 0 AS needle, value ->> 1 AS candidates,
-      (SELECT iif(instr(needle, value ->> 0) = 1, list_id, NULL) FROM search_frequent
-       WHERE needle >= value ->> 0 ORDER BY needle LIMIT 1) AS list_id
-    FROM json_each(?))
-  SELECT (SELECT ranked FROM search_list WHERE id = list_id) AS ranked,
-    CASE WHEN list_id IS NULL THEN
-      (SELECT group_concat(char(position, 1 +
-         (octet_length(text) - octet_length(replace(text, needle, ''))) / octet_length(needle)), '')
-       FROM search_gram(candidates) JOIN search_line ON id = search_gram.rowid)
-    END AS verified,
-    (SELECT positions FROM search_name WHERE name = ?) AS named
-  FROM probe`;
-
-function occurs({ lists }: FoundTerm): boolean {
-  let found = lists.some((list) => list.ranked !== null);
-  for (const list of lists) walkVerified(list.verified ?? '', () => (found = true));
-  return found;
-}
+// A frequent needle is served by the first stored one that starts with it: see schema.sql. Any
+// other is counted in the lines that have its bigrams, which coalesce() reads only if it must.
+const NEEDLE_LIST = `coalesce(
+  (SELECT ranked FROM search_frequent JOIN search_list ON id = list_id
+   WHERE needle BETWEEN ? AND ? ORDER BY needle),
+  (SELECT group_concat(char(position,
+     1 + (octet_length(text) - octet_length(replace(text, ?, ''))) / octet_length(?)), '')
+   FROM search_gram(?) JOIN search_line ON id = search_gram.rowid),
+  '')`;
 
 async function probe(
   pack: Sql,
@@ -48,25 +31,33 @@ async function probe(
   terms: string[],
   query: string,
 ): Promise<FoundQuery> {
-  const probes = terms.map((term) => {
+  const params = [encodeText(query, alphabet)];
+  let statement = 'SELECT (SELECT positions FROM search_name WHERE name = ?) AS named';
+  const columnsByTerm = terms.map((term) => {
     const candidates = candidateQuery(term, alphabet);
-    return needlesOf(term, alphabet).map((needle) => [needle, candidates]);
+    return needlesOf(term, alphabet).map((needle) => {
+      const column = `list${params.length}`;
+      statement += `, ${NEEDLE_LIST} AS ${column}`;
+      params.push(needle, needle + AFTER_EVERY_CODE, needle, needle, candidates);
+      return column;
+    });
   });
-  const rows = await pack.all<PostingList & { named: string | null }>(FIND_NEEDLES, [
-    JSON.stringify(probes.flat()),
-    encodeText(query, alphabet),
-  ]);
-  const named: number[] = JSON.parse(rows[0]?.named ?? '[]');
+  const [row = {}] = await pack.all<Record<string, string | null>>(statement, params);
   return {
-    terms: terms.map((term, at) => ({ term, lists: rows.splice(0, probes[at]?.length) })),
-    named,
+    terms: terms.map((term, at) => ({
+      term,
+      lists: columnsByTerm[at]?.map((column) => row[column] ?? '') ?? [],
+    })),
+    named: JSON.parse(row.named ?? '[]'),
   };
 }
 
 /** Settles the terms of a folded query and fetches their lists: one statement, or two. */
 export async function findTerms(pack: Sql, alphabet: string, query: string): Promise<FoundQuery> {
   const found = await probe(pack, alphabet, splitTerms(query), query);
-  const absent = found.terms.filter((term) => term.term.includes(' ') && !occurs(term));
+  const absent = found.terms.filter(
+    ({ term, lists }) => term.includes(' ') && !lists.some(hasHits),
+  );
   if (absent.length === 0) return found;
 
   const kept = found.terms.filter((term) => !absent.includes(term));

@@ -1,10 +1,12 @@
 // How text is written in the index. The builder and the engine must agree on all of it.
+import { hasChinese } from '../law/fold';
 import { mustStartWord } from '../law/terms';
 
 /** A word's first digit is written as one of these, as its first letter is written as a capital. */
 export const INITIAL_DIGITS = '０１２３４５６７８９';
 
 const FIRST_CODE = 0x80;
+export const AFTER_EVERY_CODE = '\ud7ff';
 const NOT_KEPT = /[\ud800-\udbff][\udc00-\udfff]|[^a-zA-Z0-9 ]/g;
 
 /**
@@ -29,27 +31,46 @@ export function encodeText(text: string, alphabet: string): string {
   );
 }
 
-/** The strings of the index that a term stands for: two if it may begin inside a word or not. */
-export function needlesOf(term: string, alphabet: string): string[] {
+/** How a term can stand in marked text: in two ways if it may begin inside a word. */
+export function markedForms(term: string): string[] {
   const marked = markWordStarts(term);
-  const forms =
-    /^[a-z0-9]/.test(term) && !mustStartWord(term)
-      ? [marked, term.charAt(0) + marked.slice(1)]
-      : [marked];
-  return forms.map((form) => encodeText(form, alphabet));
+  const mayBeInsideWord = /^[a-z0-9]/.test(term) && !mustStartWord(term);
+  return mayBeInsideWord ? [marked, term.charAt(0) + marked.slice(1)] : [marked];
+}
+
+/** The strings to look for in the index's lines. */
+export function needlesOf(term: string, alphabet: string): string[] {
+  return markedForms(term).map((form) => encodeText(form, alphabet));
 }
 
 /** What is indexed as one: a run of letters, or any other character but a space. */
-export function unitsOf(folded: string, alphabet: string): string[] {
+function unitsOf(folded: string, alphabet: string): string[] {
   return encodeText(folded, alphabet).match(/[a-z]+|[^ ]/g) ?? [];
+}
+
+/**
+ * A line's FTS5 tokens: the bigram at each unit, and the last unit as a unigram. A prefix query
+ * finds any unit alone, so the other unigrams need no entries of their own.
+ */
+export function tokensOf(folded: string, alphabet: string): string {
+  const units = unitsOf(folded, alphabet);
+  const tokens = units.map((unit, at) => unit + (units[at + 1] ?? ''));
+  if (hasChinese(folded)) {
+    // The last letter of each word starts a bigram too, for a term such as p软件.
+    units.forEach((unit, at) => tokens.push(unit.slice(-1) + (units[at + 1] ?? '')));
+  }
+  return [...new Set(tokens)].join(' ');
 }
 
 const MAX_TOKENS = 6;
 
 /** An FTS5 query that finds every line that holds a term, and few others. */
 export function candidateQuery(term: string, alphabet: string): string {
-  // The letters that open a Chinese term may be the end of a longer word.
-  const units = unitsOf(mustStartWord(term) ? term : term.replace(/^[a-z]+/, ''), alphabet);
+  // The letters that open a Chinese term may end a longer word, so only the last of them is known.
+  const units = unitsOf(
+    mustStartWord(term) ? term : term.replace(/^[a-z]+(?=[a-z])/, ''),
+    alphabet,
+  );
   const prefixMark = /[a-z]$/.test(term) ? '*' : '';
   if (units.length === 1) return `${units[0]}*`;
 

@@ -1,13 +1,14 @@
 import { DOCUMENT_TYPES } from '../law/types';
-import type { FoundQuery, FoundTerm } from './findTerms';
+import type { FoundQuery } from './findTerms';
 import {
+  bestOfRanked,
   countByType,
-  MAX_STORED_NUMBER,
+  intersect,
+  isRanked,
   rankedCounts,
-  walkRanked,
-  walkVerified,
-  type HitCounts,
+  typeAt,
   type PositionRange,
+  type PostingList,
   type TypeEnds,
 } from './postings';
 import type { SearchCounts, SearchFilter } from './types';
@@ -24,63 +25,40 @@ interface MatchSet {
   best(range: PositionRange, limit: number): number[];
 }
 
-const POSITIONS = MAX_STORED_NUMBER + 1;
+const POSITIONS = 2 ** 16;
 const MAX_HITS = 2 ** 24;
 
-function listLength({ lists }: FoundTerm): number {
-  return lists.reduce((sum, list) => sum + (list.ranked ?? list.verified ?? '').length, 0);
-}
-
-/** The summed hits of the articles that hold every term. */
-function intersect(terms: FoundTerm[]): HitCounts {
-  let soFar: HitCounts | undefined;
-  for (const { lists } of [...terms].sort((a, b) => listLength(a) - listLength(b))) {
-    const earlier = soFar;
-    const next: HitCounts = new Map();
-    const add = (position: number, hits: number): true => {
-      const before = earlier ? earlier.get(position) : 0;
-      if (before !== undefined) next.set(position, (next.get(position) ?? before) + hits);
-      return true;
-    };
-    for (const { ranked, verified } of lists) {
-      if (ranked) walkRanked(ranked, add);
-      else if (verified) walkVerified(verified, add);
-    }
-    soFar = next;
-    if (next.size === 0) break;
-  }
-  return soFar ?? new Map();
-}
-
 /** One frequent needle: its stored list is the answer, and is read only as far as needed. */
-function storedMatches(ranked: string): MatchSet {
+function storedMatches(list: PostingList): MatchSet {
   return {
-    countsByType: rankedCounts(ranked),
-    best({ first, last }, limit) {
-      const best: number[] = [];
-      walkRanked(
-        ranked,
-        (position) => position < first || position > last || best.push(position) < limit,
-      );
-      return best;
-    },
+    countsByType: rankedCounts(list),
+    best: (range, limit) => bestOfRanked(list, range, limit),
   };
 }
 
 function computedMatches({ terms, named }: FoundQuery, typeEnds: TypeEnds): MatchSet {
-  const hitCounts = intersect(terms);
-  const tierOf = (position: number): number =>
-    named.includes(position) ? typeEnds.findIndex((end) => position <= end) : typeEnds.length;
+  const lists = terms.map((term) => term.lists);
+  const { positions, hits } = intersect(lists, Math.max(...typeEnds));
+  // A bonus that outweighs any hits, and is greater for an earlier type.
+  for (const position of named) {
+    (hits[position] as number) += MAX_HITS * (typeEnds.length - typeAt(position, typeEnds));
+  }
   return {
-    countsByType: countByType(hitCounts.keys(), typeEnds),
+    countsByType: countByType(positions, typeEnds),
     best({ first, last }, limit) {
-      // Each sort key is one number, so that the engine's own sort needs no comparator.
-      const keys: number[] = [];
-      hitCounts.forEach((hits, position) => {
-        if (position < first || position > last) return;
-        keys.push(((tierOf(position) + 1) * MAX_HITS - hits) * POSITIONS + position);
-      });
-      return Array.from(new Float64Array(keys).sort().subarray(0, limit), (key) => key % POSITIONS);
+      // Each sort key is one number, so that the sort needs no comparator.
+      const keys = new Float64Array(positions.length);
+      let size = 0;
+      for (const position of positions) {
+        if (position < first || position > last) continue;
+        keys[size++] = position - (hits[position] as number) * POSITIONS;
+      }
+      const sorted = keys.subarray(0, size).sort();
+      const best: number[] = [];
+      for (let at = 0; at < size && at < limit; at++) {
+        best.push((sorted[at] as number) & (POSITIONS - 1));
+      }
+      return best;
     },
   };
 }
@@ -100,8 +78,8 @@ export function rank(
 ): Ranking {
   const [only, ...others] = found.terms.flatMap((term) => term.lists);
   const set =
-    only?.ranked && others.length === 0 && found.named.length === 0
-      ? storedMatches(only.ranked)
+    only && isRanked(only) && others.length === 0 && found.named.length === 0
+      ? storedMatches(only)
       : computedMatches(found, typeEnds);
 
   const counts = { all: 0 } as SearchCounts;

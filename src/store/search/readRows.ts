@@ -4,7 +4,7 @@ import type { HitPattern } from '../law/hits';
 import { LABEL_COLUMNS } from './articleLabel';
 import { FIELDS } from './indexMeta';
 import { needlesOf } from './needles';
-import { toResultRow, type RowSource } from './resultRow';
+import { toResultRow, type RowSource, type SnippetSource } from './resultRow';
 import type { ResultRow } from './types';
 
 // Only the line with the first hit leaves SQLite: a case's section can be thousands of characters.
@@ -30,10 +30,10 @@ export async function readRows(
 ): Promise<ResultRow[]> {
   if (positions.length === 0) return [];
   const needles = pattern.terms.flatMap((term) => needlesOf(term, alphabet));
-  const sources = await pack.all<RowSource>(selectRows(needles.length), [
+  const sources = await pack.all<RowSource & SnippetSource>(selectRows(needles.length), [
     JSON.stringify(positions),
     ...needles,
     pattern.terms.some(hasChinese) ? FIELDS.textZh : FIELDS.textEn,
   ]);
-  return sources.map((source) => toResultRow(source, pattern));
+  return sources.map((source) => toResultRow(source, source, pattern));
 }

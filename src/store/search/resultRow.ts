@@ -7,7 +7,10 @@ export interface RowSource extends ArticleLabel {
   /** One a line, as are `titles`. */
   aliases: string | null;
   titles: string | null;
-  /** The first line of the text that has a hit, or else its first line. */
+}
+
+/** The first line of a text that has a hit, or else its first line. */
+export interface SnippetSource {
   line: string;
   lang: Language;
 }
@@ -25,7 +28,11 @@ function bestName(names: string, pattern: HitPattern): MarkedText | undefined {
   return best;
 }
 
-export function toResultRow(source: RowSource, pattern: HitPattern): ResultRow {
+export function toResultRow(
+  source: RowSource,
+  { line, lang }: SnippetSource,
+  pattern: HitPattern,
+): ResultRow {
   const { heading, headingEn, aliases, titles } = source;
   const row: ResultRow = {
     id: source.id,
@@ -38,7 +45,7 @@ export function toResultRow(source: RowSource, pattern: HitPattern): ResultRow {
     headingEn,
     headingHits: heading ? findHits(heading, pattern) : [],
     headingEnHits: headingEn ? findHits(headingEn, pattern) : [],
-    snippet: makeSnippet(source.line, source.lang, pattern),
+    snippet: makeSnippet(line, lang, pattern),
   };
   const matchedAlias = aliases && bestName(aliases, pattern);
   if (matchedAlias) row.matchedAlias = matchedAlias;

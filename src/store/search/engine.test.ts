@@ -1,0 +1,172 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { DatabaseSync } from 'node:sqlite';
+import { buildPack } from '../../../content/buildPack';
+import { PACK_FILE } from '../../../content/paths';
+import { nodeSql } from '../db/host.node';
+import { findHits } from '../law/hits';
+import { openSearch } from './engine';
+
+const open = (file) => nodeSql(new DatabaseSync(file, { readOnly: true }));
+const marked = ({ text, hits }) => hits.map(({ start, end }) => text.slice(start, end));
+
+describe('the official text of the Code', () => {
+  const directory = mkdtempSync(path.join(os.tmpdir(), 'search-'));
+  let engine;
+  beforeAll(async () => {
+    const output = path.join(directory, 'pack.sqlite');
+    await buildPack({ output, headings: false });
+    engine = openSearch(open(output));
+  }, 120_000);
+  afterAll(() => rmSync(directory, { recursive: true, force: true }));
+
+  const HABITATION = [366, 367, 368, 369, 370, 371, 945];
+
+  test.each([
+    ['居住权', HABITATION],
+    ['居住權', HABITATION],
+    ['right of habitation', HABITATION],
+    ['ＲＩＧＨＴ  of\u00a0Habit', HABITATION],
+    ['酒', [1190]],
+    ['定金', [545, 586, 587, 588]],
+    ['定金 违约金', [588]],
+    ['定金\u3000违约金', [588]],
+    ['姓名称', []],
+    ['1月1日', [1260]],
+    ['表见代理', []],
+  ])('%s is in %j', async (query, numbers) => {
+    const { ids } = await engine.matching(query, 'code');
+    expect(ids).toEqual(numbers.map((number) => `cc-2020:${number}`));
+  });
+
+  test.each([
+    ['权', 594],
+    ['所有权人', 8],
+    ['的，应当', 192],
+    ['的,应当', 192],
+    ['合同', 269],
+    ['rent', 17],
+    ["Debtor's", 16],
+    ['debtor’s', 16],
+  ])('%s is in %i articles', async (query, count) => {
+    const { counts, matches, rows } = await engine.search(query, 'code');
+    expect(counts.code).toBe(count);
+    expect(matches).toHaveLength(Math.min(count, 200));
+    expect(rows).toHaveLength(Math.min(count, 20));
+    expect((await engine.matching(query, 'code')).ids).toHaveLength(count);
+  });
+});
+
+describe('the whole pack', () => {
+  const pack = open(PACK_FILE);
+  const engine = openSearch(pack);
+
+  test.each([
+    '"合同',
+    '合*',
+    '10%',
+    'a_b',
+    'NEAR(',
+    '<b>',
+    'tokens:合同',
+    "合同'; --",
+    '合\\',
+    '[a-z]+',
+    '合同\ud83d',
+    '合同 😀',
+  ])('%j is plain text', async (query) => {
+    const { status, rows } = await engine.search(query, 'all');
+    expect(status).toBe('done');
+    const literal = query.toLowerCase();
+    for (const { snippet } of rows) {
+      expect(marked(snippet)[0].normalize('NFKC').replace(/[“”]/, '"')).toBe(literal);
+    }
+  });
+
+  test('takes OR for a word', async () => {
+    const { pattern } = await engine.matching('a OR b', 'all');
+    expect(pattern.terms.join(' ')).toBe('a or b');
+  });
+
+  test.each([
+    ['', 'empty'],
+    [' \u3000\u200b\n', 'empty'],
+    ['a', 'too-short'],
+    ['5', 'too-short'],
+    ['，', 'too-short'],
+    ['👨‍👩‍👧', 'too-short'],
+    ['a b', 'done'],
+    ['合同 a', 'done'],
+    ['的'.repeat(200), 'done'],
+    ['𠮷'.repeat(200), 'done'],
+    [
+      Array.from({ length: 66 }, (_, at) => `a${String.fromCharCode(0x4e00 + at)}`).join(' '),
+      'done',
+    ],
+    ['的'.repeat(201), 'too-long'],
+  ])('%j is %s', async (query, status) => {
+    expect((await engine.search(query, 'all')).status).toBe(status);
+  });
+
+  test.each([
+    ['表见代理', 172],
+    ['表見代理', 172],
+    ['Apparent Agency', 172],
+    ['情势变更', 533],
+    ['不安抗辩权', 527],
+    ['离婚冷静期', 1077],
+    ['高空抛物', 1254],
+  ])('%s leads with article %i', async (query, number) => {
+    const [first] = (await engine.search(query, 'auto')).rows;
+    expect(first.id).toBe(`cc-2020:${number}`);
+    const nameHits = [...first.headingHits, ...first.headingEnHits];
+    expect(nameHits.length > 0 || first.matchedAlias !== undefined).toBe(true);
+  });
+
+  test('finds a case or a knowledge point by its title', async () => {
+    const { filter, rows } = await engine.search('徐欣诉招商银行', 'auto');
+    expect([filter, rows[0].id]).toEqual(['all', 'guiding-169:s0']);
+    expect(marked(rows[0].matchedTitle)).toEqual(['徐欣诉招商银行']);
+    expect((await engine.search('lien', 'knowledge')).rows[0].id).toBe('kp-lien:s1');
+  });
+
+  test.each([
+    ['当事人', 'code'],
+    ['彩礼', 'all'],
+    ['没有这样的词语', 'all'],
+    ['留置权', 'all'],
+  ])('starts %s on the filter %s', async (query, filter) => {
+    expect((await engine.search(query, 'auto')).filter).toBe(filter);
+  });
+
+  test('keeps words together only where the texts do', async () => {
+    const terms = async (query) => (await engine.matching(query, 'all')).pattern.terms;
+    expect(await terms('good faith 合同')).toEqual(['good faith', '合同']);
+    expect(await terms('faith good faith')).toEqual(['faith', 'good']);
+  });
+
+  test('gives later pages in the order asked, as plain data', async () => {
+    const result = await engine.search('合同', 'all');
+    const backwards = await engine.rows('合同', result.matches.slice(0, 20).reverse());
+    expect(backwards.reverse()).toEqual(result.rows);
+    expect(JSON.parse(JSON.stringify(result))).toStrictEqual(result);
+    expect(await engine.rows('合同', [])).toEqual([]);
+  });
+
+  test('gives the Reader a pattern that marks the original text', async () => {
+    const { ids, pattern } = await engine.matching('居住權', 'code');
+    const [{ text }] = await pack.all('SELECT text_zh AS text FROM article WHERE id = ?', [ids[0]]);
+    const hits = findHits(text, JSON.parse(JSON.stringify(pattern)));
+    expect(new Set(marked({ text, hits }))).toEqual(new Set(['居住权']));
+  });
+
+  test('recovers after the pack failed to answer', async () => {
+    let failures = 1;
+    const flaky = openSearch({
+      all: (...call) => (failures-- > 0 ? Promise.reject(new Error('busy')) : pack.all(...call)),
+    });
+    await expect(flaky.search('合同', 'all')).rejects.toThrow('busy');
+    expect((await flaky.search('合同', 'all')).status).toBe('done');
+  });
+});
