@@ -9,6 +9,8 @@ const OPTIONAL_PARTS =
 export function nameKey(name: string): string {
   return foldText(name)
     .replace(OPTIONAL_PARTS, '')
+    .replace(/^个保法$/, '个人信息保护法')
+    .replace(/^人损(?=解释$)/, '人身损害赔偿')
     .replace(/(解释|规定)([1-9])$/, (_, kind, digit) => kind + toChineseNumeral(Number(digit)))
     .replace(/^(?:中国|我国)?民法典(?=.*(?:解释|规定).?$)|^中国(?=民法典)/, '')
     .replace(/(?:若干)?(?:解释|规定)(?=[一二三四五六七八九]?$)/, '解释');
@@ -17,6 +19,22 @@ export function nameKey(name: string): string {
 /** The key of the series that a name with an ordinal belongs to: 建工解释 for 建工解释（一）. */
 export function seriesKey(key: string): string | undefined {
   return /^(.+解释)[一二三四五六七八九]$/.exec(key)?.[1];
+}
+
+/**
+ * Whether a name may be someone's own shortening of a title, as 担保解释 is of 担保制度解释 and
+ * 土地承包法 of 农村土地承包法. That is ground to offer an article, never to open it.
+ */
+export function mayAbbreviate(name: string, titleKey: string): boolean {
+  const key = nameKey(name);
+  if (!name.includes('解释')) return /^.{3,}(?:法|条例)$/.test(key) && titleKey.endsWith(key);
+  // A subject with 法 names another law's interpretation: 担保法解释.
+  const [, subject, ordinal] = /^([^法]{2,}|(?=解释.))解释([一二三四五六七八九]?)$/.exec(key) ?? [];
+  return (
+    subject !== undefined &&
+    titleKey.includes(subject) &&
+    new RegExp(`解释${ordinal || '.?'}$`).test(titleKey)
+  );
 }
 
 const EDITION = '(?:[一二三四五六七八九1-9]|试行|\\d{4}年?(?:修正|修订)?)?';

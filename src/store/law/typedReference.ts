@@ -13,9 +13,7 @@ export interface TypedReference {
 }
 
 const NUMERAL = `(\\d+|[${NUMERAL_CHARACTERS}]+)`;
-const PROVISION = new RegExp(
-  `^(?:(第|(?:articles?|arts?|sections?|sec)\\.?|§+) ?)?${NUMERAL}( ?条)?(.*)$`,
-);
+const PROVISION = new RegExp(`^(?:(第|(?:articles?|arts?)\\.?|§+) ?)?${NUMERAL}( ?条)?(.*)$`);
 
 /** Each captures a paragraph, then an item. */
 const PINPOINT_FORMS = [
@@ -30,9 +28,9 @@ const PINPOINT_FORMS = [
 ].map((form) => new RegExp(`^${form}$`));
 
 const NAME_AFTER = /^(.*?)(?: of|,)? ((?!paragraph|para\b|item|subparagraph)[a-z][a-z' ]+)$/;
-const LEAD_IN = /^(?:根据|依照|依据|按照|参照|参见|见|see )? ?(?:我国)?/;
-const TRAILER = /(?: ?\(translation for reference only\)|[之的]?规定)$/;
-const OUTER_PUNCTUATION = /^["'【[—-]+ ?|[ .,;:!?。、…"'】\]]+$/g;
+const LEAD_IN = /^(?:根据|依照|依据|按照|参照|参见|见|see )? ?(?:我国)?(?![ \d])/;
+const TRAILER = /(?: ?\(translation for reference only\)|([条款项])[之的]?规定)$/;
+const OUTER_PUNCTUATION = /^["'【[—]+ ?|[ .,;:!?。、…"'】\]]+$/g;
 
 /** Removes the punctuation and the courtesies that surround a reference in running text. */
 export function trimReference(query: string): string {
@@ -67,7 +65,7 @@ function readAt(text: string, index: number): TypedReference | null {
   const numbers = numeralReadings(numeral);
   if (!pinpoint || numbers.length === 0) return null;
 
-  const name = nameAfter ?? text.slice(0, index).replace(/[ ,:的]+$/, '');
+  const name = nameAfter ?? text.slice(0, index).replace(/[ ,:]+$/, '');
   return { name, numbers, pinpoint, isMarked: Boolean(prefix ?? unit) };
 }
 
@@ -76,7 +74,7 @@ function readAt(text: string, index: number): TypedReference | null {
  * since 解释二十条 may be article 20, or article 10 of 解释二: the names decide.
  */
 export function readReferences(query: string): TypedReference[] {
-  const text = trimReference(query).replace(TRAILER, '').replace(OUTER_PUNCTUATION, '');
+  const text = trimReference(query).replace(TRAILER, '$1').replace(OUTER_PUNCTUATION, '');
   const readings: TypedReference[] = [];
   for (let index = 0; index < text.length; index++) {
     const splitsWord = index > 0 && /\d\d|[a-z][a-z]/.test(text.slice(index - 1, index + 1));

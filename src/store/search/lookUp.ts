@@ -1,6 +1,6 @@
 import type { Sql } from '../db/sql';
 import { articleId } from '../law/ids';
-import { looksLikeLaw, nameKey } from '../law/lawNames';
+import { looksLikeLaw, mayAbbreviate, nameKey } from '../law/lawNames';
 import { lineUnits, linesAt } from '../law/structure';
 import {
   readCaseReference,
@@ -87,6 +87,20 @@ function targetsOf({ name, numbers, pinpoint }: TypedReference, { held }: Catalo
   );
 }
 
+function guessedTargetsOf(
+  { name, numbers, pinpoint }: TypedReference,
+  { held }: Catalogue,
+): Target[] {
+  return [...held]
+    .filter(([key, { book }]) => !book && mayAbbreviate(name, key))
+    .flatMap(([, { documents }]) => documents)
+    .flatMap((text) =>
+      numbers
+        .filter((number) => number > 0 && number <= text.lastNumber)
+        .map((number) => ({ text, number, pinpoint, isCertain: false })),
+    );
+}
+
 async function lookUpTargets(pack: Sql, first: Target, all: Target[]): Promise<LookUpOutcome> {
   // A text without numbered articles is offered from its start.
   const ids = all.map(({ text, number }) =>
@@ -151,7 +165,9 @@ export async function lookUp(
   const isBareTitle = /\D[1-9]$/.test(query.folded) && !/ .$/.test(query.folded);
   if (isBareTitle && catalogue.held.has(nameKey(query.folded))) return NONE;
 
-  const targets = readings.flatMap((reading) => targetsOf(reading, catalogue));
+  const named = readings.flatMap((reading) => targetsOf(reading, catalogue));
+  const targets =
+    named.length > 0 ? named : readings.flatMap((reading) => guessedTargetsOf(reading, catalogue));
   const [first] = targets;
   return first ? lookUpTargets(pack, first, targets) : lookUpOtherLaw(readings, catalogue, query);
 }
