@@ -9,6 +9,8 @@ export const DOCUMENT_TYPES = [
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 
 export type Language = 'zh' | 'en';
+/** What the Reader shows: one language, or both aligned by paragraph. */
+export type ReadingLanguage = Language | 'both';
 
 /** A stretch of a text, in UTF-16 units; `end` is exclusive. */
 export interface Span {

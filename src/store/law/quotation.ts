@@ -1,0 +1,74 @@
+import { formatProvision } from './provisionLabel';
+import { lineUnits, splitLines } from './structure';
+import type { DocumentType, Language, Pinpoint, Span } from './types';
+
+export interface QuotedDocument {
+  type: DocumentType;
+  titleZh: string;
+  titleEn: string | null;
+  shortTitle: string;
+}
+
+export interface QuotedArticle {
+  number: number | null;
+  numberLabel: string;
+  textZh: string;
+  textEn: string | null;
+  translationNoticeEn: string | null;
+}
+
+export function textIn(lang: Language, article: Pick<QuotedArticle, 'textZh' | 'textEn'>): string {
+  return lang === 'zh' ? article.textZh : (article.textEn ?? '');
+}
+
+/** The smallest unit that holds the whole span: an item, a paragraph, or else the article. */
+function smallestUnit(article: QuotedArticle, lang: Language, span: Span): Pinpoint {
+  const lines = splitLines(textIn(lang, article));
+  const [first, ...rest] = lineUnits(article.textZh).filter((_, index) => {
+    const line = lines[index];
+    return line && line.start < span.end && line.end > span.start;
+  });
+  if (!first || rest.some((unit) => unit.paragraph !== first.paragraph)) return {};
+  return rest.every((unit) => unit.item === first.item) ? first : { paragraph: first.paragraph };
+}
+
+/** Cites an article, or the part of it that holds `span`, in the language quoted. */
+export function referenceLine(
+  source: QuotedDocument,
+  article: QuotedArticle,
+  lang: Language,
+  span?: Span,
+): string {
+  if (source.type === 'knowledge') {
+    return lang === 'zh'
+      ? `知识点“${source.titleZh}”（模型撰写，非官方，未经律师审核）`
+      : `Knowledge point “${source.titleEn}” (written by a model; unofficial and not reviewed by a lawyer)`;
+  }
+  if (source.type === 'case') {
+    return [source.shortTitle, article.numberLabel].filter(Boolean).join('，');
+  }
+
+  const title = `《${source.titleZh.replace(/《/g, '〈').replace(/》/g, '〉')}》`;
+  const { number, textZh } = article;
+  if (number === null) return title;
+  const pinpoint = span && smallestUnit(article, lang, span);
+  const provision = formatProvision(lang, { number, textZh }, pinpoint);
+  return lang === 'zh'
+    ? title + provision
+    : `${source.titleEn}, ${provision} (translation for reference only)`;
+}
+
+/** What goes to the clipboard: the text alone, then its reference line. */
+export function quotation(
+  source: QuotedDocument,
+  article: QuotedArticle,
+  lang: Language,
+  span?: Span,
+): string {
+  const lines = [
+    textIn(lang, article).slice(span?.start, span?.end),
+    referenceLine(source, article, lang, span),
+  ];
+  if (lang === 'en' && article.translationNoticeEn) lines.push(`[${article.translationNoticeEn}]`);
+  return lines.join('\n');
+}

@@ -1,0 +1,45 @@
+import { selectAsJson } from '../db/json';
+import type { Sql } from '../db/sql';
+
+/** An article, or a section of a text that has no articles. */
+export interface Article {
+  id: string;
+  divisionId: string | null;
+  number: number | null;
+  numberLabel: string;
+  labelEn: string | null;
+  heading: string | null;
+  headingEn: string | null;
+  aliases: string | null;
+  textZh: string;
+  textEn: string | null;
+  translationNoticeZh: string | null;
+  translationNoticeEn: string | null;
+}
+
+const ARTICLE_COLUMNS: Record<keyof Article, string> = {
+  id: 'id',
+  divisionId: 'toc_node_id',
+  number: 'number',
+  numberLabel: 'number_label',
+  labelEn: 'label_en',
+  heading: 'heading',
+  headingEn: 'heading_en',
+  aliases: 'aliases',
+  textZh: 'text_zh',
+  textEn: 'text_en',
+  translationNoticeZh: 'omission_zh',
+  translationNoticeEn: 'omission_en',
+};
+
+export function readDocumentArticles(pack: Sql, documentId: string): Promise<Article[]> {
+  const from = 'article WHERE document_id = ? ORDER BY position';
+  return selectAsJson<Article>(pack, ARTICLE_COLUMNS, from, [documentId]);
+}
+
+/** The articles that the pack holds among `ids`, by id. */
+export async function readArticles(pack: Sql, ids: string[]): Promise<Record<string, Article>> {
+  const from = 'article WHERE id IN (SELECT value FROM json_each(?))';
+  const articles = await selectAsJson<Article>(pack, ARTICLE_COLUMNS, from, [JSON.stringify(ids)]);
+  return Object.fromEntries(articles.map((article) => [article.id, article]));
+}

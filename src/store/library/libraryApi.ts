@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
+import { api, type Services } from '../api';
+import { useAppDispatch, useAppSelector } from '../hooks';
+import { readArticles, type Article } from './articles';
+import { readDocumentText, type DocumentText } from './documentText';
+
+const KEEP_TEXT_SECONDS = 600;
+
+export const libraryApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    documentText: build.query<DocumentText, string>({
+      query:
+        (documentId) =>
+        // Frozen at the top, so that Immer does not walk every article to freeze it.
+        async ({ pack }: Services) =>
+          Object.freeze(await readDocumentText(pack, documentId)),
+      keepUnusedDataFor: KEEP_TEXT_SECONDS,
+    }),
+    articles: build.query<Record<string, Article>, string[]>({
+      query:
+        (ids) =>
+        ({ pack }: Services) =>
+          readArticles(pack, ids),
+    }),
+  }),
+});
+
+export const { useDocumentTextQuery, useArticlesQuery } = libraryApi;
+
+/** The texts of several documents, by id. One that is still being read is undefined. */
+export function useDocumentTexts(ids: string[]): Record<string, DocumentText | undefined> {
+  const dispatch = useAppDispatch();
+  const { initiate, select } = libraryApi.endpoints.documentText;
+  useEffect(() => {
+    const subscriptions = ids.map((id) => dispatch(initiate(id)));
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [dispatch, ids, initiate]);
+  return useAppSelector(
+    (state) => Object.fromEntries(ids.map((id) => [id, select(id)(state).data])),
+    shallowEqual,
+  );
+}

@@ -1,0 +1,41 @@
+/** What the user writes on a record. A favourite has tags and no body. */
+export interface Content {
+  body: string;
+  tags: string[];
+}
+
+export const LIMITS = { body: 10_000, tags: 20, tagLength: 30 } as const;
+
+/** Counts as people do: 𠮷 is one character, though two UTF-16 units. */
+export function countCharacters(text: string): number {
+  return text.length - (text.match(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g)?.length ?? 0);
+}
+
+// A space separates tags before a hash and between Chinese words, but not in "force majeure".
+const SEPARATOR = /[,，、;；\n]|\s+(?=[#＃])|(?<=[\u3400-\u9FFF])\s+(?=[\u3400-\u9FFF])/;
+const HASH_BETWEEN_CHINESE = /(?<=[\u3400-\u9FFF])[#＃]/g;
+
+export function parseTags(typed: string): string[] {
+  const tags = typed
+    .replace(HASH_BETWEEN_CHINESE, ',')
+    .split(SEPARATOR)
+    .map((tag) => tag.replace(/^[\s#＃]+/, '').trim());
+  return [...new Set(tags.filter(Boolean))];
+}
+
+export function formatTags(tags: string[]): string {
+  return tags.join(', ');
+}
+
+export function bodyProblem(body: string): 'tooLong' | null {
+  return countCharacters(body) > LIMITS.body ? 'tooLong' : null;
+}
+
+export function tagsProblem(tags: string[]): 'tooManyTags' | 'tagTooLong' | null {
+  if (tags.length > LIMITS.tags) return 'tooManyTags';
+  return tags.some((tag) => countCharacters(tag) > LIMITS.tagLength) ? 'tagTooLong' : null;
+}
+
+export function sameContent(a: Content, b: Content): boolean {
+  return a.body === b.body && formatTags(a.tags) === formatTags(b.tags);
+}

@@ -1,0 +1,110 @@
+import { api, type Services } from '../api';
+import { tellOtherTabs } from '../db/otherTabs';
+import { askToKeepStorage } from '../db/persistence';
+import type { Sql } from '../db/sql';
+import { readArticles } from '../library/articles';
+import { listDrafts, type Draft } from './drafts';
+import { locateRecord, type RecordKind, type UserRecord, type Whereabouts } from './record';
+import {
+  addFavourite,
+  listArticleRecords,
+  listRecords,
+  listTags,
+  readRecord,
+  saveEdit,
+  setDeleted,
+  type RecordFilter,
+  type TagCount,
+} from './records';
+
+const PAGE_SIZE = 40;
+
+export type ListedRecord = UserRecord & { whereabouts: Whereabouts };
+
+async function locateAll(pack: Sql, records: UserRecord[]): Promise<ListedRecord[]> {
+  if (!records.length) return [];
+  const articles = await readArticles(
+    pack,
+    records.map((record) => record.articleId),
+  );
+  return records.map((record) => ({
+    ...record,
+    whereabouts: locateRecord(record, articles[record.articleId]),
+  }));
+}
+
+function write<Result>(work: (sql: Sql) => Promise<Result>) {
+  return async ({ userData }: Services): Promise<Result> => {
+    const result = await userData.transaction(work);
+    askToKeepStorage();
+    tellOtherTabs();
+    return result;
+  };
+}
+
+export const notesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    records: build.infiniteQuery<ListedRecord[], RecordFilter, number>({
+      infiniteQueryOptions: {
+        initialPageParam: 0,
+        getNextPageParam: (last, _, offset) =>
+          last.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
+      },
+      query:
+        ({ queryArg, pageParam }) =>
+        async ({ pack, userData }: Services) =>
+          locateAll(
+            pack,
+            await listRecords(userData, queryArg, { limit: PAGE_SIZE, offset: pageParam }),
+          ),
+      providesTags: ['Records'],
+    }),
+    tags: build.query<TagCount[], RecordKind>({
+      query:
+        (kind) =>
+        ({ userData }: Services) =>
+          listTags(userData, kind),
+      providesTags: ['Records'],
+    }),
+    articleRecords: build.query<ListedRecord[], string[]>({
+      query:
+        (articleIds) =>
+        async ({ pack, userData }: Services) =>
+          locateAll(pack, await listArticleRecords(userData, articleIds)),
+      providesTags: ['Records'],
+    }),
+    record: build.query<UserRecord | null, string>({
+      query:
+        (id) =>
+        ({ userData }: Services) =>
+          readRecord(userData, id),
+      providesTags: ['Records'],
+      // An editor must never start from a stale copy.
+      keepUnusedDataFor: 0,
+    }),
+    drafts: build.query<Draft[], undefined>({
+      query: () => listDrafts,
+      providesTags: ['Drafts'],
+    }),
+    saveEdit: build.mutation<UserRecord, Draft>({
+      query: ({ record, knownVersions }) => write((sql) => saveEdit(sql, record, knownVersions)),
+      invalidatesTags: ['Records'],
+    }),
+    addFavourite: build.mutation<null, UserRecord>({
+      query: (favourite) => write((sql) => addFavourite(sql, favourite)),
+      invalidatesTags: ['Records'],
+    }),
+    setDeleted: build.mutation<null, { id: string; deleted: boolean }>({
+      query: ({ id, deleted }) => write((sql) => setDeleted(sql, id, deleted)),
+      invalidatesTags: ['Records'],
+    }),
+  }),
+});
+
+export const {
+  useRecordsInfiniteQuery,
+  useTagsQuery,
+  useArticleRecordsQuery,
+  useRecordQuery,
+  useDraftsQuery,
+} = notesApi;

@@ -1,0 +1,75 @@
+import { createAnchor, findAnchor } from '../law/anchors';
+import { referenceLine, textIn, type QuotedArticle, type QuotedDocument } from '../law/quotation';
+import type { Language, Span } from '../law/types';
+import type { Content } from './content';
+
+export type RecordKind = 'note' | 'favourite';
+
+/** A note or a favourite. It holds enough of the law to be read after its article is gone. */
+export interface UserRecord extends Content {
+  id: string;
+  kind: RecordKind;
+  articleId: string;
+  lang: Language;
+  /** Both null where the record is on the whole article. */
+  start: number | null;
+  end: number | null;
+  quote: string;
+  prefix: string;
+  suffix: string;
+  reference: string;
+  createdAt: number;
+  updatedAt: number;
+}
+
+/** A version 4 UUID. Hermes has no `crypto`, and an id need not be secret. */
+export function newRecordId(): string {
+  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (place) =>
+    Math.floor(place === 'x' ? Math.random() * 16 : 8 + Math.random() * 4).toString(16),
+  );
+}
+
+/** Derived from the article's id, so that a whole article is a favourite once. */
+export function articleFavouriteId(articleId: string): string {
+  return `favourite:${articleId}`;
+}
+
+export function newRecord(
+  kind: RecordKind,
+  source: QuotedDocument,
+  article: QuotedArticle & { id: string },
+  lang: Language,
+  span?: Span,
+): UserRecord {
+  const text = textIn(lang, article);
+  const now = Date.now();
+  return {
+    id: kind === 'favourite' && !span ? articleFavouriteId(article.id) : newRecordId(),
+    kind,
+    articleId: article.id,
+    lang,
+    ...(span
+      ? createAnchor(text, span)
+      : { start: null, end: null, quote: text, prefix: '', suffix: '' }),
+    reference: referenceLine(source, article, lang, span),
+    body: '',
+    tags: [],
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export type Whereabouts =
+  { state: 'found'; span: Span | null } | { state: 'text-changed' | 'article-gone'; span: null };
+
+/** Looks for a record's words in today's pack. A record on a whole article has no span. */
+export function locateRecord(record: UserRecord, article: QuotedArticle | undefined): Whereabouts {
+  if (!article) return { state: 'article-gone', span: null };
+  const text = textIn(record.lang, article);
+  const { start, end } = record;
+  if (start === null || end === null) {
+    return { state: text === record.quote ? 'found' : 'text-changed', span: null };
+  }
+  const span = findAnchor(text, { ...record, start, end });
+  return span ? { state: 'found', span } : { state: 'text-changed', span: null };
+}

@@ -1,0 +1,19 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { defaultSettings, type Settings } from './settings';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: defaultSettings,
+  reducers: {
+    settingsChanged(state, { payload }: PayloadAction<Partial<Settings>>) {
+      Object.assign(state, payload);
+    },
+  },
+  selectors: {
+    selectSettings: (settings) => settings,
+    selectReadingLanguage: (settings) => settings.readingLanguage,
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+export const { selectSettings, selectReadingLanguage } = settingsSlice.selectors;

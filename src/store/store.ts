@@ -1,0 +1,40 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { api, type Services } from './api';
+import { librarySlice } from './library/librarySlice';
+import { searchSlice } from './search/searchSlice';
+import { settingsSlice } from './settings/settingsSlice';
+import { storageSlice } from './settings/storageSlice';
+
+const reducer = combineSlices(api, librarySlice, searchSlice, settingsSlice, storageSlice);
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
+
+export function createStore(services: Services): AppStore {
+  return configureStore({
+    reducer,
+    middleware: (defaults) =>
+      // The development checks would walk the whole Code after every action.
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+    // By default a query's result waits for the next frame before any screen hears of it.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+  });
+}
