@@ -1,0 +1,17 @@
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import type { ReactElement } from 'react';
+import { useColors } from '../theme/theme';
+import type { Tone } from './Text';
+
+export type IconName = IoniconsIconName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({ name, size = 20, tone = 'muted' }: Props): ReactElement {
+  return <Ionicons name={name} size={size} color={useColors()[tone]} aria-hidden />;
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Language } from '../store/law/types';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { themedStyles } from '../theme/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  text: string;
+  lang?: Language;
+  icon?: IconName;
+  /** Something went wrong just now: it is tinted, and a screen reader says it at once. */
+  isAlert?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** A button, at the end of the line. */
+  children?: ReactNode;
+}
+
+/** A remark of ours, set apart from the law. */
+export function Notice({ text, lang, icon, isAlert, style, children }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role={isAlert ? 'alert' : 'note'} style={[styles.notice, isAlert && styles.alert, style]}>
+      <Icon
+        name={icon ?? (isAlert ? 'alert-circle-outline' : 'information-circle-outline')}
+        size={16}
+        tone={isAlert ? 'accent' : 'muted'}
+      />
+      <Text variant="small" tone={isAlert ? 'ink' : 'muted'} lang={lang} style={styles.text}>
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS,
+    backgroundColor: colors.sunken,
+  },
+  alert: { backgroundColor: colors.tint },
+  text: { flex: 1, paddingVertical: SPACE.sm },
+}));

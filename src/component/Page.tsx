@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, GUTTER, SPACE } from '../theme/metrics';
+
+interface Props {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A screen's body, clear of the notch when a phone lies on its side. */
+export function Page({ style, children }: Props): ReactElement {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <View role="main" style={[styles.page, { paddingLeft: left, paddingRight: right }, style]}>
+      {children}
+    </View>
+  );
+}
+
+/** Keeps its content to a readable width, in the middle of a wide screen. */
+export function Column({ style, children }: Props): ReactElement {
+  return <View style={[styles.column, style]}>{children}</View>;
+}
+
+/** A page of text or controls that scrolls as one. */
+export function ScrollingPage({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE.xxl;
+  return (
+    <Page>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+        <Column style={[styles.padded, { paddingBottom }]}>{children}</Column>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  padded: { paddingHorizontal: GUTTER },
+});

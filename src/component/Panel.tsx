@@ -1,0 +1,114 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '../theme/i18n';
+import { GUTTER, PANEL_WIDTH, SPACE } from '../theme/metrics';
+import { themedStyles } from '../theme/theme';
+import { IconButton } from './IconButton';
+import { useFocusWhile, useShortcut } from './keyboard';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: ReactNode;
+  /** Beside the page, which stays in use; otherwise a bottom sheet over it. */
+  isBeside?: boolean;
+  /** False while another screen covers this one. */
+  isActive?: boolean;
+  /** A sheet whose content changes keeps one height, so that its controls stay under the thumb. */
+  isTall?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Panel(props: Props): ReactElement {
+  const { title, subtitle, isBeside = false, isActive = true, isTall, onClose, children } = props;
+  const { t } = useStrings();
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  // A modal takes focus and answers Escape by itself.
+  const side = useFocusWhile(isBeside && isActive);
+  useShortcut('Escape', isBeside && isActive ? onClose : null);
+
+  const content = (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text variant="strong" level={2}>
+            {title}
+          </Text>
+          {subtitle}
+        </View>
+        <IconButton icon="close" size={22} label={t('common.close')} onPress={onClose} />
+      </View>
+      {children}
+    </>
+  );
+
+  if (isBeside) {
+    return (
+      <View
+        ref={side}
+        role="complementary"
+        aria-label={title}
+        testID="panel"
+        style={[styles.side, { paddingBottom: bottom }]}
+      >
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Modal
+      transparent
+      visible={isActive}
+      aria-label={title}
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <View style={[styles.scrim, { paddingLeft: left, paddingRight: right }]}>
+        <View
+          testID="panel"
+          style={[styles.sheet, isTall && styles.tall, { paddingBottom: bottom }]}
+        >
+          {content}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  side: {
+    width: PANEL_WIDTH,
+    backgroundColor: colors.surface,
+    borderLeftColor: colors.rule,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+  },
+  // Reversed, so that the sheet comes first for the keyboard and screen readers.
+  scrim: { flex: 1, flexDirection: 'column-reverse', backgroundColor: colors.scrim },
+  outside: { flex: 1 },
+  sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 640,
+    maxHeight: '85%',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: SPACE.lg,
+    borderTopRightRadius: SPACE.lg,
+  },
+  tall: { height: '78%' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: SPACE.sm,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.xs,
+  },
+  titles: { flex: 1 },
+}));

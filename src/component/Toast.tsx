@@ -1,0 +1,98 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
+import { themedStyles } from '../theme/theme';
+import type { Action } from './Button';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Toast {
+  message: string;
+  action?: Action;
+}
+
+/** Clears the tab bar and the Reader's toolbar. */
+const ABOVE_BARS = 72;
+
+/** Time to read the message, and to reach its button. */
+const durationOf = ({ message, action }: Toast): number =>
+  action ? 10_000 : 2_000 + message.length * 60;
+
+const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+
+export function useToast(): (toast: Toast) => void {
+  return useContext(ToastContext);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + ABOVE_BARS;
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), durationOf(toast));
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <View role="status" style={[styles.layer, { bottom }]}>
+        {toast && (
+          <View style={[styles.toast, !toast.action && styles.inert]}>
+            <Text variant="small" tone="paper" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <Touchable
+                style={styles.action}
+                onPress={() => {
+                  setToast(null);
+                  toast.action?.onPress();
+                }}
+              >
+                <Text variant="label" tone="paper" style={styles.actionLabel}>
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </View>
+        )}
+      </View>
+    </ToastContext>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  layer: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.lg,
+    maxWidth: 520,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS,
+    backgroundColor: colors.ink,
+  },
+  inert: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: SPACE.sm },
+  action: { alignItems: 'center', backgroundColor: 'transparent' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

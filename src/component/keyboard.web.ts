@@ -1,0 +1,36 @@
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+
+function isTyping({ target }: KeyboardEvent): boolean {
+  return target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+}
+
+export function useShortcut(key: '/' | 'Escape', action: (() => void) | null): void {
+  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    if (!action || event.key !== key || event.ctrlKey || event.metaKey || isTyping(event)) return;
+    event.preventDefault();
+    action();
+  });
+  useEffect(() => {
+    const listener = (event: KeyboardEvent): void => onKeyDown(event);
+    window.addEventListener('keydown', listener);
+    return () => window.removeEventListener('keydown', listener);
+  }, []);
+}
+
+export function useFocusWhile(isActive: boolean): RefObject<HTMLElement | null> {
+  const view = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (!isActive || !view.current) return;
+    const before = document.activeElement;
+    // Arrow keys scroll only what has the focus, so a scroller inside the view takes it.
+    const target = view.current.querySelector<HTMLElement>(':scope > [tabindex]') ?? view.current;
+    if (!target.hasAttribute('tabindex')) target.tabIndex = -1;
+    target.dataset.quietFocus = '';
+    target.focus({ preventScroll: true });
+    return () => {
+      const isStillOurs = [target, document.body].some((el) => el === document.activeElement);
+      if (isStillOurs && before instanceof HTMLElement) before.focus({ preventScroll: true });
+    };
+  }, [isActive]);
+  return view;
+}
