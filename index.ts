@@ -1,5 +1,7 @@
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/navigation/App';
+import { host } from './src/store/db/host';
 
-AppRegistry.registerComponent(name, () => App);
+AppRegistry.registerComponent(name, () => () => createElement(App, { host }));

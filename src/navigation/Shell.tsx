@@ -1,0 +1,79 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../component/IconButton';
+import { Notice } from '../component/Notice';
+import { ToastProvider } from '../component/Toast';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { problemDismissed, selectUndismissedProblem } from '../store/settings/storageSlice';
+import { DARK } from '../theme/colors';
+import { useStrings } from '../theme/i18n';
+import { useColors } from '../theme/theme';
+import { LINKING } from './routes';
+import { Stack } from './Stack';
+
+/** Says that settings or the reading position could not be read or saved. */
+function StorageBanner(): ReactElement | null {
+  const { t } = useStrings();
+  const dispatch = useAppDispatch();
+  const problem = useAppSelector(selectUndismissedProblem);
+  const { bottom } = useSafeAreaInsets();
+  if (!problem) return null;
+  return (
+    <Notice
+      isAlert
+      text={`${t('storage.title')} ${t(`storage.${problem}`)}`}
+      style={{ borderRadius: 0, paddingBottom: bottom }}
+    >
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        onPress={() => dispatch(problemDismissed())}
+      />
+    </Notice>
+  );
+}
+
+/** The running app: its screens, and what shows over all of them. */
+export const Shell = memo(function Shell(): ReactElement {
+  const { t } = useStrings();
+  const colors = useColors();
+  const theme = useMemo(
+    (): Theme => ({
+      ...DefaultTheme,
+      dark: colors === DARK,
+      colors: {
+        primary: colors.accent,
+        background: colors.paper,
+        card: colors.paper,
+        text: colors.ink,
+        border: colors.rule,
+        notification: colors.accent,
+      },
+    }),
+    [colors],
+  );
+
+  return (
+    <ToastProvider>
+      <View style={styles.screens}>
+        <NavigationContainer
+          theme={theme}
+          linking={LINKING}
+          documentTitle={{
+            formatter: (options, route) =>
+              route?.name === 'Reader'
+                ? options?.title || t('appName')
+                : `${options?.title} · ${t('appName')}`,
+          }}
+        >
+          <Stack />
+        </NavigationContainer>
+      </View>
+      <StorageBanner />
+    </ToastProvider>
+  );
+});
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

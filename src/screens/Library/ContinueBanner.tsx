@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { articleName } from '../../component/articleName';
+import { Icon } from '../../component/Icon';
+import { Column } from '../../component/Page';
+import { Text } from '../../component/Text';
+import { Touchable } from '../../component/Touchable';
+import { useAppSelector } from '../../store/hooks';
+import { documentIdOf } from '../../store/law/ids';
+import { useDocumentTextQuery } from '../../store/library/libraryApi';
+import { selectDocumentsById, selectPosition } from '../../store/library/librarySlice';
+import { useStrings, worded } from '../../theme/i18n';
+import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { placeParams, useOpenReader } from '../Reader/params';
+
+export function ContinueBanner(): ReactElement | null {
+  const { t, language } = useStrings();
+  const styles = useStyles();
+  const openReader = useOpenReader();
+  const position = useAppSelector(selectPosition);
+  const documentId = documentIdOf(position?.articleId ?? '');
+  const source = useAppSelector(selectDocumentsById).get(documentId);
+  // The whole text, so that it is at hand when the banner is pressed.
+  const { currentData: text } = useDocumentTextQuery(documentId, { skip: !source });
+  const article = text?.articles.find(({ id }) => id === position?.articleId);
+  if (!position || !source || !article) return null;
+
+  const title =
+    source.type === 'code'
+      ? t('types.code')
+      : worded(language, source.shortTitle, source.titleEn).text;
+  const opening = worded(language, article.textZh, article.textEn);
+  return (
+    <Column style={styles.frame}>
+      <Touchable
+        role="link"
+        testID="continue-reading"
+        style={styles.banner}
+        onPress={() => openReader(placeParams(position))}
+      >
+        <View style={styles.words}>
+          <Text variant="caption" tone="accent">
+            {t('library.continue')}
+          </Text>
+          <Text variant="strong" numberOfLines={1}>
+            {title} {articleName(language, article).text}
+          </Text>
+          <Text lang={opening.lang} lawSize={14} tone="muted" numberOfLines={1}>
+            {opening.text.split('\n', 1)[0]}
+          </Text>
+        </View>
+        <Icon name="arrow-forward" tone="accent" />
+      </Touchable>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { paddingHorizontal: GUTTER - SPACE.sm, paddingVertical: SPACE.md },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS,
+    backgroundColor: colors.tint,
+  },
+  words: { flex: 1 },
+}));

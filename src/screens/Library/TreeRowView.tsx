@@ -1,0 +1,161 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../component/Icon';
+import { ModelMark } from '../../component/ModelWritten';
+import { Column } from '../../component/Page';
+import { Text } from '../../component/Text';
+import { Touchable } from '../../component/Touchable';
+import type { Article } from '../../store/library/articles';
+import type { LawDocument } from '../../store/library/documents';
+import { useStrings, worded } from '../../theme/i18n';
+import { GUTTER, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import type { Range, TreeRow } from './tree';
+
+const INDENT = 14;
+const OPENING_WORDS = 80;
+
+function formatRange(range: Range | null): string {
+  if (!range) return '';
+  return range.first === range.last ? String(range.first) : `${range.first}–${range.last}`;
+}
+
+function ArticleLabel({ article }: { article: Article }): ReactElement {
+  const { t, language } = useStrings();
+  const styles = useStyles();
+  const heading = article.heading && worded(language, article.heading, article.headingEn);
+  if (article.number === null) {
+    return (
+      <Text variant="small" tone="muted">
+        {article.numberLabel || t('common.opening')}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.article}>
+      <Text variant="label" tone="accent" style={styles.number}>
+        {article.number}
+      </Text>
+      {heading ? (
+        <Text variant="small" lang={heading.lang} style={styles.grows}>
+          {heading.text}
+          {'\u00A0'}
+          <ModelMark />
+        </Text>
+      ) : (
+        <Text lang="zh" lawSize={14} numberOfLines={1} style={styles.grows}>
+          {article.textZh.slice(0, OPENING_WORDS).replace(/\n/g, ' ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function DocumentLabel({ source }: { source: LawDocument }): ReactElement {
+  const { language } = useStrings();
+  const styles = useStyles();
+  const isCode = source.type === 'code';
+  const title = isCode
+    ? worded(language, source.titleZh, source.titleEn)
+    : worded(language, source.shortTitle, source.titleEn);
+  // A case's full title starts with its number, which the line above has given.
+  const fullTitle =
+    source.type === 'case' ? source.titleZh.replace(/^.*?号[：:]/, '') : source.titleZh;
+  return (
+    <>
+      <Text lang={title.lang} lawSize={isCode ? 19 : 16} style={isCode && styles.bold}>
+        {title.text} {source.type === 'knowledge' && <ModelMark />}
+      </Text>
+      {fullTitle !== title.text && (
+        <Text variant="caption" tone="muted" lang="zh">
+          {fullTitle}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface Props {
+  row: TreeRow;
+  /** The row that the Reader asked to show. */
+  isCurrent: boolean;
+  onPress: (row: TreeRow) => void;
+}
+
+export const TreeRowView = memo(function TreeRowView({
+  row,
+  isCurrent,
+  onPress,
+}: Props): ReactElement {
+  const { t, language } = useStrings();
+  const styles = useStyles();
+
+  let label: ReactNode;
+  let aside = '';
+  if (row.kind === 'article') {
+    label = <ArticleLabel article={row.article} />;
+  } else if (row.kind === 'document') {
+    label = <DocumentLabel source={row.source} />;
+    aside = row.source.lastNumber ? formatRange({ first: 1, last: row.source.lastNumber }) : '';
+  } else if (row.kind === 'division') {
+    const { lang, text } = worded(language, row.division.labelZh, row.division.labelEn);
+    label = (
+      <Text lang={lang} lawSize={16} style={row.isOpen && styles.bold}>
+        {text}
+      </Text>
+    );
+    aside = formatRange(row.range);
+  } else {
+    label = (
+      <Text lang={language} lawSize={19} style={styles.bold}>
+        {t(`library.${row.type}`)} {row.type === 'knowledge' && <ModelMark />}
+      </Text>
+    );
+    aside = String(row.total);
+  }
+
+  return (
+    <Column style={row.depth === 0 && styles.shelf}>
+      <Touchable
+        testID={`tree-${row.id}`}
+        role={row.isOpen === undefined ? 'link' : 'button'}
+        aria-expanded={row.isOpen}
+        onPress={() => onPress(row)}
+        style={[
+          styles.row,
+          { paddingLeft: GUTTER + row.depth * INDENT },
+          row.depth === 0 && styles.top,
+          isCurrent && styles.current,
+        ]}
+      >
+        <View style={styles.grows}>{label}</View>
+        {aside !== '' && (
+          <Text variant="caption" tone="muted" style={styles.figures}>
+            {aside}
+          </Text>
+        )}
+        {row.isOpen !== undefined && (
+          <Icon name={row.isOpen ? 'chevron-down' : 'chevron-forward'} size={15} />
+        )}
+      </Touchable>
+    </Column>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  shelf: { borderTopColor: colors.rule, borderTopWidth: StyleSheet.hairlineWidth },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingRight: SPACE.lg,
+    paddingVertical: 6,
+  },
+  top: { paddingVertical: SPACE.md },
+  current: { backgroundColor: colors.tint },
+  grows: { flex: 1 },
+  bold: { fontWeight: '700' },
+  article: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
+  number: { minWidth: 34, fontVariant: ['tabular-nums'] },
+  figures: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState, type ReactElement } from 'react';
+import { EmptyState } from '../../component/EmptyState';
+import { Page } from '../../component/Page';
+import { problemOf } from '../../store/api';
+import { useAppSelector } from '../../store/hooks';
+import { documentIdOf } from '../../store/law/ids';
+import { textIn } from '../../store/law/quotation';
+import type { Language } from '../../store/law/types';
+import type { Article } from '../../store/library/articles';
+import type { LawDocument } from '../../store/library/documents';
+import { useArticlesQuery } from '../../store/library/libraryApi';
+import { selectDocumentsById } from '../../store/library/librarySlice';
+import type { AutosaveStart } from '../../store/notes/autosave';
+import { useDraftsQuery, useRecordQuery } from '../../store/notes/notesApi';
+import { newRecord, type UserRecord } from '../../store/notes/record';
+import { useStrings } from '../../theme/i18n';
+import { NoteForm } from './NoteForm';
+
+/** The record to edit and, for one that is not stored yet, the text that it is on. */
+export interface NoteEditorParams {
+  id: string;
+  article?: string;
+  lang?: Language;
+  start?: number;
+  end?: number;
+}
+
+function newNote(params: NoteEditorParams, source: LawDocument, article: Article): UserRecord {
+  const { id, start = 0, end = 0 } = params;
+  const lang = params.lang === 'en' && article.textEn ? 'en' : 'zh';
+  const isSpan = start >= 0 && start < end && end <= textIn(lang, article).length;
+  return { ...newRecord('note', source, article, lang, isSpan ? { start, end } : undefined), id };
+}
+
+/** Edits a note, or a favourite's tags. */
+export function NoteEditorScreen({
+  route: { params },
+}: {
+  route: { params: NoteEditorParams };
+}): ReactElement {
+  const { t } = useStrings();
+  const navigation = useNavigation();
+  const stored = useRecordQuery(params.id, { refetchOnMountOrArgChange: true });
+  const drafts = useDraftsQuery(undefined, { refetchOnMountOrArgChange: true });
+  const draft = drafts.data?.find(({ record }) => record.id === params.id);
+  const articleId = (stored.data ?? draft?.record)?.articleId ?? params.article;
+  const articles = useArticlesQuery(articleId ? [articleId] : skipToken);
+  const article = articles.currentData?.[articleId ?? ''];
+  const source = useAppSelector(selectDocumentsById).get(documentIdOf(articleId ?? ''));
+
+  // Fixed once found: from then on the form holds the truth, whatever becomes of the queries.
+  const [start, setStart] = useState<AutosaveStart | null>(null);
+  if (start) return <NoteForm start={start} article={article} />;
+  if ([stored, drafts, articles].some((query) => query.isFetching)) return <Page>{null}</Page>;
+
+  const blank = draft
+    ? { ...draft.record, body: '', tags: [] }
+    : source && article && newNote(params, source, article);
+  // A stored note that cannot be read must not be taken for a new one, unless a draft holds its text.
+  const record = stored.data ?? (stored.error && !draft ? undefined : blank);
+  if (record) setStart({ record, isStored: Boolean(stored.data), draft });
+
+  return (
+    <Page>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t(stored.error ? 'notes.unreadable' : 'editor.missing')}
+        advice={stored.error ? t(`storage.${problemOf(stored.error)}`) : t('editor.missingAdvice')}
+        action={{ label: t('common.back'), onPress: navigation.goBack }}
+      />
+    </Page>
+  );
+}

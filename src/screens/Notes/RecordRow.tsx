@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../component/IconButton';
+import { Column } from '../../component/Page';
+import { RecordSummary } from '../../component/RecordSummary';
+import { Touchable } from '../../component/Touchable';
+import type { ListedRecord } from '../../store/notes/notesApi';
+import { useStrings } from '../../theme/i18n';
+import { GUTTER, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { recordParams, useOpenReader } from '../Reader/params';
+import { SwipeToDelete } from './SwipeToDelete';
+import { useRecordWrites } from './useRecordWrites';
+
+export const RecordRow = memo(function RecordRow({
+  record,
+}: {
+  record: ListedRecord;
+}): ReactElement {
+  const { t } = useStrings();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const openReader = useOpenReader();
+  const { remove } = useRecordWrites();
+  const { id, reference } = record;
+
+  const edit = (): void => navigation.navigate('NoteEditor', { id });
+  const onDelete = (): void => remove(id, t('notes.deleted'));
+  // With its article gone, the editor is where the stored text can be read whole.
+  const open =
+    record.whereabouts.state === 'article-gone' ? edit : () => openReader(recordParams(record));
+
+  return (
+    <Column>
+      <SwipeToDelete onDelete={onDelete}>
+        {(isSwiping) => (
+          <View testID="note-row" style={styles.row}>
+            <Touchable role="link" style={styles.summary} onPress={() => isSwiping || open()}>
+              <RecordSummary record={record} />
+            </Touchable>
+            <View style={styles.buttons}>
+              <IconButton
+                testID="edit-record"
+                icon={record.kind === 'note' ? 'create-outline' : 'pricetag-outline'}
+                size={18}
+                label={t('notes.edit', { reference })}
+                onPress={() => isSwiping || edit()}
+              />
+              <IconButton
+                testID="delete-record"
+                icon="trash-outline"
+                size={18}
+                label={t('notes.delete', { reference })}
+                onPress={() => isSwiping || onDelete()}
+              />
+            </View>
+          </View>
+        )}
+      </SwipeToDelete>
+    </Column>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    borderTopColor: colors.rule,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  summary: { flex: 1, paddingLeft: GUTTER, paddingRight: SPACE.xs, paddingVertical: SPACE.md },
+  buttons: { paddingRight: SPACE.sm },
+}));

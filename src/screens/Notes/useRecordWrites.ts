@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { useToast } from '../../component/Toast';
+import { problemOf } from '../../store/api';
+import { useAppDispatch } from '../../store/hooks';
+import { notesApi } from '../../store/notes/notesApi';
+import type { UserRecord } from '../../store/notes/record';
+import { useStrings } from '../../theme/i18n';
+
+interface RecordWrites {
+  addFavourite: (favourite: UserRecord) => void;
+  /** Deletes a record, says `message`, and offers Undo. */
+  remove: (id: string, message: string) => void;
+}
+
+/** Writes that take one press, each of which says whether it worked. */
+export function useRecordWrites(): RecordWrites {
+  const { t } = useStrings();
+  const toast = useToast();
+  const dispatch = useAppDispatch();
+
+  return useMemo(() => {
+    const { addFavourite, setDeleted } = notesApi.endpoints;
+    const report = (write: { unwrap: () => Promise<unknown> }, onDone?: () => void): void => {
+      write
+        .unwrap()
+        .then(onDone, (error: unknown) =>
+          toast({ message: `${t('editor.status.blocked')} · ${t(`storage.${problemOf(error)}`)}` }),
+        );
+    };
+    const mark = (id: string, deleted: boolean, onDone?: () => void): void =>
+      report(dispatch(setDeleted.initiate({ id, deleted }, { track: false })), onDone);
+    return {
+      addFavourite: (favourite) =>
+        report(dispatch(addFavourite.initiate(favourite, { track: false })), () =>
+          toast({ message: t('reader.favourited') }),
+        ),
+      remove: (id, message) =>
+        mark(id, true, () =>
+          toast({ message, action: { label: t('common.undo'), onPress: () => mark(id, false) } }),
+        ),
+    };
+  }, [dispatch, t, toast]);
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Highlighted } from '../../component/Highlighted';
+import { ModelMark } from '../../component/ModelWritten';
+import { Text } from '../../component/Text';
+import { findHits, type HitPattern } from '../../store/law/hits';
+import type { Language } from '../../store/law/types';
+import type { Article } from '../../store/library/articles';
+import { useStrings, worded } from '../../theme/i18n';
+import { SPACE } from '../../theme/metrics';
+import { useReadingSize } from '../../theme/theme';
+import { useParallel } from './layout';
+
+interface Props {
+  article: Article;
+  languages: Language[];
+  /** Set if the article matches the search that the Reader was opened from. */
+  pattern: HitPattern | undefined;
+}
+
+/** The official number, and after it our own heading in a face that is not the law's. */
+export function ArticleHeading({ article, languages, pattern }: Props): ReactElement | null {
+  const { t } = useStrings();
+  const size = useReadingSize();
+  const parallel = useParallel(languages);
+  if (!article.numberLabel) return null;
+
+  const editorial = { fontSize: Math.max(12, size * 0.78), lineHeight: Math.max(18, size * 1.2) };
+  const marked = (text: string): ReactElement => (
+    <Highlighted text={text} highlights={pattern ? findHits(text, pattern) : []} />
+  );
+  // A knowledge point's heading repeats its title.
+  const headings = article.number === null ? null : { zh: article.heading, en: article.headingEn };
+  // An alias, or the heading not now shown, may be all that the search matched.
+  const otherNames = [
+    ...(['zh', 'en'] as const).map((lang) => (languages.includes(lang) ? null : headings?.[lang])),
+    ...(article.aliases?.split('\n') ?? []),
+  ].filter((name) => name && pattern && findHits(name, pattern).length);
+
+  return (
+    <View style={styles.block}>
+      <View role="heading" aria-level={3} style={[parallel.pair, styles.tight]}>
+        {languages.map((lang) => {
+          const label = worded(lang, article.numberLabel, article.labelEn);
+          const heading = headings?.[lang];
+          return (
+            <View key={lang} style={[styles.line, parallel[lang]]}>
+              <Text lang={label.lang} lawSize={size} tone="accent" style={styles.label}>
+                {label.text}
+              </Text>
+              {heading && (
+                <Text tone="muted" lang={lang} style={[styles.heading, editorial]}>
+                  {marked(heading)}
+                  {'\u00A0'}
+                  <ModelMark />
+                </Text>
+              )}
+            </View>
+          );
+        })}
+      </View>
+      {otherNames.length > 0 && (
+        <Text tone="muted" style={editorial}>
+          {t('editorial.alias')} {marked(otherNames.join(' · '))} <ModelMark />
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { marginBottom: SPACE.xs, userSelect: 'none' },
+  tight: { rowGap: 0 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
+  label: { fontWeight: '700', flexShrink: 1 },
+  heading: { flexShrink: 1 },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Highlight } from '../../component/Highlighted';
+import { ModelLegend } from '../../component/ModelWritten';
+import { Notice } from '../../component/Notice';
+import { textIn } from '../../store/law/quotation';
+import { lineUnits, splitLines } from '../../store/law/structure';
+import type { Language } from '../../store/law/types';
+import type { Article } from '../../store/library/articles';
+import { useStrings, worded } from '../../theme/i18n';
+import { SPACE } from '../../theme/metrics';
+import { themedStyles, useReadingSize } from '../../theme/theme';
+import { useParallel } from './layout';
+import { useReader } from './ReaderContext';
+import { TextLine } from './TextLine';
+
+interface Props {
+  article: Article;
+  languages: Language[];
+  highlights: (Highlight & { lang: Language })[];
+}
+
+/** An article's lines, each English one beside or under its Chinese one. */
+export function ArticleText({ article, languages, highlights }: Props): ReactElement {
+  const { opening } = useReader();
+  const { t, language } = useStrings();
+  const styles = useStyles();
+  const gap = useReadingSize() * 0.45;
+  const parallel = useParallel(languages);
+  const markedLines = opening.articleId === article.id ? opening.markedLines : [];
+  const texts = languages.map((lang) => ({
+    lang,
+    lines: splitLines(textIn(lang, article)),
+    highlights: highlights.filter((highlight) => highlight.lang === lang),
+  }));
+  const notice =
+    languages.includes('en') &&
+    article.translationNoticeZh &&
+    worded(language, article.translationNoticeZh, article.translationNoticeEn);
+
+  return (
+    <View style={{ gap: languages.length > 1 ? gap * 1.5 : gap }}>
+      {lineUnits(article.textZh).map((unit, index) => {
+        const isMarked = markedLines.includes(index);
+        return (
+          <View
+            key={index}
+            testID={isMarked ? 'marked-line' : undefined}
+            style={[parallel.pair, isMarked && styles.marked]}
+          >
+            {texts.map(({ lang, lines, ...rest }) => {
+              const line = lines[index];
+              if (!line) return <View key={lang} style={parallel[lang]} />;
+              const isItem = unit.item !== undefined;
+              const props = { article, lang, line, index, isItem, ...rest };
+              return <TextLine key={lang} {...props} style={parallel[lang]} />;
+            })}
+          </View>
+        );
+      })}
+      {notice && (
+        <View style={styles.notice}>
+          <Notice text={notice.text} lang={notice.lang} />
+          <ModelLegend text={t('editorial.notice')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // It reaches into the margin, so that marking a line moves no word.
+  marked: {
+    backgroundColor: colors.tint,
+    borderLeftColor: colors.accent,
+    borderLeftWidth: 2,
+    marginHorizontal: -SPACE.md,
+    paddingLeft: SPACE.md - 2,
+    paddingRight: SPACE.md,
+  },
+  notice: { gap: SPACE.xs, userSelect: 'none' },
+}));

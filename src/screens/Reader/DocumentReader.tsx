@@ -1,0 +1,166 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Page } from '../../component/Page';
+import { useAppSelector } from '../../store/hooks';
+import { quotation } from '../../store/law/quotation';
+import type { Passage } from '../../store/law/types';
+import type { Article } from '../../store/library/articles';
+import type { LawDocument } from '../../store/library/documents';
+import type { DocumentText } from '../../store/library/documentText';
+import { selectReadingLanguage } from '../../store/settings/settingsSlice';
+import { PANEL_WIDTH, WIDE_WIDTH } from '../../theme/metrics';
+import { themedStyles, useIsWide } from '../../theme/theme';
+import { AboutPanel } from './AboutPanel';
+import { pointAt } from './aim';
+import { DisplayBar, HitBar, SelectionBar } from './bars';
+import { Caution } from './Caution';
+import { openingAt } from './opening';
+import type { ReaderParams } from './params';
+import { ReaderContext, type Reader, type RelatedTab } from './ReaderContext';
+import { ReaderList } from './ReaderList';
+import { RelatedPanel } from './RelatedPanel';
+import { rowsOf, type Row } from './rows';
+import { useSelection } from './selection';
+import { useArticleActions } from './useArticleActions';
+import { useHits } from './useHits';
+import { usePlace } from './usePlace';
+
+interface Props {
+  source: LawDocument;
+  text: DocumentText;
+  /** Only their first values count: after that the address follows the reading. */
+  row: Row;
+  params: ReaderParams;
+  openElsewhere: (params: ReaderParams) => void;
+}
+
+type OpenPanel = { article: Article; tab: RelatedTab } | 'about' | null;
+
+export function DocumentReader({ source, text, row, params, openElsewhere }: Props): ReactElement {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const language = useAppSelector(selectReadingLanguage);
+  const [opened] = useState(params);
+  const [opening] = useState(() => openingAt(row, params));
+  const [panel, setPanel] = useState<OpenPanel>(null);
+  const isWide = useIsWide();
+  const hasColumns =
+    useWindowDimensions().width - (panel && isWide ? PANEL_WIDTH : 0) >= WIDE_WIDTH;
+
+  const keeper = usePlace(source, text, opening.aim);
+  const actions = useArticleActions(source);
+  const { hits, endSearch } = useHits(text, language, opened, openElsewhere);
+  const cursor = hits?.cursor;
+  const showHit = useEffectEvent(() => {
+    if (!hits) return;
+    const { article, current } = hits;
+    const point = current && pointAt(article, current.lang, current.start);
+    keeper.goTo({ rowKey: article.id, point, y: 'in-view' });
+  });
+  useEffect(() => showHit(), [cursor]);
+
+  const located = (passages: Passage[]): { article: Article; passage: Passage }[] =>
+    text.articles.flatMap((article) => {
+      const passage = passages.find(({ articleId }) => articleId === article.id);
+      return passage ? [{ article, passage }] : [];
+    });
+  const quote = (passages: Passage[]): string =>
+    located(passages)
+      .map(({ article, passage }) => quotation(source, article, passage.lang, passage))
+      .join('\n\n');
+  const selection = useSelection({ isActive: isFocused, page: () => keeper.page, quote });
+  const { passages, bySentence } = selection;
+  const [only] = passages.length === 1 ? located(passages) : [];
+  const onSelected = (act: Reader['actions']['favourite']): (() => void) | undefined =>
+    only &&
+    (() => {
+      const { lang, start, end } = only.passage;
+      act(only.article, lang, { start, end });
+      selection.clear();
+    });
+  const copySelected = (): void => {
+    actions.copy(quote(passages));
+    selection.clear();
+  };
+
+  const openRelated = useCallback(
+    (article: Article, tab: RelatedTab) => setPanel({ article, tab }),
+    [],
+  );
+  const { landmarks } = keeper;
+  const reader = useMemo(
+    (): Reader => ({
+      source,
+      text,
+      language,
+      hasColumns,
+      landmarks,
+      opening,
+      hits,
+      bySentence,
+      actions,
+      openRelated,
+    }),
+    [
+      source,
+      text,
+      language,
+      hasColumns,
+      landmarks,
+      opening,
+      hits,
+      bySentence,
+      actions,
+      openRelated,
+    ],
+  );
+  const panelProps = { isBeside: isWide, isActive: isFocused, onClose: () => setPanel(null) };
+
+  return (
+    <ReaderContext value={reader}>
+      <Page style={styles.page}>
+        <View style={styles.main}>
+          <Caution />
+          <ReaderList rows={rowsOf(text)} {...{ keeper, language, hasColumns, isFocused }} />
+          <View style={[styles.bars, { paddingBottom: useSafeAreaInsets().bottom }]}>
+            {hits && <HitBar hits={hits} query={opened.q ?? ''} onClose={endSearch} />}
+            {passages.length ? (
+              <SelectionBar
+                onCopy={source.type === 'knowledge' ? undefined : copySelected}
+                onFavourite={onSelected(actions.favourite)}
+                onNote={onSelected(actions.addNote)}
+                onCancel={selection.clear}
+              />
+            ) : (
+              <DisplayBar onAbout={() => setPanel('about')} />
+            )}
+          </View>
+        </View>
+        {panel === 'about' ? (
+          <AboutPanel {...panelProps} />
+        ) : (
+          panel && <RelatedPanel {...panel} {...panelProps} />
+        )}
+      </Page>
+    </ReaderContext>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flexDirection: 'row' },
+  main: { flex: 1 },
+  bars: {
+    backgroundColor: colors.surface,
+    borderTopColor: colors.rule,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+}));

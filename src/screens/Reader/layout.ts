@@ -1,0 +1,37 @@
+import { StyleSheet, type ViewStyle } from 'react-native';
+import type { Language } from '../../store/law/types';
+import { GUTTER, SPACE } from '../../theme/metrics';
+import { useReadingSize } from '../../theme/theme';
+import { useReader } from './ReaderContext';
+
+/** The measure of a line, in Chinese characters. */
+const ONE_COLUMN = 38;
+const TWO_COLUMNS = 64;
+
+/** The style that keeps a row to a readable width at the current font size. */
+export function useMeasure(): ViewStyle {
+  const { source, language, hasColumns } = useReader();
+  const isParallel = hasColumns && language === 'both' && source.titleEn !== null;
+  return {
+    width: '100%',
+    alignSelf: 'center',
+    maxWidth: useReadingSize() * (isParallel ? TWO_COLUMNS : ONE_COLUMN) + 2 * GUTTER,
+    paddingHorizontal: GUTTER,
+  };
+}
+
+type Parallel = Record<'pair' | Language, ViewStyle>;
+
+/** The styles for a pair of texts: in two columns where both are shown and there is room. */
+export function useParallel(languages: Language[]): Parallel {
+  return useReader().hasColumns && languages.length > 1 ? columns : stacked;
+}
+
+const stacked = StyleSheet.create({ pair: { gap: SPACE.xs }, zh: {}, en: {} });
+
+// English runs longer, so it has the wider column.
+const columns = StyleSheet.create({
+  pair: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xxl },
+  zh: { flex: 5 },
+  en: { flex: 7 },
+});

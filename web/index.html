@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="zh-Hans">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; img-src 'self' data:"
+    />
+    <meta name="referrer" content="no-referrer" />
+    <!-- A machine translation of the page could be taken for the law. -->
+    <meta name="google" content="notranslate" />
+    <meta name="theme-color" content="#F7F3EA" />
+    <meta name="description" content="China's Civil Code in Chinese and English, offline." />
+    <title>民法典 · Civil Code</title>
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="stylesheet" href="./page.css" />
+    <script type="module" src="./main.tsx"></script>
+  </head>
+  <body>
+    <div id="root">
+      <main class="splash">
+        <h1>民法典</h1>
+        <p>
+          正在加载，如无反应请<a href="">重试</a>。<br /><span lang="en"
+            >Loading. If nothing happens, <a href="">try again</a>.</span
+          >
+        </p>
+      </main>
+    </div>
+  </body>
+</html>
