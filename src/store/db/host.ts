@@ -4,24 +4,16 @@ import { folders } from './phoneFolders';
 import { openBundledPack } from './phonePack';
 import type { Host } from './sql';
 import { inTurn, withTransactions } from './transactions';
+import { untilSuccess } from './untilSuccess';
 
 /**
  * Android may mount the app again in the same JavaScript runtime, so every caller shares one
  * opening, and two copies or two writers never race. A failed opening is tried afresh.
  */
-function shared<Opened>(open: () => Promise<Opened>): () => Promise<Opened> {
-  let opening: Promise<Opened> | undefined;
-  return () =>
-    (opening ??= open().catch((error: unknown) => {
-      opening = undefined;
-      throw error;
-    }));
-}
-
 /** The host on iOS and Android. */
 export const host: Host = {
-  openPack: shared(() => openBundledPack(packFileName)),
-  openUserData: shared(async () =>
+  openPack: untilSuccess(() => openBundledPack(packFileName)),
+  openUserData: untilSuccess(async () =>
     withTransactions(inTurn(connect({ location: folders.userData, name: 'user.sqlite' }))),
   ),
 };

@@ -1,5 +1,6 @@
 import { MIGRATIONS } from './migrations';
 import type { Database, Host, Sql } from './sql';
+import { untilSuccess } from './untilSuccess';
 
 export type StorageProblem = 'damaged' | 'newer' | 'unavailable';
 
@@ -35,16 +36,6 @@ async function migrateOnce(sql: Sql): Promise<number> {
 async function checkIntegrity(database: Database): Promise<void> {
   const [row] = await database.all<{ quick_check: string }>('PRAGMA quick_check(1)');
   if (row?.quick_check !== 'ok') throw new StorageError('damaged');
-}
-
-/** Remembers a success, but tries again after a failure, such as a disk that was full. */
-function untilSuccess<Result>(attempt: () => Promise<Result>): () => Promise<Result> {
-  let pending: Promise<Result> | undefined;
-  return () =>
-    (pending ??= attempt().catch((error: unknown) => {
-      pending = undefined;
-      throw error;
-    }));
 }
 
 /**
