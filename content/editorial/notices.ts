@@ -7,12 +7,22 @@ const notice = z.strictObject({ zh: z.string().min(1), en: z.string().min(1) });
 const noticesFile = z.strictObject({
   documents: z.record(z.string(), notice),
   omissions: z.record(z.string(), notice.extend({ lines: z.int().nonnegative() })),
+  departures: z.record(z.string(), notice),
 });
 
 export type Notices = z.infer<typeof noticesFile>;
 
 export function readNotices(): Notices {
   return readDataFile('notices.yaml', noticesFile);
+}
+
+/** A notice that misquotes its article would be worse than none. */
+function checkQuotations(article: ParsedDocument['articles'][number], wording: string): void {
+  for (const [, words = ''] of wording.matchAll(/“([^”]+)”/g)) {
+    if (!article.textZh.includes(words) && !article.textEn?.includes(words)) {
+      throw new ContentError(`notices.yaml: ${article.id} does not say “${words}”`);
+    }
+  }
 }
 
 export function withNotices(library: ParsedDocument[], notices: Notices): ParsedDocument[] {
@@ -24,8 +34,9 @@ export function withNotices(library: ParsedDocument[], notices: Notices): Parsed
     notices.documents,
     library.map(({ document }) => document.id),
   );
+  const onTranslation = { ...notices.omissions, ...notices.departures };
   checkTargets(
-    notices.omissions,
+    onTranslation,
     library.flatMap(({ articles }) => articles.map(({ id }) => id)),
   );
 
@@ -36,10 +47,10 @@ export function withNotices(library: ParsedDocument[], notices: Notices): Parsed
       noticeEn: notices.documents[document.id]?.en,
     },
     toc,
-    articles: articles.map((article) => ({
-      ...article,
-      omissionZh: notices.omissions[article.id]?.zh,
-      omissionEn: notices.omissions[article.id]?.en,
-    })),
+    articles: articles.map((article) => {
+      const found = onTranslation[article.id];
+      if (found) checkQuotations(article, found.zh + found.en);
+      return { ...article, translationNoticeZh: found?.zh, translationNoticeEn: found?.en };
+    }),
   }));
 }

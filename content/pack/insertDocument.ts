@@ -53,8 +53,8 @@ export function insertDocument(db: DatabaseSync, parsed: ParsedDocument): void {
       aliases: article.aliases?.join('\n'),
       text_zh: article.textZh,
       text_en: article.textEn,
-      omission_zh: article.omissionZh,
-      omission_en: article.omissionEn,
+      translation_notice_zh: article.translationNoticeZh,
+      translation_notice_en: article.translationNoticeEn,
     });
   }
 }

@@ -46,7 +46,7 @@ CREATE TABLE article (
   aliases TEXT, -- one a line
   text_zh TEXT NOT NULL, -- one paragraph or item a line, without the label
   text_en TEXT, -- line for line beside text_zh
-  omission_zh TEXT, -- our own notice of what the translation leaves out
-  omission_en TEXT
+  translation_notice_zh TEXT, -- our own notice of what the translation omits or gets wrong
+  translation_notice_en TEXT
 );
 CREATE INDEX article_by_document ON article (document_id);

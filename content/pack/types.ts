@@ -43,8 +43,8 @@ export interface ArticleRow {
   /** One paragraph or item a line, without the label. */
   textZh: string;
   textEn?: string;
-  omissionZh?: string;
-  omissionEn?: string;
+  translationNoticeZh?: string;
+  translationNoticeEn?: string;
 }
 
 /** A document's divisions and rows, each in reading order. */

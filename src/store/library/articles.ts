@@ -28,8 +28,8 @@ const ARTICLE_COLUMNS: Record<keyof Article, string> = {
   aliases: 'aliases',
   textZh: 'text_zh',
   textEn: 'text_en',
-  translationNoticeZh: 'omission_zh',
-  translationNoticeEn: 'omission_en',
+  translationNoticeZh: 'translation_notice_zh',
+  translationNoticeEn: 'translation_notice_en',
 };
 
 export function readDocumentArticles(pack: Sql, documentId: string): Promise<Article[]> {
