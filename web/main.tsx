@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import packUrl from '../dist/pack.sqlite?url';
+import packUrl from 'pack?url';
 import { App } from '../src/navigation/App';
 import { webHost } from '../src/store/db/host.web';
 import type { Host } from '../src/store/db/sql';

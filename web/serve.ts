@@ -2,7 +2,7 @@
 import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
-import sirv from 'sirv';
+import { serveFolder } from './serveFolder';
 
 // A browser keeps notes under the address that it saw, so the app never picks another by itself.
 const HOST = '127.0.0.1';
@@ -31,13 +31,7 @@ function readOptions(): { port?: string; help?: boolean } {
 function serve(port: number): void {
   const address = `http://${HOST}:${port}/`;
   // This file is built into dist/bin, beside dist/web.
-  const files = sirv(fileURLToPath(new URL('../web', import.meta.url)), {
-    single: true,
-    etag: true,
-    // Looks at the folder on each request, so that a new build is served without a restart.
-    dev: true,
-  });
-  createServer(files)
+  createServer(serveFolder(fileURLToPath(new URL('../web', import.meta.url))))
     .on('error', (error: NodeJS.ErrnoException) =>
       fail(
         error.code === 'EADDRINUSE'

@@ -5,7 +5,9 @@ import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const dist = resolve(import.meta.dirname, '../dist');
-const packBytes = statSync(resolve(dist, 'pack.sqlite')).size;
+// Tests and benchmarks build the app around other packs.
+const pack = process.env.WEB_PACK ?? resolve(dist, 'pack.sqlite');
+const packBytes = statSync(pack).size;
 const PAPER = '#F7F3EA';
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
@@ -13,7 +15,10 @@ export default defineConfig({
   root: import.meta.dirname,
   define: { global: 'globalThis', __DEV__: 'false', PACK_BYTES: packBytes },
   resolve: {
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^pack(?=\?url$)/, replacement: pack },
+    ],
     extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
   },
   worker: { format: 'es' },

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACE } from '../theme/metrics';
-import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-
-export const MODEL_ICON: IconName = 'sparkles-outline';
 
 /** The mark that follows model-written words. A `ModelLegend` nearby explains it. */
 export function ModelMark(): ReactElement {
-  return <Icon name={MODEL_ICON} size={11} />;
+  return (
+    <Text variant="caption" tone="muted" aria-hidden style={styles.mark}>
+      ✦
+    </Text>
+  );
 }
 
 export function ModelLegend({
@@ -20,9 +21,7 @@ export function ModelLegend({
 }): ReactElement {
   return (
     <View style={[styles.legend, style]}>
-      <Text variant="caption">
-        <ModelMark />
-      </Text>
+      <ModelMark />
       <Text variant="caption" tone="muted" style={styles.text}>
         {text}
       </Text>
@@ -32,5 +31,6 @@ export function ModelLegend({
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', gap: SPACE.xs },
+  mark: { fontSize: 10, fontWeight: '400' },
   text: { flexShrink: 1 },
 });

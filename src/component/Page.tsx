@@ -37,6 +37,6 @@ export function ScrollingPage({ children }: { children: ReactNode }): ReactEleme
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, marginHorizontal: 'auto' },
   padded: { paddingHorizontal: GUTTER },
 });

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,14 @@ import { useStrings } from '../theme/i18n';
 import { useColors } from '../theme/theme';
 import { LINKING } from './routes';
 import { Stack } from './Stack';
+
+/** The same system face as the rest of the interface, which the default is not in a browser. */
+const FONTS: Theme['fonts'] = {
+  regular: { fontFamily: 'System', fontWeight: '400' },
+  medium: { fontFamily: 'System', fontWeight: '600' },
+  bold: { fontFamily: 'System', fontWeight: '600' },
+  heavy: { fontFamily: 'System', fontWeight: '700' },
+};
 
 /** Says that settings or the reading position could not be read or saved. */
 function StorageBanner(): ReactElement | null {
@@ -41,7 +49,7 @@ export const Shell = memo(function Shell(): ReactElement {
   const colors = useColors();
   const theme = useMemo(
     (): Theme => ({
-      ...DefaultTheme,
+      fonts: FONTS,
       dark: colors === DARK,
       colors: {
         primary: colors.accent,

@@ -33,10 +33,12 @@ export function Tabs(): ReactElement {
       backBehavior="history"
       screenOptions={{
         ...useHeaderOptions(),
+        headerTitleAlign: isWide ? 'center' : undefined,
         tabBarPosition: isWide ? 'left' : 'bottom',
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarActiveBackgroundColor: isWide ? colors.tint : undefined,
+        tabBarLabelStyle: isWide ? undefined : { fontSize: 11 },
         tabBarStyle: [{ backgroundColor: colors.surface }, isWide && { minWidth: 200 }],
       }}
     >

@@ -31,7 +31,10 @@ export function ArticleFooter({ article, languages, records }: Props): ReactElem
   const groups = groupLinks(text.links[article.id] ?? []);
   const totals: [RelatedTab, number][] = LINK_GROUPS.map((group) => [group, groups[group].length]);
   totals.push(['notes', records.filter((record) => record.kind === 'note').length]);
-  const counted = totals.filter(([, total]) => total > 0);
+  // What the article cites needs no count while each of them is a link in its text.
+  const linked = text.citations[article.id]?.map((citation) => citation.toId) ?? [];
+  const citesMore = groups.cites.some((link) => !linked.includes(link.otherId));
+  const counted = totals.filter(([tab, total]) => (tab === 'cites' ? citesMore : total > 0));
 
   const opener = (tab: RelatedTab, label: string, total: number): ReactElement => (
     <Touchable

@@ -10,6 +10,7 @@ import { useStrings, worded } from '../../theme/i18n';
 import { SPACE } from '../../theme/metrics';
 import { useReadingSize } from '../../theme/theme';
 import { useParallel } from './layout';
+import { useReader } from './ReaderContext';
 
 interface Props {
   article: Article;
@@ -23,6 +24,7 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
   const { t } = useStrings();
   const size = useReadingSize();
   const parallel = useParallel(languages);
+  const { hasColumns } = useReader();
   if (!article.numberLabel) return null;
 
   const editorial = { fontSize: Math.max(12, size * 0.78), lineHeight: Math.max(18, size * 1.2) };
@@ -37,27 +39,33 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
     ...(article.aliases?.split('\n') ?? []),
   ].filter((name) => name && pattern && findHits(name, pattern).length);
 
+  // Without columns the two numbers share a line, and so do the two headings.
+  const cells = hasColumns ? languages.map((lang) => [lang]) : [languages];
+
   return (
     <View style={styles.block}>
-      <View role="heading" aria-level={3} style={[parallel.pair, styles.tight]}>
-        {languages.map((lang) => {
-          const label = worded(lang, article.numberLabel, article.labelEn);
-          const heading = headings?.[lang];
-          return (
-            <View key={lang} style={[styles.line, parallel[lang]]}>
-              <Text lang={label.lang} lawSize={size} tone="accent" style={styles.label}>
-                {label.text}
+      <View role="heading" aria-level={3} style={parallel.pair}>
+        {cells.map((cell) => (
+          <View key={cell.join()} style={[styles.line, cell[0] && parallel[cell[0]]]}>
+            {cell.map((lang) => (
+              <Text key={lang} lang={lang} lawSize={size} tone="accent" style={styles.label}>
+                {worded(lang, article.numberLabel, article.labelEn).text}
               </Text>
-              {heading && (
-                <Text tone="muted" lang={lang} style={[styles.heading, editorial]}>
-                  {marked(heading)}
-                  {'\u00A0'}
-                  <ModelMark />
-                </Text>
-              )}
-            </View>
-          );
-        })}
+            ))}
+            {headings?.zh && (
+              <Text tone="muted" style={[styles.heading, editorial]}>
+                {cell.map((lang, index) => (
+                  <Text key={lang} tone="muted" lang={lang} style={editorial}>
+                    {index > 0 && ' · '}
+                    {marked(headings[lang] ?? '')}
+                  </Text>
+                ))}
+                {'\u00A0'}
+                <ModelMark />
+              </Text>
+            )}
+          </View>
+        ))}
       </View>
       {otherNames.length > 0 && (
         <Text tone="muted" style={editorial}>
@@ -70,7 +78,6 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
 
 const styles = StyleSheet.create({
   block: { marginBottom: SPACE.xs, userSelect: 'none' },
-  tight: { rowGap: 0 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
   label: { fontWeight: '700', flexShrink: 1 },
   heading: { flexShrink: 1 },

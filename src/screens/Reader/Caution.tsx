@@ -22,12 +22,12 @@ export function Caution(): ReactElement | null {
     <View role="note" style={styles.strip}>
       {editorial && <ModelLegend text={editorial} />}
       {source.noticeZh && (
-        <Text variant="caption" tone="accent">
+        <Text variant="caption" tone="accent" style={styles.line}>
           {worded(language, source.noticeZh, source.noticeEn).text}
         </Text>
       )}
       {lacksEnglish && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.line}>
           {t('reader.noEnglish')}
         </Text>
       )}
@@ -36,6 +36,7 @@ export function Caution(): ReactElement | null {
 }
 
 const useStyles = themedStyles((colors) => ({
+  line: { textAlign: 'center' },
   strip: {
     alignItems: 'center',
     paddingHorizontal: GUTTER,

@@ -1,19 +1,17 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ExternalLink } from '../../component/ExternalLink';
-import { MODEL_ICON } from '../../component/ModelWritten';
-import { Notice } from '../../component/Notice';
+import { ModelLegend } from '../../component/ModelWritten';
 import { Text } from '../../component/Text';
 import type { LawDocument } from '../../store/library/documents';
 import { formatDate } from '../../theme/format';
-import { useStrings, worded } from '../../theme/i18n';
+import { useStrings } from '../../theme/i18n';
 import { SPACE } from '../../theme/metrics';
 
 /** Who issued a document, under what number, from when it applies and where the text is from. */
 export function DocumentFacts({ source }: { source: LawDocument }): ReactElement {
   const { t, language } = useStrings();
-  if (source.type === 'knowledge')
-    return <Notice icon={MODEL_ICON} text={t('editorial.knowledge')} />;
+  if (source.type === 'knowledge') return <ModelLegend text={t('editorial.knowledge')} />;
 
   const chinese = (text: string | null): ReactNode =>
     text && (
@@ -22,7 +20,7 @@ export function DocumentFacts({ source }: { source: LawDocument }): ReactElement
       </Text>
     );
   const date = (isoDate: string | null): ReactNode => isoDate && formatDate(language, isoDate);
-  const { officialUrl, sourceRepo, noticeZh, noticeEn } = source;
+  const { officialUrl, sourceRepo } = source;
   const facts: [string, ReactNode][] = [
     [t('facts.issuer'), chinese(source.issuer)],
     [t('facts.number'), chinese(source.docNumber)],
@@ -55,7 +53,6 @@ export function DocumentFacts({ source }: { source: LawDocument }): ReactElement
             </View>
           ),
       )}
-      {noticeZh && <Notice icon="alert-circle-outline" {...worded(language, noticeZh, noticeEn)} />}
     </View>
   );
 }

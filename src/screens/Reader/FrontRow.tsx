@@ -34,7 +34,7 @@ export function FrontRow(): ReactElement {
         ))}
       </View>
       <View style={styles.ornament} />
-      <DocumentFacts source={source} />
+      {source.type !== 'knowledge' && <DocumentFacts source={source} />}
       <View style={styles.rule} />
     </View>
   );

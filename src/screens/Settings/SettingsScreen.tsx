@@ -171,6 +171,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.rule,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  choice: { flexGrow: 1, flexBasis: 280, maxWidth: 400 },
+  choice: { width: '100%', maxWidth: 420 },
   remark: { paddingTop: SPACE.sm },
 }));

@@ -1,4 +1,4 @@
 <resources>
     <color name="paper">#171513</color>
-    <color name="seal">#E58A7F</color>
+    <color name="seal">#F09485</color>
 </resources>

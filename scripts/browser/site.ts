@@ -1,0 +1,45 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import { serveFolder } from '../../web/serveFolder';
+
+const ROOT = path.resolve(__dirname, '../..');
+export const WEB_BUILD = path.join(ROOT, 'dist/web');
+
+/** A build of the web app on a free loopback port, for tests and benchmarks. */
+export interface Site {
+  url: string;
+  /** The build being served. */
+  folder: string;
+  /** Sees each request first, and returns true if it has answered it. */
+  intercept?: (request: IncomingMessage, response: ServerResponse) => boolean;
+  stop: () => void;
+}
+
+export async function startSite(folder = WEB_BUILD): Promise<Site> {
+  const server = createServer((request, response) => {
+    if (!site.intercept?.(request, response)) serveFolder(site.folder)(request, response);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const site: Site = {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    folder,
+    stop: () => server.close().closeAllConnections(),
+  };
+  return site;
+}
+
+/** Builds the web app around another pack. */
+export function buildSite(pack: string, folder: string): void {
+  const vite = path.join(ROOT, 'node_modules/vite/bin/vite.js');
+  execFileSync(
+    process.execPath,
+    [vite, 'build', '--config', 'web/vite.config.mts', '--outDir', folder],
+    {
+      cwd: ROOT,
+      env: { ...process.env, WEB_PACK: pack },
+    },
+  );
+}
