@@ -32,6 +32,15 @@ body {
   flex-direction: column;
 }
 
+/*
+ * A covered screen keeps its layout, or its list would measure every row as empty and lose its
+ * place. It is hidden, so that the keyboard cannot reach it.
+ */
+div[aria-hidden='true']:has(main) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: -2px;

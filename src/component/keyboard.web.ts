@@ -34,3 +34,12 @@ export function useFocusWhile(isActive: boolean): RefObject<HTMLElement | null> 
   }, [isActive]);
   return view;
 }
+
+export function enterField(field: HTMLInputElement): void {
+  field.focus();
+  field.select();
+}
+
+export function hideSoftKeyboard(): void {
+  if (matchMedia('(pointer: coarse)').matches) (document.activeElement as HTMLElement).blur();
+}

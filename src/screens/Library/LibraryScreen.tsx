@@ -66,7 +66,7 @@ export function LibraryScreen({
   }
   useEffect(() => {
     if (!unfolded) return;
-    // The list learns its size a frame after the screen is uncovered.
+    // The list takes in the new rows a frame after they are given.
     const frame = requestAnimationFrame(() => {
       void list.current?.scrollToKey({ key: unfolded.rowId, viewPosition: 0.4, animated: false });
     });

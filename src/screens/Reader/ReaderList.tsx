@@ -49,14 +49,15 @@ interface Props {
 export const ReaderList = memo(function ReaderList(props: Props): ReactElement {
   const { rows, keeper, language, hasColumns, isFocused } = props;
   const size = useReadingSize();
-  const [initialIndex] = useState(keeper.rowIndex);
+  // Left to itself, the list would put its last row at the bottom of the page.
+  const [initialIndex] = useState(() => ({ index: keeper.rowIndex, viewPosition: 0 }));
   const [isReady, setReady] = useState(false);
   const page = useFocusWhile(isFocused && isReady);
 
   useLayoutEffect(() => {
     keeper.page = page.current;
     if (!isFocused) keeper.stop();
-    else if (isReady) keeper.restore();
+    else if (isReady) keeper.start();
   }, [hasColumns, isFocused, isReady, keeper, language, page, size]);
 
   return (

@@ -26,6 +26,8 @@ export class PlaceKeeper {
   page: ViewInstance | null = null;
   /** The run of `settle` that is moving the list, if any. Its scroll events are not the user's. */
   private settling: object | null = {};
+  /** Another screen covers the page, or it has not been drawn yet. */
+  private isStopped = true;
   private width = 0;
   private hasScrolled = false;
   private restTimer: ReturnType<typeof setTimeout> | undefined;
@@ -45,13 +47,15 @@ export class PlaceKeeper {
     this.restore();
   };
 
-  restore = (): void => {
-    void this.settle();
-  };
+  /** Puts the place back on screen, and follows the user from there. */
+  start(): void {
+    this.isStopped = false;
+    this.restore();
+  }
 
   onLayout = (): void => {
     const width = this.page?.getBoundingClientRect().width;
-    if (width && this.width && width !== this.width) this.restore();
+    if (width !== this.width) this.restore();
   };
 
   onUserScroll = (): void => {
@@ -71,14 +75,19 @@ export class PlaceKeeper {
 
   /** Stops moving the list, and reports a scroll that had not yet come to rest. */
   stop = (): void => {
+    this.isStopped = true;
     this.settling = {};
     clearTimeout(this.restTimer);
     if (this.hasScrolled) this.rest(false);
   };
 
+  private restore(): void {
+    if (!this.isStopped) void this.settle();
+  }
+
   private follow(): void {
     const page = this.page?.getBoundingClientRect();
-    if (!page?.width) return;
+    if (!page) return;
     // The text has reflowed, and this scroll is the list's own correction.
     if (page.width !== this.width) return this.restore();
     const top = this.landmarks.rowTop(this.aim, page);
@@ -112,8 +121,7 @@ export class PlaceKeeper {
     this.announceRow();
     for (let frame = 0, calm = 0; frame < MOST_FRAMES && calm < CALM_FRAMES; frame++) {
       const page = this.page?.getBoundingClientRect();
-      // Covered by another screen: `restore` is called again when it shows.
-      if (!page?.width || !this.list) return;
+      if (!page || !this.list) return;
       this.width = page.width;
 
       const top = this.landmarks.rowTop(this.aim, page);
@@ -122,7 +130,12 @@ export class PlaceKeeper {
       } else {
         calm = 0;
         const viewOffset = top?.wanted ?? 0;
-        await this.list.scrollToIndex({ index: this.rowIndex, viewOffset, animated: false });
+        await this.list.scrollToIndex({
+          index: this.rowIndex,
+          viewOffset,
+          viewPosition: 0,
+          animated: false,
+        });
       }
       await nextFrame();
       if (this.settling !== run) return;

@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInputInstance } from 'react-native';
 import { EmptyState, ReadFailure } from '../../component/EmptyState';
 import { Icon } from '../../component/Icon';
 import { IconButton } from '../../component/IconButton';
+import { enterField, hideSoftKeyboard } from '../../component/keyboard';
 import { Column, Page } from '../../component/Page';
 import { TextField } from '../../component/TextField';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -30,10 +31,11 @@ export function SearchScreen(): ReactElement {
 
   const fieldRequests = useAppSelector(selectFieldRequests);
   useEffect(() => {
+    if (!fieldRequests) return;
     // A frame later, when the screen that covered this one has gone.
-    const frame = requestAnimationFrame(() => field.current?.focus());
+    const frame = requestAnimationFrame(() => field.current && enterField(field.current));
     return () => cancelAnimationFrame(frame);
-  }, [fieldRequests, filled]);
+  }, [fieldRequests]);
 
   const type = (query: string): void =>
     setRequest(({ filter }) => ({ query, filter: query.trim() ? filter : 'auto' }));
@@ -53,6 +55,7 @@ export function SearchScreen(): ReactElement {
 
   // Enter can come before the answer to the last keystroke, so it asks for that answer itself.
   const submit = async (query: string): Promise<void> => {
+    hideSoftKeyboard();
     const asked = searchApi.endpoints.search.initiate({ ...request, query }, { subscribe: false });
     const { data } = await dispatch(asked);
     if (!data || (data.byNumber.kind === 'none' && data.byWords.status !== 'done')) return;
@@ -127,7 +130,8 @@ export function SearchScreen(): ReactElement {
             enterKeyHint="search"
             autoCapitalize="none"
             autoCorrect={false}
-            selectTextOnFocus
+            autoFocus={filled.text === ''}
+            submitBehavior="submit"
             style={styles.field}
           />
           <View style={[styles.inset, styles.glass]}>

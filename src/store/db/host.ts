@@ -7,10 +7,9 @@ import { inTurn, withTransactions } from './transactions';
 import { untilSuccess } from './untilSuccess';
 
 /**
- * Android may mount the app again in the same JavaScript runtime, so every caller shares one
- * opening, and two copies or two writers never race. A failed opening is tried afresh.
+ * The host on iOS and Android. Android may mount the app again in the same JavaScript runtime, so
+ * every caller shares one opening, and two copies or two writers never race.
  */
-/** The host on iOS and Android. */
 export const host: Host = {
   openPack: untilSuccess(() => openBundledPack(packFileName)),
   openUserData: untilSuccess(async () =>
