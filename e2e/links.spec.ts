@@ -56,7 +56,7 @@ test('the side panel stays on its article while the text scrolls, and Esc closes
     .getByTestId(/^related-/)
     .first()
     .click();
-  const panel = page.getByRole('complementary');
+  const panel = page.getByRole('region');
   await expect(panel).toContainText('第577条');
   await expectAtTop(page, article(page, 577));
   const before = await panel.textContent();

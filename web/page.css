@@ -36,7 +36,7 @@ body {
  * A covered screen keeps its layout, or its list would measure every row as empty and lose its
  * place. It is hidden, so that the keyboard cannot reach it.
  */
-div[aria-hidden='true']:has(main) {
+div[aria-hidden='true']:has([data-testid='screen']) {
   display: flex !important;
   visibility: hidden;
 }

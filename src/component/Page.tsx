@@ -12,7 +12,7 @@ interface Props {
 export function Page({ style, children }: Props): ReactElement {
   const { left, right } = useSafeAreaInsets();
   return (
-    <View role="main" style={[styles.page, { paddingLeft: left, paddingRight: right }, style]}>
+    <View testID="screen" style={[styles.page, { paddingLeft: left, paddingRight: right }, style]}>
       {children}
     </View>
   );

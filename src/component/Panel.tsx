@@ -49,7 +49,7 @@ export function Panel(props: Props): ReactElement {
     return (
       <View
         ref={side}
-        role="complementary"
+        role="region"
         aria-label={title}
         testID="panel"
         style={[styles.side, { paddingBottom: bottom }]}

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import type { Action } from './Button';
+import { useFocusWhile } from './keyboard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,6 +38,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + ABOVE_BARS;
 
+  // Undo follows a deletion, which has taken away the button that had the focus.
+  const view = useFocusWhile(toast?.action !== undefined);
+
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -49,7 +53,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       <View role="status" style={[styles.layer, { bottom }]}>
         {toast && (
-          <View style={[styles.toast, !toast.action && styles.inert]}>
+          <View ref={view} style={[styles.toast, !toast.action && styles.inert]}>
             <Text variant="small" tone="paper" style={styles.message}>
               {toast.message}
             </Text>

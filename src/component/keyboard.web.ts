@@ -17,6 +17,20 @@ export function useShortcut(key: '/' | 'Escape', action: (() => void) | null): v
   }, []);
 }
 
+/** In a list of articles, Tab enters at the one on screen, and Escape steps back out of them all. */
+function steerInList(this: HTMLElement, event: KeyboardEvent): void {
+  const onScreen = [...this.querySelectorAll('article')].find(
+    (row) => row.getBoundingClientRect().bottom > this.getBoundingClientRect().top + 1,
+  );
+  if (!onScreen) return;
+  if (event.key === 'Escape') this.focus({ preventScroll: true });
+  if (event.key === 'Tab' && !event.shiftKey && event.target === this) {
+    // The browser's own Tab then goes on from here.
+    onScreen.tabIndex = -1;
+    onScreen.focus({ preventScroll: true });
+  }
+}
+
 export function useFocusWhile(isActive: boolean): RefObject<HTMLElement | null> {
   const view = useRef<HTMLElement>(null);
   useEffect(() => {
@@ -25,9 +39,11 @@ export function useFocusWhile(isActive: boolean): RefObject<HTMLElement | null> 
     // Arrow keys scroll only what has the focus, so a scroller inside the view takes it.
     const target = view.current.querySelector<HTMLElement>(':scope > [tabindex]') ?? view.current;
     if (!target.hasAttribute('tabindex')) target.tabIndex = -1;
-    target.dataset.quietFocus = '';
+    if (!(target instanceof HTMLButtonElement)) target.dataset.quietFocus = '';
     target.focus({ preventScroll: true });
+    target.addEventListener('keydown', steerInList);
     return () => {
+      target.removeEventListener('keydown', steerInList);
       const isStillOurs = [target, document.body].some((el) => el === document.activeElement);
       if (isStillOurs && before instanceof HTMLElement) before.focus({ preventScroll: true });
     };

@@ -65,7 +65,7 @@ export const Shell = memo(function Shell(): ReactElement {
 
   return (
     <ToastProvider>
-      <View style={styles.screens}>
+      <View role="main" style={styles.screens}>
         <NavigationContainer
           theme={theme}
           linking={LINKING}

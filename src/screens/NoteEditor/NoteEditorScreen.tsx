@@ -58,8 +58,8 @@ export function NoteEditorScreen({
   const blank = draft
     ? { ...draft.record, body: '', tags: [] }
     : source && article && newNote(params, source, article);
-  // A stored note that cannot be read must not be taken for a new one, unless a draft holds its text.
-  const record = stored.data ?? (stored.error && !draft ? undefined : blank);
+  // If the database cannot be read, the form still opens: it keeps the text, and says why it is unsaved.
+  const record = stored.data ?? blank;
   if (record) setStart({ record, isStored: Boolean(stored.data), draft });
 
   return (

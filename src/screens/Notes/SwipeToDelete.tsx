@@ -25,13 +25,16 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
 
   const [{ panHandlers }] = useState(() => {
     const slideBack = (): void =>
-      Animated.timing(shift, { toValue: 0, duration: 160, useNativeDriver: false }).start(() =>
-        setSwiping(false),
+      Animated.timing(shift, { toValue: 0, duration: 160, useNativeDriver: false }).start(
+        ({ finished }) => finished && setSwiping(false),
       );
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
         dx < -SWIPE_STARTS && Math.abs(dx) > 2 * Math.abs(dy),
-      onPanResponderGrant: () => setSwiping(true),
+      onPanResponderGrant: () => {
+        shift.stopAnimation();
+        setSwiping(true);
+      },
       onPanResponderMove: (_, { dx }) => shift.setValue(Math.min(0, dx)),
       onPanResponderTerminationRequest: () => false,
       onPanResponderRelease: (_, { dx }) => {

@@ -129,8 +129,6 @@ export function DocumentReader({ source, text, row, params, openElsewhere }: Pro
     <ReaderContext value={reader}>
       <Page style={styles.page}>
         <View style={styles.main}>
-          <Caution />
-          <ReaderList rows={rowsOf(text)} {...{ keeper, language, hasColumns, isFocused }} />
           <View style={[styles.bars, { paddingBottom: useSafeAreaInsets().bottom }]}>
             {hits && <HitBar hits={hits} query={opened.q ?? ''} onClose={endSearch} />}
             {passages.length ? (
@@ -144,6 +142,8 @@ export function DocumentReader({ source, text, row, params, openElsewhere }: Pro
               <DisplayBar onAbout={() => setPanel('about')} />
             )}
           </View>
+          <ReaderList rows={rowsOf(text)} {...{ keeper, language, hasColumns, isFocused }} />
+          <Caution />
         </View>
         {panel === 'about' ? (
           <AboutPanel {...panelProps} />
@@ -157,7 +157,8 @@ export function DocumentReader({ source, text, row, params, openElsewhere }: Pro
 
 const useStyles = themedStyles((colors) => ({
   page: { flexDirection: 'row' },
-  main: { flex: 1 },
+  // Reversed, so that a keyboard or screen reader meets the bars before the endless text.
+  main: { flex: 1, flexDirection: 'column-reverse' },
   bars: {
     backgroundColor: colors.surface,
     borderTopColor: colors.rule,

@@ -2,7 +2,9 @@ import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-
 import { expose } from 'comlink';
 import type { SqlValue } from './sql';
 
+// Started at once, beside the pack's download. `openPack` is what reports a failure.
 const sqliteReady = initSqlite();
+sqliteReady.catch(() => undefined);
 const connections: { pack?: Database; user?: Database } = {};
 let pool: SAHPoolUtil | undefined;
 

@@ -48,14 +48,14 @@ export function referenceLine(
     return [source.shortTitle, article.numberLabel].filter(Boolean).join('，');
   }
 
-  const title = `《${source.titleZh.replace(/《/g, '〈').replace(/》/g, '〉')}》`;
   const { number, textZh } = article;
-  if (number === null) return title;
   const pinpoint = span && smallestUnit(article, lang, span);
-  const provision = formatProvision(lang, { number, textZh }, pinpoint);
-  return lang === 'zh'
-    ? title + provision
-    : `${source.titleEn}, ${provision} (translation for reference only)`;
+  const provision = number === null ? '' : formatProvision(lang, { number, textZh }, pinpoint);
+  if (lang === 'zh') {
+    return `《${source.titleZh.replace(/《/g, '〈').replace(/》/g, '〉')}》${provision}`;
+  }
+  const title = source.titleEn?.replace('’', "'");
+  return `${[title, provision].filter(Boolean).join(', ')} (translation for reference only)`;
 }
 
 /** What goes to the clipboard: the text alone, then its reference line. */

@@ -3,7 +3,7 @@ import type { Span } from './types';
 const SENTENCE_END = /[。！？][”’）]*|[.!?][”’)]*(?= [A-Z“])|\n|$/g;
 
 /** Narrows a span so that it neither starts nor ends with white space. */
-export function trimSpan(text: string, { start, end }: Span): Span {
+function trimSpan(text: string, { start, end }: Span): Span {
   const inner = text.slice(start, end);
   const from = end - inner.trimStart().length;
   return { start: from, end: from + inner.trim().length };

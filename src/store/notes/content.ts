@@ -13,11 +13,11 @@ export function countCharacters(text: string): number {
 
 // A space separates tags before a hash and between Chinese words, but not in "force majeure".
 const SEPARATOR = /[,，、;；\n]|\s+(?=[#＃])|(?<=[\u3400-\u9FFF])\s+(?=[\u3400-\u9FFF])/;
-const HASH_BETWEEN_CHINESE = /(?<=[\u3400-\u9FFF])[#＃]/g;
+const HASH_AFTER_CHINESE = /(?<=[\u3400-\u9FFF])[#＃]/g;
 
 export function parseTags(typed: string): string[] {
   const tags = typed
-    .replace(HASH_BETWEEN_CHINESE, ',')
+    .replace(HASH_AFTER_CHINESE, ',')
     .split(SEPARATOR)
     .map((tag) => tag.replace(/^[\s#＃]+/, '').trim());
   return [...new Set(tags.filter(Boolean))];

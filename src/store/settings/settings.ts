@@ -35,7 +35,8 @@ const isOneOf = (values: readonly string[]) => (value: unknown) => values.some((
 
 const IS_VALID: Record<string, (value: unknown) => boolean> = {
   theme: isOneOf(THEMES),
-  fontSize: (size: unknown) => typeof size === 'number' && size >= FONT_SIZES.min && size <= FONT_SIZES.max,
+  fontSize: (size: unknown) =>
+    typeof size === 'number' && size >= FONT_SIZES.min && size <= FONT_SIZES.max,
   readingLanguage: isOneOf(READING_LANGUAGES),
   interfaceLanguage: isOneOf(INTERFACE_LANGUAGES),
 } satisfies Record<keyof Settings, unknown>;

@@ -105,7 +105,7 @@ export const en = {
     noNotes: 'No notes here',
     noNotesAdvice: 'Select a sentence, or use the note button under the article.',
     earlierLaw: 'Decided under earlier law',
-    open: '{{group}} for {{article}}: {{total}}',
+    open: '{{group}} {{total}}, for {{article}}',
   },
   search: {
     label: 'Search the library',

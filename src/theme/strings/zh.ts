@@ -98,7 +98,7 @@ export const zh: typeof en = {
     noNotes: '此处还没有笔记',
     noNotesAdvice: '选中一句话，或点按条文下方的笔记按钮。',
     earlierLaw: '裁判时适用旧法',
-    open: '{{article}}的{{group}}：{{total}}',
+    open: '{{group}} {{total}}（{{article}}）',
   },
   search: {
     label: '搜索法库',

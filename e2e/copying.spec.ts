@@ -1,0 +1,89 @@
+import {
+  article,
+  button,
+  choose,
+  clipboard,
+  packLines,
+  packRow,
+  read,
+  selectText,
+  shown,
+} from './support/app';
+import { DESKTOP, expect, test } from './support/test';
+
+const CODE = '《中华人民共和国民法典》';
+const CODE_EN = "Civil Code of the People's Republic of China";
+
+test('an article is copied as its official text and its reference, without our heading', async ({
+  page,
+}) => {
+  await read(page, 1062);
+  await article(page, 1062).getByTestId('copy').click();
+  await expect(page.getByText('已复制')).toBeVisible();
+  expect(await clipboard(page)).toBe(`${packRow(1062).text_zh}\n${CODE}第一千零六十二条`);
+});
+
+test('in both languages: Chinese, then English with its notice', async ({ page }) => {
+  await read(page, 1084);
+  await choose(page, '对照');
+  await article(page, 1084).getByTestId('copy').click();
+  const { text_zh, text_en, translation_notice_en } = packRow(1084);
+  expect(await clipboard(page)).toBe(
+    `${text_zh}\n${CODE}第一千零八十四条\n\n${text_en}\n${CODE_EN}, art. 1084 (translation for reference only)\n[${translation_notice_en}]`,
+  );
+});
+
+test('a selection is cited to its item, by the button and by Ctrl+C', async ({ page }) => {
+  const lines = packLines(563);
+  await read(page, 563);
+  await selectText(article(page, 563), lines[4].slice(3));
+  await button(page, /^复制$/).click();
+  expect(await clipboard(page)).toBe(`${lines[4].slice(3)}\n${CODE}第五百六十三条第一款第四项`);
+
+  await selectText(article(page, 563), lines[1], lines[2]);
+  await page.keyboard.press('ControlOrMeta+c');
+  expect(await clipboard(page)).toBe(`${lines[1]}\n${lines[2]}\n${CODE}第五百六十三条第一款`);
+});
+
+test('a triple click, which reaches into the next line, is cited to its own', async ({ page }) => {
+  await read(page, 564);
+  await article(page, 564).getByText(packLines(564)[0]).click({ clickCount: 3 });
+  await page.keyboard.press('ControlOrMeta+c');
+  expect(await clipboard(page)).toBe(`${packLines(564)[0]}\n${CODE}第五百六十四条第一款`);
+});
+
+test('a selection across articles gives each with its own reference', async ({ page }) => {
+  await read(page, 4);
+  await selectText(shown(page, 'reader-page'), packLines(4)[0], packLines(5)[0]);
+  await page.keyboard.press('ControlOrMeta+c');
+  expect(await clipboard(page)).toBe(
+    `${packLines(4)[0]}\n${CODE}第四条\n\n${packLines(5)[0]}\n${CODE}第五条`,
+  );
+});
+
+test('a drag down the English column takes no Chinese', async ({ page }) => {
+  await page.setViewportSize(DESKTOP);
+  await read(page, 1063);
+  await choose(page, '对照');
+  const lines = packLines(1063, 'en');
+  const box = (index) => article(page, 1063).locator('[data-law-lang=en]').nth(index).boundingBox();
+  await expect.poll(async () => (await box(2)).x).toBeGreaterThan(500);
+  const [from, to] = [await box(2), await box(3)];
+  await page.mouse.move(from.x + 1, from.y + 10);
+  await page.mouse.down();
+  await page.mouse.move(to.x + to.width - 1, to.y + to.height - 8, { steps: 5 });
+  await page.mouse.up();
+  await page.keyboard.press('ControlOrMeta+c');
+  expect(await clipboard(page)).toBe(
+    `${lines[2]}\n${lines[3]}\n${CODE_EN}, art. 1063 (translation for reference only)`,
+  );
+});
+
+test('says so if the browser refuses the clipboard', async ({ page }) => {
+  await read(page, 1);
+  await page.evaluate(
+    () => void (navigator.clipboard.writeText = () => Promise.reject(new Error('denied'))),
+  );
+  await article(page, 1).getByTestId('copy').click();
+  await expect(page.getByText('无法写入剪贴板')).toBeVisible();
+});

@@ -1,0 +1,84 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { PACK, provision } from '../../test/pack';
+import { nodeHost } from '../store/db/host.node';
+import { splitSentences } from '../store/law/sentences';
+import { App } from './App';
+
+const SLOW = { timeout: 20_000 };
+
+// The store's cache timers would outlive the tests by minutes.
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+
+async function openArticle(number, host = nodeHost(PACK)) {
+  await render(<App host={host} />);
+  await fireEvent.press(await screen.findByLabelText(/^Search/, {}, SLOW));
+  const field = await screen.findByTestId('search-input');
+  await fireEvent.changeText(field, String(number));
+  await fireEvent(field, 'submitEditing', { nativeEvent: { text: String(number) } });
+  const row = await screen.findByTestId(`article-cc-2020:${number}`, {}, SLOW);
+  const { article } = await provision(`cc-2020:${number}`);
+  const sentences = splitSentences(article.textZh).map(({ start, end }) =>
+    article.textZh.slice(start, end),
+  );
+  return { row: within(row), sentences };
+}
+
+const selected = () =>
+  screen
+    .queryAllByTestId('highlight-selection')
+    .map((piece) => piece.props.children)
+    .join('');
+
+test('a long press selects a sentence, taps extend it, and Copy cites the paragraph', async () => {
+  const { row, sentences } = await openArticle(1254);
+  await fireEvent(row.getByText(sentences[1]), 'longPress');
+  expect(selected()).toBe(sentences[1]);
+
+  await fireEvent.press(row.getByText(sentences[2]));
+  await fireEvent.press(row.getByText(sentences[0]));
+  expect(selected()).toBe(sentences.slice(0, 3).join(''));
+  await fireEvent.press(row.getByText(sentences[1]));
+  expect(selected()).toBe(sentences[0] + sentences[1]);
+
+  await fireEvent.press(screen.getByText('Copy'));
+  expect(Clipboard.setString).toHaveBeenCalledWith(
+    `${sentences[0]}${sentences[1]}\n《中华人民共和国民法典》第一千二百五十四条第一款`,
+  );
+  expect(selected()).toBe('');
+});
+
+test('a sentence saved by a long press stays marked', async () => {
+  const { row, sentences } = await openArticle(1254);
+  await fireEvent(row.getByText(sentences[2]), 'longPress');
+  await fireEvent.press(screen.getByText('Save to favourites'));
+  expect(await row.findByTestId('highlight-excerpt')).toHaveTextContent(sentences[2]);
+});
+
+test('a long press on a citation selects its sentence, and a note on it is stored', async () => {
+  const host = nodeHost(PACK);
+  const database = await host.openUserData();
+  const { row, sentences } = await openArticle(1065, {
+    ...host,
+    openUserData: async () => database,
+  });
+  await fireEvent(row.getByText('第一千零六十三条'), 'longPress');
+  await fireEvent.press(screen.getByText('Add note'));
+  await fireEvent.changeText(await screen.findByTestId('note-body'), '书面形式');
+
+  const quote = sentences.find((sentence) => sentence.includes('第一千零六十三条'));
+  await waitFor(async () =>
+    expect(await database.all('SELECT quote, body FROM record')).toEqual([
+      { quote, body: '书面形式' },
+    ]),
+  );
+});
+
+test('a pack that fails to open is reported, and can be tried again', async () => {
+  const host = nodeHost(PACK);
+  const openPack = jest.fn(host.openPack).mockRejectedValueOnce(new Error('No space left'));
+  await render(<App host={{ ...host, openPack }} />);
+  await screen.findByText(/No space left/);
+  await fireEvent.press(screen.getByText('Try again'));
+  expect(await screen.findByTestId('tree-cc-2020', {}, SLOW)).toBeOnTheScreen();
+});

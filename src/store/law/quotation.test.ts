@@ -1,0 +1,70 @@
+import { provision } from '../../../test/pack';
+import { quotation, referenceLine, textIn } from './quotation';
+import { splitLines } from './structure';
+
+const CODE = '《中华人民共和国民法典》';
+const english = (provision) =>
+  `Civil Code of the People's Republic of China, ${provision} (translation for reference only)`;
+
+// `lines` are the first and last line that the copied words touch.
+test.each([
+  ['cc-2020:1062', 'zh', undefined, `${CODE}第一千零六十二条`],
+  ['cc-2020:563', 'zh', [4, 4], `${CODE}第五百六十三条第一款第四项`],
+  ['cc-2020:1063', 'zh', [3, 3], `${CODE}第一千零六十三条第三项`],
+  ['cc-2020:563', 'zh', [2, 3], `${CODE}第五百六十三条第一款`],
+  ['cc-2020:563', 'zh', [0, 1], `${CODE}第五百六十三条第一款`],
+  ['cc-2020:563', 'zh', [6, 6], `${CODE}第五百六十三条第二款`],
+  ['cc-2020:563', 'zh', [5, 6], `${CODE}第五百六十三条`],
+  ['cc-2020:1063', 'zh', [1, 2], `${CODE}第一千零六十三条`],
+  ['cc-2020:10', 'zh', [0, 0], `${CODE}第十条`],
+  [
+    'security-2020:17',
+    'zh',
+    undefined,
+    '《最高人民法院关于适用〈中华人民共和国民法典〉有关担保制度的解释》第十七条',
+  ],
+  ['guiding-175:s2', 'zh', [1, 1], '指导性案例175号，裁判要点'],
+  ['guiding-175:s0', 'zh', undefined, '指导性案例175号'],
+  [
+    'limitation-2020:s0',
+    'zh',
+    [1, 1],
+    '《最高人民法院关于审理民事案件适用诉讼时效制度若干问题的规定》',
+  ],
+  ['cc-2020:563', 'en', [4, 4], english('art. 563(1)(4)')],
+  ['cc-2020:1063', 'en', [3, 3], english('art. 1063, item (3)')],
+  ['cc-2020:1105', 'en', [3, 3], english('art. 1105(4)')],
+  [
+    'cc-2020:s0',
+    'en',
+    undefined,
+    "Civil Code of the People's Republic of China (translation for reference only)",
+  ],
+])('cites %s in %s, lines %j, as %s', async (id, lang, lines, expected) => {
+  const { source, article } = await provision(id);
+  const all = splitLines(textIn(lang, article));
+  const span = lines && { start: all[lines[0]].start + 1, end: all[lines[1]].end - 1 };
+  expect(referenceLine(source, article, lang, span)).toBe(expected);
+});
+
+test('the line break before an item does not widen the reference', async () => {
+  const { source, article } = await provision('cc-2020:563');
+  const { start, end } = splitLines(article.textZh)[4];
+  expect(referenceLine(source, article, 'zh', { start: start - 1, end: end + 1 })).toMatch(
+    /第四项$/,
+  );
+});
+
+test.each(['cc-2020:1084', 'cc-2020:1105'])('the English of %s keeps its notice', async (id) => {
+  const { source, article } = await provision(id);
+  expect(quotation(source, article, 'en')).toMatch(/only\)\n\[The translation omits .*\]$/);
+  expect(quotation(source, article, 'zh')).toBe(
+    `${article.textZh}\n${referenceLine(source, article, 'zh')}`,
+  );
+});
+
+test('words copied from a knowledge point say that a model wrote them', async () => {
+  const { source, article } = await provision('kp-apparent-agency:s1');
+  expect(quotation(source, article, 'zh')).toContain('模型撰写');
+  expect(quotation(source, article, 'en')).toContain('written by a model');
+});
