@@ -9,7 +9,7 @@ import {
   writeNote,
 } from './support/app';
 import { expect, test } from './support/test';
-import { touchUserFile } from './support/userFile';
+import { touchUserFile } from '../scripts/browser/userFile';
 
 async function expectNotes(page, texts) {
   await page.goto('/notes');
@@ -153,9 +153,9 @@ test('where the browser refuses storage, it says so and the law is still read', 
 });
 
 for (const [name, patch, message] of [
-  ['with a damaged header', { offset: 0, bytes: [1, 2, 3, 4] }, '已损坏'],
-  ['with a damaged page', { offset: 8192, bytes: Array(64).fill(255) }, '已损坏'],
-  ['from a newer release', { offset: 60, bytes: [0, 0, 0, 99] }, '更新版本'],
+  ['with a damaged header', { offset: 0, bytes: Uint8Array.of(1, 2, 3, 4) }, '已损坏'],
+  ['with a damaged page', { offset: 8192, bytes: new Uint8Array(64).fill(255) }, '已损坏'],
+  ['from a newer release', { offset: 60, bytes: Uint8Array.of(0, 0, 0, 99) }, '更新版本'],
 ]) {
   test(`a database ${name} is reported and left untouched, and the law is still read`, async ({
     page,
