@@ -3,7 +3,7 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { interfaceLanguageOf, type Settings } from '../store/settings/settings';
 import { DARK, LIGHT } from '../theme/colors';
 import { applyHostAppearance } from '../theme/hostAppearance';
-import { i18n } from '../theme/i18n';
+import { STRINGS, StringsContext } from '../theme/i18n';
 import { ColorsContext, ReadingSizeContext } from '../theme/theme';
 
 /** Fills the theme's contexts from the settings. */
@@ -24,15 +24,12 @@ export function Appearance({
     () => applyHostAppearance({ theme, colors, language }),
     [colors, language, theme],
   );
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-  }, [language]);
 
   return (
     <ColorsContext value={colors}>
       <ReadingSizeContext value={fontSize}>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-        {children}
+        <StringsContext value={STRINGS[language]}>{children}</StringsContext>
       </ReadingSizeContext>
     </ColorsContext>
   );

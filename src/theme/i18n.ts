@@ -1,5 +1,5 @@
 import { createInstance, type TFunction } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 import type { Language } from '../store/law/types';
 import { en } from './strings/en';
 import { zh } from './strings/zh';
@@ -11,8 +11,8 @@ declare module 'i18next' {
 }
 
 // No string uses i18next's `count`: plurals need Intl.PluralRules, which Hermes lacks.
-export const i18n = createInstance();
-void i18n.use(initReactI18next).init({
+const i18n = createInstance();
+void i18n.init({
   resources: { en: { translation: en }, zh: { translation: zh } },
   lng: 'en',
   initAsync: false,
@@ -26,9 +26,16 @@ export interface Strings {
   language: Language;
 }
 
+export const STRINGS: Record<Language, Strings> = {
+  zh: { t: i18n.getFixedT('zh'), language: 'zh' },
+  en: { t: i18n.getFixedT('en'), language: 'en' },
+};
+
+// A plain context, since react-i18next's hook costs a row more than all its lookups do.
+export const StringsContext = createContext(STRINGS.en);
+
 export function useStrings(): Strings {
-  const { t } = useTranslation();
-  return { t, language: i18n.language === 'zh' ? 'zh' : 'en' };
+  return useContext(StringsContext);
 }
 
 export interface Worded {

@@ -81,6 +81,7 @@ export function WordResults({ query, results, onFilter, onOpen }: Props): ReactE
           // By rank, so that each keystroke refills the rows on screen and does not build new ones.
           keyExtractor={(_, index) => String(index)}
           estimatedItemSize={110}
+          drawDistance={60}
           renderItem={({ item }) => <ResultView row={item} onOpen={onOpen} />}
           onEndReached={() => setExtended(results)}
           onEndReachedThreshold={1}
