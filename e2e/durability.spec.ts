@@ -106,6 +106,25 @@ test('when two tabs edit one note at once, both texts are kept', async ({ contex
   await expectNotes(page, [/乙的补充/, /甲的补充/]);
 });
 
+test('a tab that starts while another is typing leaves its unsaved text alone', async ({
+  context,
+  page,
+}) => {
+  await read(page, 1);
+  await writeNote(page, 1, '一');
+  await expectSaved(page);
+  // With its timers silenced, this tab does not save until it is told to.
+  await page.evaluate(() => void (window.setTimeout = () => 1));
+  await page.keyboard.insertText('二');
+  const other = await context.newPage();
+  await expectNotes(other, [/一\d/]);
+  await expect(button(other, '查看')).toBeHidden();
+
+  await page.keyboard.insertText('三');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(shown(other, 'note-row')).toHaveText([/一二三/]);
+});
+
 test('a full disk is shown, the text stays, and it saves once there is room', async ({
   launch,
   site,

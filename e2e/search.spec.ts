@@ -36,6 +36,9 @@ test('acceptance 3: a number out of range says so, and offers full-text search',
   await button(page, 'Search the full text instead').click();
   await expect(result(page, 1260)).toBeVisible();
   await expect(page).toHaveURL(/\/search$/);
+  await button(page, 'Clear the search').click();
+  await search(page, '2021');
+  await expect(page.getByText('No such article')).toBeVisible();
 });
 
 test('acceptance 4: a result opens at its first hit, and the arrows step on', async ({ page }) => {

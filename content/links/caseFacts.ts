@@ -10,7 +10,7 @@ export function listsProvisions(row: Row): boolean {
 }
 
 /** The day of a case's last decision, as an ISO date. */
-export function decisionDate(document: Document): string | undefined {
+function decisionDate(document: Document): string | undefined {
   const outcome = document.rows.find((row) => OUTCOME_SECTION.test(row.label))?.textZh ?? '';
   return [...outcome.matchAll(DECISION_DATE)]
     .map(([, ...parts]) => parts.map((part) => part.padStart(2, '0')).join('-'))

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Language } from '../store/law/types';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
@@ -20,6 +20,11 @@ interface Props {
 /** A remark of ours, set apart from the law. */
 export function Notice({ text, lang, icon, isAlert, style, children }: Props): ReactElement {
   const styles = useStyles();
+  // Phones do not speak an alert by its role. Once only: the text may change with each keystroke.
+  const [announcement] = useState(isAlert ? text : null);
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
   return (
     <View role={isAlert ? 'alert' : 'note'} style={[styles.notice, isAlert && styles.alert, style]}>
       <Icon

@@ -1,5 +1,10 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { useMemo, useRef, type ReactElement, type Ref } from 'react';
+import {
+  TextInput,
+  useWindowDimensions,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
 import { themedStyles, useColors } from '../theme/theme';
 import { TYPE } from '../theme/type';
@@ -10,14 +15,28 @@ interface Props extends Omit<TextInputProps, 'value' | 'maxLength'> {
   ref?: Ref<TextInputInstance>;
 }
 
-export function TextField({ label, defaultValue, style, ...rest }: Props): ReactElement {
+export function TextField({
+  label,
+  defaultValue,
+  onChangeText,
+  style,
+  ...rest
+}: Props): ReactElement {
   const colors = useColors();
-  // On phones a changed default is written into the field, just as a controlled value is.
-  const [firstValue] = useState(defaultValue);
+  const typed = useRef(defaultValue);
+  // A phone writes the default into the field whenever it changes, which would break pinyin, and
+  // again whenever the text's colour or size does. So it catches up at those moments only.
+  const { fontScale } = useWindowDimensions();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- as above
+  const shown = useMemo(() => typed.current, [colors, fontScale]);
   return (
     <TextInput
       aria-label={label}
-      defaultValue={firstValue}
+      defaultValue={shown}
+      onChangeText={(text) => {
+        typed.current = text;
+        onChangeText?.(text);
+      }}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       autoComplete="off"

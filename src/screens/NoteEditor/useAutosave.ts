@@ -1,6 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { api, problemOf } from '../../store/api';
+import { markEditing } from '../../store/db/otherTabs';
 import { useAppDispatch } from '../../store/hooks';
 import { Autosave, type AutosaveStart, type AutosaveState } from '../../store/notes/autosave';
 import { notesApi } from '../../store/notes/notesApi';
@@ -30,5 +31,7 @@ export function useAutosave(start: AutosaveStart): [AutosaveState, Autosave] {
     };
   }, [autosave, dispatch]);
 
-  return [useSyncExternalStore(autosave.subscribe, autosave.getState), autosave];
+  const state = useSyncExternalStore(autosave.subscribe, autosave.getState);
+  useEffect(() => markEditing(state.record.id), [state.record.id]);
+  return [state, autosave];
 }

@@ -44,7 +44,7 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
 
   return (
     <View style={styles.block}>
-      <View role="heading" aria-level={2} style={parallel.pair}>
+      <View accessible role="heading" aria-level={2} style={parallel.pair}>
         {cells.map((cell) => (
           <View key={cell.join()} style={[styles.line, cell[0] && parallel[cell[0]]]}>
             {cell.map((lang) => (

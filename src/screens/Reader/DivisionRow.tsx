@@ -26,6 +26,7 @@ export function DivisionRow({ division }: { division: Division }): ReactElement 
     <View
       ref={landmarks.ref(division.id)}
       testID={`division-${division.id}`}
+      accessible
       role="heading"
       aria-level={2}
       style={[useMeasure(), division.kind === 'book' ? styles.book : styles.row]}

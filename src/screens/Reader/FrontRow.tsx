@@ -21,7 +21,7 @@ export function FrontRow(): ReactElement {
       testID="document-front"
       style={[useMeasure(), styles.front]}
     >
-      <View role="heading" aria-level={2}>
+      <View accessible role="heading" aria-level={2}>
         {shownLanguages({ textEn: source.titleEn }, language).map((lang, index) => (
           <Text
             key={lang}

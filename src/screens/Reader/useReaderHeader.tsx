@@ -40,7 +40,7 @@ export function useReaderHeader(
     navigation.setOptions({
       title: chapter ? `${title.text} · ${name.text}` : name.text,
       headerTitle: () => (
-        <View role="heading" aria-level={1} testID="reader-title" style={{ maxWidth }}>
+        <View accessible role="heading" aria-level={1} testID="reader-title" style={{ maxWidth }}>
           {above.text !== '' && (
             <Text variant="caption" tone="muted" lang={above.lang} numberOfLines={1}>
               {above.text}

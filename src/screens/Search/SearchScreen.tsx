@@ -37,8 +37,10 @@ export function SearchScreen(): ReactElement {
     return () => cancelAnimationFrame(frame);
   }, [fieldRequests]);
 
-  const type = (query: string): void =>
+  const type = (query: string): void => {
+    setAsWords(null);
     setRequest(({ filter }) => ({ query, filter: query.trim() ? filter : 'auto' }));
+  };
   const fill = (text: string): void => {
     setFilled({ text, generation: filled.generation + 1 });
     type(text);
@@ -122,10 +124,7 @@ export function SearchScreen(): ReactElement {
             label={t('search.label')}
             placeholder={t('search.placeholder')}
             defaultValue={filled.text}
-            onChangeText={(query) => {
-              setAsWords(null);
-              type(query);
-            }}
+            onChangeText={type}
             onSubmitEditing={({ nativeEvent }) => void submit(nativeEvent.text)}
             enterKeyHint="search"
             autoCapitalize="none"

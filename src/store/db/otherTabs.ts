@@ -2,3 +2,10 @@
 export function tellOtherTabs(): void {}
 
 export const onChangeInOtherTab: (listener: () => void) => void = () => undefined;
+
+/** Marks a record as open in an editor, until the function returned is called or the tab goes. */
+export const markEditing: (recordId: string) => () => void = () => () => undefined;
+
+export async function idsBeingEdited(): Promise<string[]> {
+  return [];
+}

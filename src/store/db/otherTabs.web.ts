@@ -7,3 +7,22 @@ export function tellOtherTabs(): void {
 export function onChangeInOtherTab(listener: () => void): void {
   channel.addEventListener('message', listener);
 }
+
+const EDITING = 'editing:';
+
+export function markEditing(recordId: string): () => void {
+  let release = (): void => undefined;
+  const closed = new Promise<void>((resolve) => (release = resolve));
+  // Where the browser refuses locks it refuses the database too, which the editor reports.
+  navigator.locks
+    ?.request(EDITING + recordId, { mode: 'shared' }, () => closed)
+    .catch(() => undefined);
+  return release;
+}
+
+export async function idsBeingEdited(): Promise<string[]> {
+  const { held = [] } = await navigator.locks.query();
+  return held.flatMap(({ name }) =>
+    name?.startsWith(EDITING) ? [name.slice(EDITING.length)] : [],
+  );
+}

@@ -33,7 +33,7 @@ const TRAILER = /(?: ?\(translation for reference only\)|([条款项])[之的]?�
 const OUTER_PUNCTUATION = /^["'【[—]+ ?|[ .,;:!?。、…"'】\]]+$/g;
 
 /** Removes the punctuation and the courtesies that surround a reference in running text. */
-export function trimReference(query: string): string {
+function trimReference(query: string): string {
   const bare = query.replace(OUTER_PUNCTUATION, '');
   const bracketed = /^\((.*[条款项号].*|.*[a-z].*)\)$/.exec(bare)?.[1];
   return (bracketed ?? bare).replace(LEAD_IN, '');

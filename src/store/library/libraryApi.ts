@@ -7,7 +7,7 @@ import { readDocumentText, type DocumentText } from './documentText';
 
 const KEEP_TEXT_SECONDS = 600;
 
-export const libraryApi = api.injectEndpoints({
+const libraryApi = api.injectEndpoints({
   endpoints: (build) => ({
     documentText: build.query<DocumentText, string>({
       query:

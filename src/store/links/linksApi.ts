@@ -25,7 +25,7 @@ async function readLinkedTexts(pack: Sql, ids: string[]): Promise<LinkedTexts> {
   };
 }
 
-export const linksApi = api.injectEndpoints({
+const linksApi = api.injectEndpoints({
   endpoints: (build) => ({
     linkedTexts: build.query<LinkedTexts, string[]>({
       query:

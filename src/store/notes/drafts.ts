@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { tellOtherTabs } from '../db/otherTabs';
+import { idsBeingEdited, tellOtherTabs } from '../db/otherTabs';
 import type { Database } from '../db/sql';
 import { bodyProblem, tagsProblem } from './content';
 import type { UserRecord } from './record';
@@ -25,8 +25,12 @@ export function dropDraft(recordId: string): Promise<void> {
   return AsyncStorage.removeItem(PREFIX + recordId);
 }
 
+/** The drafts that were left behind. One whose editor is open in another tab is that tab's own. */
 export async function listDrafts(): Promise<Draft[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  const live = (await idsBeingEdited()).map((id) => PREFIX + id);
+  const keys = (await AsyncStorage.getAllKeys()).filter(
+    (key) => key.startsWith(PREFIX) && !live.includes(key),
+  );
   const stored = Object.values(await AsyncStorage.getMany(keys));
   return stored.flatMap((json) => (json ? [JSON.parse(json) as Draft] : []));
 }
