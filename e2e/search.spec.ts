@@ -15,6 +15,15 @@ import { DESKTOP, expect, test } from './support/test';
 const results = (page) => shown(page, /^search-result-/);
 const currentHit = (page) => shown(page, 'highlight-currentHit');
 
+/** Scrolls the list until a result is drawn, and opens it. */
+async function openResult(page, id) {
+  await results(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await result(page, id).click({ timeout: 500 });
+  }).toPass();
+}
+
 test('acceptance 2: a number in Chinese numerals is previewed, and opens on Enter', async ({
   page,
 }) => {
@@ -65,6 +74,21 @@ test('Enter straight after the last digit opens that number, not the one before'
   await search(page, '');
   await page.keyboard.type('1254\n');
   await expectAtTop(page, article(page, 1254));
+});
+
+test('digits typed the moment that the field has the focus stay in order', async ({ page }) => {
+  await page.addInitScript(() => {
+    const typeAtOnce = ({ target }) =>
+      queueMicrotask(() => {
+        for (const digit of '528') {
+          target.dispatchEvent(new KeyboardEvent('keydown', { bubbles: true }));
+          document.execCommand('insertText', false, digit);
+        }
+      });
+    addEventListener('focusin', typeAtOnce, { once: true });
+  });
+  await page.goto('/search');
+  await expect(result(page, 528)).toBeVisible();
 });
 
 test('a cited item is marked, and another document can be named', async ({ page }) => {
@@ -134,7 +158,8 @@ test('a hit shows deep in a long case, and in the language not chosen', async ({
   await expect(currentHit(page).first()).toBeInViewport();
 
   await search(page, 'right of habitation');
-  await result(page, 945).click();
+  await choose(page, /^民法典/);
+  await openResult(page, 945);
   await expect(currentHit(page)).toHaveText('right of habitation');
   await expect(currentHit(page)).toBeInViewport();
 });
@@ -142,7 +167,7 @@ test('a hit shows deep in a long case, and in the language not chosen', async ({
 test('the arrows go on into the next document, and back', async ({ page }) => {
   await search(page, '居住权');
   await choose(page, /^全部/);
-  await result(page, 945).click();
+  await openResult(page, 945);
   await button(page, '下一处').click();
   await expect(page).toHaveURL(/read\/family-1-2020|read\/(?!cc-2020)/);
   await expect(currentHit(page)).toBeInViewport();

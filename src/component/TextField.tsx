@@ -1,4 +1,12 @@
-import { useMemo, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   TextInput,
   useWindowDimensions,
@@ -22,6 +30,15 @@ export function TextField({
   style,
   ...rest
 }: Props): ReactElement {
+  const input = useRef<TextInputInstance>(null);
+  useImperativeHandle(ref, () => input.current as TextInputInstance, []);
+  // Not by `autoFocus`: react-native-web then puts the cursor back before a very quick first
+  // keystroke, and 528 becomes 285.
+  const [takesFocus] = useState(autoFocus);
+  useEffect(() => {
+    if (takesFocus) input.current?.focus();
+  }, [takesFocus]);
+
   const colors = useColors();
   const typed = useRef(defaultValue);
   // A phone writes the default into the field whenever it changes, which would break pinyin, and
@@ -31,6 +48,7 @@ export function TextField({
   const shown = useMemo(() => typed.current, [colors, fontScale]);
   return (
     <TextInput
+      ref={input}
       aria-label={label}
       defaultValue={shown}
       onChangeText={(text) => {

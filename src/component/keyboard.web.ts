@@ -36,8 +36,11 @@ export function useFocusWhile(isActive: boolean): RefObject<HTMLElement | null> 
   useEffect(() => {
     if (!isActive || !view.current) return;
     const before = document.activeElement;
-    // Arrow keys scroll only what has the focus, so a scroller inside the view takes it.
-    const target = view.current.querySelector<HTMLElement>(':scope > [tabindex]') ?? view.current;
+    // Arrow keys scroll only what has the focus, so a view that is all scroller passes it on, as
+    // does one that holds a button of its own.
+    const target =
+      view.current.querySelector<HTMLElement>(':scope > [tabindex]:only-child, :scope > button') ??
+      view.current;
     if (!target.hasAttribute('tabindex')) target.tabIndex = -1;
     if (!(target instanceof HTMLButtonElement)) target.dataset.quietFocus = '';
     target.focus({ preventScroll: true });

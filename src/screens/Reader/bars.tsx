@@ -7,7 +7,7 @@ import { useShortcut } from '../../component/keyboard';
 import { Segmented } from '../../component/Segmented';
 import { Text } from '../../component/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { changeSettings } from '../../store/settings/preferences';
+import { changePreferences } from '../../store/settings/preferences';
 import { FONT_SIZES, READING_LANGUAGES } from '../../store/settings/settings';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { useStrings } from '../../theme/i18n';
@@ -30,14 +30,14 @@ export function DisplayBar({ onAbout }: { onAbout: () => void }): ReactElement {
         values={READING_LANGUAGES}
         labelOf={(value) => t(`settings.readingLanguages.${value}`)}
         chosen={settings.readingLanguage}
-        onChoose={(readingLanguage) => void dispatch(changeSettings({ readingLanguage }))}
+        onChoose={(readingLanguage) => void dispatch(changePreferences({ readingLanguage }))}
         style={styles.languages}
       />
       <View style={styles.end}>
         <FontSizeStepper
           size={settings.fontSize}
           range={FONT_SIZES}
-          onChange={(fontSize) => void dispatch(changeSettings({ fontSize }))}
+          onChange={(fontSize) => void dispatch(changePreferences({ fontSize }))}
         />
         <IconButton
           icon="information-circle-outline"

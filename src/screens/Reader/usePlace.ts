@@ -4,7 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useAppDispatch } from '../../store/hooks';
 import type { LawDocument } from '../../store/library/documents';
 import { divisionPath, type DocumentText } from '../../store/library/documentText';
-import { savePosition } from '../../store/settings/preferences';
+import { changePreferences } from '../../store/settings/preferences';
 import type { Aim } from './aim';
 import { placeParams, type ReaderParams } from './params';
 import { PlaceKeeper } from './placeKeeper';
@@ -31,7 +31,7 @@ export function usePlace(source: LawDocument, text: DocumentText, aim: Aim): Pla
           setDivisionId(divisionOf());
         },
         onRest(place, hasScrolled) {
-          void dispatch(savePosition(place));
+          void dispatch(changePreferences({ position: place }));
           // So that reloading the page comes back here, and not to where it was opened.
           if (hasScrolled) navigation.setParams(placeParams(place));
         },

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { articleId, CODE_ID } from '../../store/law/ids';
 import { useArticlesQuery } from '../../store/library/libraryApi';
 import { selectCatalogue } from '../../store/library/librarySlice';
-import { changeSettings } from '../../store/settings/preferences';
+import { changePreferences } from '../../store/settings/preferences';
 import {
   FONT_SIZES,
   INTERFACE_LANGUAGES,
@@ -71,7 +71,7 @@ function DisplaySection(): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
-  const change = (changes: Partial<Settings>): void => void dispatch(changeSettings(changes));
+  const change = (changes: Partial<Settings>): void => void dispatch(changePreferences(changes));
   const article = useArticlesQuery([SAMPLE_ID]).data?.[SAMPLE_ID];
   const sample =
     article &&

@@ -19,7 +19,7 @@ export const librarySlice = createSlice({
     catalogueRead(state, { payload }: PayloadAction<Catalogue>) {
       state.catalogue = payload;
     },
-    positionChanged(state, { payload }: PayloadAction<Place | null>) {
+    positionChanged(state, { payload }: PayloadAction<Place>) {
       state.position = payload;
     },
   },

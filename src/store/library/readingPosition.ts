@@ -8,11 +8,11 @@ export interface Place {
   offset: number;
 }
 
-export async function readPosition(sql: Sql): Promise<Place | null> {
+export async function readPosition(sql: Sql): Promise<Place | undefined> {
   const [place] = await sql.all<Place>(
     'SELECT article_id AS articleId, lang, text_offset AS offset FROM reading_state',
   );
-  return place ? { ...place } : null;
+  return place && { ...place };
 }
 
 export async function writePosition(sql: Sql, { articleId, lang, offset }: Place): Promise<void> {
