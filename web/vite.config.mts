@@ -23,7 +23,12 @@ export default defineConfig({
   },
   worker: { format: 'es' },
   // One script holds the whole app, so that a running page never needs a file of an older build.
-  build: { outDir: resolve(dist, 'web'), emptyOutDir: true, chunkSizeWarningLimit: 1500 },
+  build: {
+    outDir: resolve(dist, 'web'),
+    emptyOutDir: true,
+    license: { fileName: 'licenses.txt' },
+    chunkSizeWarningLimit: 1500,
+  },
   plugins: [
     react(),
     VitePWA({

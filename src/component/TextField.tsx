@@ -25,6 +25,8 @@ interface Props extends Omit<TextInputProps, 'value' | 'maxLength'> {
 
 export function TextField({
   label,
+  ref,
+  autoFocus,
   defaultValue,
   onChangeText,
   style,
