@@ -135,7 +135,8 @@ describe('the whole pack', () => {
     ['当事人', 'code'],
     ['彩礼', 'all'],
     ['没有这样的词语', 'all'],
-    ['留置权', 'all'],
+    ['留置权', 'code'],
+    ['居住权', 'code'],
   ])('starts %s on the filter %s', async (query, filter) => {
     expect((await engine.search(query, 'auto')).filter).toBe(filter);
   });

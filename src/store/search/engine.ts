@@ -1,4 +1,5 @@
 import type { Sql } from '../db/sql';
+import { untilSuccess } from '../db/untilSuccess';
 import { cleanQuery, foldText, simplify } from '../law/fold';
 import type { HitPattern } from '../law/hits';
 import { queryProblem, type QueryProblem } from '../law/terms';
@@ -15,16 +16,6 @@ export type { SearchEngine };
 export const MAX_MATCHES = 200;
 export const PAGE_SIZE = 20;
 
-/** Loads on first use, and again after a failure. */
-function lazily<Value>(load: () => Promise<Value>): () => Promise<Value> {
-  let loading: Promise<Value> | undefined;
-  return () =>
-    (loading ??= load().catch((error: unknown) => {
-      loading = undefined;
-      throw error;
-    }));
-}
-
 interface Search {
   meta: IndexMeta;
   found: FoundQuery;
@@ -32,8 +23,8 @@ interface Search {
 }
 
 export function openSearch(pack: Sql): SearchEngine {
-  const indexMeta = lazily(() => readIndexMeta(pack));
-  const catalogue = lazily(() => readCatalogue(pack));
+  const indexMeta = untilSuccess(() => readIndexMeta(pack));
+  const catalogue = untilSuccess(() => readCatalogue(pack));
 
   async function begin(typed: string): Promise<Search | QueryProblem> {
     const query = foldText(cleanQuery(typed));

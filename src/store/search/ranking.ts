@@ -88,8 +88,6 @@ export function rank(
     counts.all += counts[type];
   });
 
-  const endOfCode = rangeOf('code', typeEnds).last;
-  const codeSuffices = counts.code > 0 && found.named.every((position) => position <= endOfCode);
-  const filter = wanted !== 'auto' ? wanted : codeSuffices ? 'code' : 'all';
+  const filter = wanted !== 'auto' ? wanted : counts.code > 0 ? 'code' : 'all';
   return { filter, counts, matches: set.best(rangeOf(filter, typeEnds), limit) };
 }

@@ -76,7 +76,7 @@ export type LookUpOutcome =
   | { kind: 'not-held'; law: string };
 
 export interface SearchEngine {
-  /** `auto` means the Code, unless it has no match or that would hide a row named by the query. */
+  /** `auto` means the Code if it has any match, and otherwise All. */
   search(query: string, filter: SearchFilter | 'auto'): Promise<SearchOutcome>;
   /** A later page of a search: the rows at these of its `matches`, in the order given. */
   rows(query: string, positions: readonly number[]): Promise<ResultRow[]>;
