@@ -98,6 +98,19 @@ export class FakePhone {
         }
         return result;
       },
+      prepareStatement: (statement) => {
+        const prepared = withSqliteCodes(() => connection.prepare(statement));
+        let bound = [];
+        return {
+          bindSync: (params) => (bound = params),
+          // It runs later, on another thread, with whatever is bound by then.
+          execute: async () => {
+            await Promise.resolve();
+            const rows = withSqliteCodes(() => prepared.all(...bound));
+            return { rows, metadata: prepared.columns() };
+          },
+        };
+      },
       close,
       delete: () => {
         close();

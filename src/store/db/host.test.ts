@@ -70,6 +70,15 @@ describe.each([
       await expect(pack.all('DELETE FROM meta')).rejects.toThrow('readonly');
     });
 
+    it('gives each of several calls of one statement its own rows', async () => {
+      const pack = await openPack();
+      const find = (word) => pack.all('SELECT rowid FROM search(?)', [word]);
+      expect(await Promise.all([find('word1'), find('word2')])).toEqual([
+        [{ rowid: 3 }],
+        [{ rowid: 6 }],
+      ]);
+    });
+
     it('is opened on later launches without writing anything', async () => {
       await openPack();
       const changeTimes = () => phone.files().map((file) => fs.statSync(pathOf(file)).mtimeMs);

@@ -1,5 +1,6 @@
 import { moveAssetsDatabase } from '@op-engineering/op-sqlite';
-import { connect, deleteFile, withFile, type Connection } from './phoneFiles';
+import { PACK_SETTINGS } from './packSettings';
+import { connect, deleteFile, reusingStatements, withFile, type Connection } from './phoneFiles';
 import { folders } from './phoneFolders';
 import { forgetCopy, listCopies, recordCopy } from './phonePackLedger';
 import type { Sql } from './sql';
@@ -23,8 +24,9 @@ export async function openBundledPack(name: string): Promise<Sql> {
 
 /** Reading the schema is quick, and fails if the file is shorter than its header says. */
 async function openCopy(name: string): Promise<Connection> {
-  const pack = connect({ location: folders.pack, name, readOnly: true });
+  const pack = connect({ location: folders.pack, name, readOnly: true }, reusingStatements);
   try {
+    for (const setting of PACK_SETTINGS) await pack.all(setting);
     const tables = await pack.all('SELECT 1 FROM sqlite_schema LIMIT 1');
     if (tables.length === 0) throw new Error(`The copy of ${name} is empty.`);
     return pack;
