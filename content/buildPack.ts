@@ -32,7 +32,8 @@ export async function buildPack({ output, ...options }: BuildOptions): Promise<v
       writeTexts(db, library);
       writeLinks(db, options.onProgress);
       writeSearchIndex(db);
-      db.exec('VACUUM');
+      // Large pages keep even a long section whole, so that a snippet is cut from one page.
+      db.exec('PRAGMA page_size = 16384; VACUUM');
     } finally {
       db.close();
     }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { DatabaseSync } from 'node:sqlite';
-import { cleanQuery, foldText } from '../../src/store/law/fold';
+import { cleanQuery, foldText, hasLetters } from '../../src/store/law/fold';
 import { DOCUMENT_TYPES } from '../../src/store/law/types';
 import { FIELDS } from '../../src/store/search/indexMeta';
 import {
@@ -10,7 +10,13 @@ import {
   markWordStarts,
   tokensOf,
 } from '../../src/store/search/needles';
-import { encodeRanked, RANKED_MARK, type TypeEnds } from '../../src/store/search/postings';
+import {
+  encodeRanked,
+  RANKED_MARK,
+  typesByPosition,
+  type TypeEnds,
+} from '../../src/store/search/postings';
+import { encodeLabel } from '../../src/store/search/storedLabel';
 import { ContentError } from '../ContentError';
 import { findFrequentNeedles, type EncodedLine } from './frequentNeedles';
 import { namesOf, readSearchableRows, type SearchableRow } from './searchableRows';
@@ -20,6 +26,7 @@ interface FoldedLine {
   position: number;
   field: number;
   start: number;
+  size: number;
   folded: string;
 }
 
@@ -33,8 +40,9 @@ function linesOf(row: SearchableRow): FoldedLine[] {
     let next = 1;
     return (text?.split('\n') ?? []).map((line) => {
       const start = next;
-      next += [...line].length + 1;
-      return { position: row.position, field, start, folded: foldText(line) };
+      const size = Buffer.byteLength(line);
+      next += size + 1;
+      return { position: row.position, field, start, size, folded: foldText(line) };
     });
   });
 }
@@ -64,11 +72,11 @@ function alphabetOf(lines: FoldedLine[]): string[] {
 }
 
 function writeLines(db: DatabaseSync, lines: FoldedLine[], alphabet: string): EncodedLine[] {
-  const insertLine = db.prepare('INSERT INTO search_line VALUES (?, ?, ?, ?, ?)');
+  const insertLine = db.prepare('INSERT INTO search_line VALUES (?, ?, ?, ?, ?, ?)');
   const insertGrams = db.prepare('INSERT INTO search_gram (rowid, tokens) VALUES (?, ?)');
-  return lines.map(({ position, field, start, folded }, id) => {
+  return lines.map(({ position, field, start, size, folded }, id) => {
     const text = encodeText(markWordStarts(folded), alphabet);
-    insertLine.run(id, position, field, start, text);
+    insertLine.run(id, position, field, start, size, text);
     insertGrams.run(BigInt(id), tokensOf(folded, alphabet));
     return { position, text };
   });
@@ -77,10 +85,11 @@ function writeLines(db: DatabaseSync, lines: FoldedLine[], alphabet: string): En
 function writeFrequentNeedles(db: DatabaseSync, lines: EncodedLine[], typeEnds: TypeEnds): void {
   const insertNeedle = db.prepare('INSERT INTO search_frequent VALUES (?, ?)');
   const insertList = db.prepare('INSERT INTO search_list VALUES (?, ?)');
+  const types = typesByPosition(typeEnds);
   // Needles that always occur together, as 当事人 and 事人 do, share one list.
   const listIds = new Map<string, number>();
   findFrequentNeedles(lines, (needle, hitCounts) => {
-    const ranked = encodeRanked(hitCounts, typeEnds);
+    const ranked = encodeRanked(hitCounts, types);
     const id = listIds.get(ranked) ?? listIds.size;
     if (id === listIds.size) insertList.run(id, ranked);
     listIds.set(ranked, id);
@@ -88,11 +97,29 @@ function writeFrequentNeedles(db: DatabaseSync, lines: EncodedLine[], typeEnds: 
   });
 }
 
+/** Lines are numbered in order: each row's Chinese, its English and its names. */
+function writeRows(db: DatabaseSync, rows: SearchableRow[]): void {
+  const insertRow = db.prepare('INSERT INTO search_row VALUES (?, ?, ?, ?, ?, ?)');
+  let first = 0;
+  for (const row of rows) {
+    const lines = linesOf(row);
+    const firstWhere = (test: (line: FoldedLine) => boolean): number | null =>
+      lines.some(test) ? first + lines.findIndex(test) : null;
+    insertRow.run(
+      row.position,
+      first,
+      firstWhere(({ field }) => field === FIELDS.textEn),
+      firstWhere(({ folded }) => hasLetters(folded)),
+      first + lines.findLastIndex(({ field }) => field !== FIELDS.name),
+      encodeLabel(row),
+    );
+    first += lines.length;
+  }
+}
+
 function writeNames(db: DatabaseSync, rows: SearchableRow[], alphabet: string): void {
-  const insertTitles = db.prepare('INSERT INTO search_title VALUES (?, ?)');
   const positionsByName = new Map<string, Set<number>>();
   for (const row of rows) {
-    if (row.titles) insertTitles.run(row.position, row.titles);
     for (const name of namesOf(row)) {
       const key = encodeText(foldText(cleanQuery(name)), alphabet);
       positionsByName.set(key, (positionsByName.get(key) ?? new Set<number>()).add(row.position));
@@ -122,6 +149,7 @@ export function writeSearchIndex(db: DatabaseSync): void {
     JSON.stringify(typeEnds),
   );
   writeFrequentNeedles(db, writeLines(db, lines, alphabet), typeEnds);
+  writeRows(db, rows);
   writeNames(db, rows, alphabet);
   db.exec(`INSERT INTO search_gram (search_gram) VALUES ('optimize'); RELEASE search_index`);
 }

@@ -1,5 +1,5 @@
 import { foldText, variantsOf } from './fold';
-import { findHits } from './hits';
+import { findHits, hitFinder } from './hits';
 import { makeSnippet } from './snippet';
 
 const marked = (text, hits) => hits.map(({ start, end }) => text.slice(start, end));
@@ -29,9 +29,11 @@ test.each([
 });
 
 describe('a snippet', () => {
+  const snippetOf = (line, lang, pattern) => makeSnippet(`\n${line}`, lang, hitFinder(pattern));
+
   test('starts shortly before the first hit, and never inside a surrogate pair', () => {
     const line = `${'𠮷'.repeat(50)}，定金，${'𠮷'.repeat(50)}`;
-    const snippet = makeSnippet(line, 'zh', { terms: ['定金'] });
+    const snippet = snippetOf(line, 'zh', { terms: ['定金'] });
     expect(snippet).toMatchObject({ cutBefore: true, cutAfter: true });
     expect(snippet.text.isWellFormed()).toBe(true);
     expect(snippet.hits[0].start).toBeLessThan(15);
@@ -40,12 +42,12 @@ describe('a snippet', () => {
 
   test('holds whole English words', () => {
     const line = `${'notwithstanding '.repeat(9)}rent${' notwithstanding'.repeat(20)}`;
-    const { text } = makeSnippet(line, 'en', { terms: ['rent'] });
+    const { text } = snippetOf(line, 'en', { terms: ['rent'] });
     expect(new Set(text.split(' '))).toEqual(new Set(['notwithstanding', 'rent']));
   });
 
   test('is the opening of a line without hits', () => {
-    expect(makeSnippet('自然人一律平等。', 'zh', { terms: ['定金'] })).toEqual({
+    expect(snippetOf('自然人一律平等。', 'zh', { terms: ['定金'] })).toEqual({
       lang: 'zh',
       text: '自然人一律平等。',
       hits: [],

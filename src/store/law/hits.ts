@@ -9,61 +9,72 @@ export interface HitPattern {
 
 const WORD_CHARACTER = /[a-zA-Z0-9ａ-ｚＡ-Ｚ０-９]/;
 
-/** Appends one term's hits in a text, from left to right and without overlaps. */
-type TermFinder = (text: string, hits: Span[]) => void;
+/** Finds the hits in an original text, from an offset on: sorted spans that do not overlap. */
+export type HitFinder = (text: string, from?: number) => Span[];
 
-function literalFinder(term: string): TermFinder {
-  return (text, hits) => {
-    for (let at = text.indexOf(term); at >= 0; at = text.indexOf(term, at + term.length)) {
-      hits.push({ start: at, end: at + term.length });
+function literalFinder(term: string): HitFinder {
+  const { length } = term;
+  return (text, from) => {
+    const hits: Span[] = [];
+    for (let at = text.indexOf(term, from); at >= 0; at = text.indexOf(term, at + length)) {
+      hits.push({ start: at, end: at + length });
     }
+    return hits;
   };
 }
+
+const variantClasses: Record<string, string> = {};
+const variantClass = (plain: string): string =>
+  (variantClasses[plain] ??= `[\\x${plain.charCodeAt(0).toString(16)}${variantsOf(plain)}]`);
 
 /** Matches every variant of each character, so the text needs no folding. */
-function variantFinder(term: string): TermFinder {
-  const source = term.replace(
-    /[ -~]/g,
-    (plain) => `[\\x${plain.charCodeAt(0).toString(16)}${variantsOf(plain)}]`,
-  );
-  const regex = new RegExp(source, 'g');
+function variantFinder(term: string): HitFinder {
+  const regex = new RegExp(term.replace(/[ -~]/g, variantClass), 'g');
   const startsWord = mustStartWord(term);
-  return (text, hits) => {
+  return (text, from = 0) => {
+    const hits: Span[] = [];
+    regex.lastIndex = from;
     while (regex.test(text)) {
-      const start = regex.lastIndex - term.length;
-      if (startsWord && WORD_CHARACTER.test(text.charAt(start - 1))) regex.lastIndex = start + 1;
-      else hits.push({ start, end: regex.lastIndex });
+      const end = regex.lastIndex;
+      const start = end - term.length;
+      const before = startsWord && start > 0 ? text.charAt(start - 1) : ' ';
+      if (before !== ' ' && WORD_CHARACTER.test(before)) regex.lastIndex = start + 1;
+      else hits.push({ start, end });
     }
+    return hits;
   };
 }
 
-const findersByPattern = new WeakMap<HitPattern, TermFinder[]>();
-
-function findersOf(pattern: HitPattern): TermFinder[] {
-  let finders = findersByPattern.get(pattern);
-  if (!finders) {
-    finders = pattern.terms
-      .filter(Boolean)
-      .map((term) => (/[ -~]/.test(term) ? variantFinder(term) : literalFinder(term)));
-    findersByPattern.set(pattern, finders);
-  }
-  return finders;
-}
-
-function mergeOverlaps(hits: Span[]): Span[] {
+/** Merges two sorted lists of spans, joining those that overlap. */
+function merge(some: Span[], others: Span[]): Span[] {
+  if (some.length === 0) return others;
+  if (others.length === 0) return some;
   const merged: Span[] = [];
-  for (const hit of hits.sort((a, b) => a.start - b.start)) {
-    const last = merged[merged.length - 1];
+  let last: Span | undefined;
+  for (let a = 0, b = 0; a < some.length || b < others.length;) {
+    const takeOther = (others[b]?.start ?? Infinity) < (some[a]?.start ?? Infinity);
+    const hit = (takeOther ? others[b++] : some[a++]) as Span;
     if (last && hit.start < last.end) last.end = Math.max(last.end, hit.end);
-    else merged.push(hit);
+    else merged.push((last = hit));
   }
   return merged;
 }
 
+export function hitFinder({ terms }: HitPattern): HitFinder {
+  const finders = terms
+    .filter(Boolean)
+    .map((term) => (/[ -~]/.test(term) ? variantFinder(term) : literalFinder(term)));
+  if (finders.length === 0) return () => [];
+  return finders.reduce(
+    (first, next) => (text, from) => merge(first(text, from), next(text, from)),
+  );
+}
+
+const findersByPattern = new WeakMap<HitPattern, HitFinder>();
+
 /** Where the terms stand in an original text: sorted spans that do not overlap. */
 export function findHits(text: string, pattern: HitPattern): Span[] {
-  const finders = findersOf(pattern);
-  const hits: Span[] = [];
-  for (const find of finders) find(text, hits);
-  return finders.length > 1 ? mergeOverlaps(hits) : hits;
+  let find = findersByPattern.get(pattern);
+  if (!find) findersByPattern.set(pattern, (find = hitFinder(pattern)));
+  return find(text);
 }

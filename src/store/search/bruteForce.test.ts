@@ -8,6 +8,8 @@ import { PACK_FILE } from '../../../content/paths';
 import { readSearchableRows } from '../../../content/search/searchableRows';
 import { writeSearchIndex } from '../../../content/search/writeSearchIndex';
 import { nodeSql } from '../db/host.node';
+import { hitFinder } from '../law/hits';
+import { makeSnippet } from '../law/snippet';
 import { DOCUMENT_TYPES } from '../law/types';
 import { openSearch } from './engine';
 
@@ -33,7 +35,8 @@ async function expectAgreement(db, queries) {
       ids: wanted.slice(0, 20).map((article) => article.id),
     });
 
-    rows.forEach(({ snippet: { lang, text, hits } }, at) => {
+    rows.forEach(({ snippet }, at) => {
+      const { lang, text, hits } = snippet;
       const { textZh, textEn } = wanted[at];
       const source = lang === 'zh' ? textZh : textEn;
       const both = `${textZh}\n${textEn ?? ''}`;
@@ -48,6 +51,12 @@ async function expectAgreement(db, queries) {
         true,
         true,
       ]);
+
+      // An excerpt must give the snippet that its whole line would.
+      const find = hitFinder({ terms: expected.terms });
+      const lines = source.split('\n');
+      const line = lines.find((candidate) => find(candidate).length > 0) ?? lines[0];
+      expect([query, snippet]).toEqual([query, makeSnippet(`\n${line}`, lang, find)]);
     });
   }
   expect(searched).toBeGreaterThan(queries.length * 0.8);

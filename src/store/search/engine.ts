@@ -1,10 +1,9 @@
 import type { Sql } from '../db/sql';
 import { untilSuccess } from '../db/untilSuccess';
 import { cleanQuery, foldText, simplify } from '../law/fold';
-import type { HitPattern } from '../law/hits';
 import { queryProblem, type QueryProblem } from '../law/terms';
 import { readCatalogue } from './catalogue';
-import { findTerms, type FoundQuery } from './findTerms';
+import { findTerms, patternOf, type FoundQuery } from './findTerms';
 import { readIndexMeta, type IndexMeta } from './indexMeta';
 import { lookUp } from './lookUp';
 import { rank } from './ranking';
@@ -19,7 +18,6 @@ export const PAGE_SIZE = 20;
 interface Search {
   meta: IndexMeta;
   found: FoundQuery;
-  pattern: HitPattern;
 }
 
 export function openSearch(pack: Sql): SearchEngine {
@@ -32,35 +30,35 @@ export function openSearch(pack: Sql): SearchEngine {
     if (problem) return problem;
     const meta = await indexMeta();
     const found = await findTerms(pack, meta.alphabet, simplify(query, meta));
-    return { meta, found, pattern: { terms: found.terms.map(({ term }) => term) } };
+    return { meta, found };
   }
 
   return {
     async search(query, filter) {
       const search = await begin(query);
       if (typeof search === 'string') return { status: search };
-      const { meta, found, pattern } = search;
-      const ranking = rank(found, meta.typeEnds, filter, MAX_MATCHES);
+      const { meta, found } = search;
+      const ranking = rank(found, meta, filter, MAX_MATCHES);
       const firstPage = ranking.matches.slice(0, PAGE_SIZE);
-      const rows = await readRows(pack, meta.alphabet, pattern, firstPage);
+      const rows = await readRows(pack, found.terms, firstPage);
       return { status: 'done', ...ranking, rows };
     },
 
     async rows(query, positions) {
       const search = await begin(query);
       if (typeof search === 'string') return [];
-      return readRows(pack, search.meta.alphabet, search.pattern, positions);
+      return readRows(pack, search.found.terms, positions);
     },
 
     async matching(query, filter) {
       const search = await begin(query);
       if (typeof search === 'string') return { ids: [], pattern: { terms: [] } };
-      const { matches } = rank(search.found, search.meta.typeEnds, filter, Infinity);
+      const { matches } = rank(search.found, search.meta, filter, Infinity);
       const rows = await pack.all<{ id: string }>(
         'SELECT id FROM article WHERE position IN (SELECT value FROM json_each(?)) ORDER BY position',
         [JSON.stringify(matches)],
       );
-      return { ids: rows.map((row) => row.id), pattern: search.pattern };
+      return { ids: rows.map((row) => row.id), pattern: patternOf(search.found.terms) };
     },
 
     async lookUp(query) {

@@ -1,11 +1,14 @@
 import type { Sql } from '../db/sql';
+import type { HitPattern } from '../law/hits';
 import { splitTerms } from '../law/terms';
 import { AFTER_EVERY_CODE, candidateQuery, encodeText, needlesOf } from './needles';
 import { hasHits, type PostingList } from './postings';
+import { statementByCount } from './statementByCount';
 
 export interface FoundTerm {
   term: string;
-  /** One for each of its needles. */
+  needles: string[];
+  /** One for each needle. */
   lists: PostingList[];
 }
 
@@ -20,10 +23,15 @@ export interface FoundQuery {
 const NEEDLE_LIST = `coalesce(
   (SELECT ranked FROM search_frequent JOIN search_list ON id = list_id
    WHERE needle BETWEEN ? AND ? ORDER BY needle),
-  (SELECT group_concat(char(position,
-     1 + (octet_length(text) - octet_length(replace(text, ?, ''))) / octet_length(?)), '')
+  (SELECT group_concat(char(
+     1 + (octet_length(text) - octet_length(replace(text, ?, ''))) / octet_length(?), 1, position), '')
    FROM search_gram(?) JOIN search_line ON id = search_gram.rowid),
   '')`;
+
+const selectLists = statementByCount((count) => {
+  const lists = Array.from({ length: count }, (_, at) => `, ${NEEDLE_LIST} AS "${at}"`);
+  return `SELECT (SELECT positions FROM search_name WHERE name = ?) AS named${lists.join('')}`;
+});
 
 async function probe(
   pack: Sql,
@@ -32,24 +40,27 @@ async function probe(
   query: string,
 ): Promise<FoundQuery> {
   const params = [encodeText(query, alphabet)];
-  let statement = 'SELECT (SELECT positions FROM search_name WHERE name = ?) AS named';
-  const columnsByTerm = terms.map((term) => {
+  const found: FoundTerm[] = [];
+  let count = 0;
+  for (const term of terms) {
     const candidates = candidateQuery(term, alphabet);
-    return needlesOf(term, alphabet).map((needle) => {
-      const column = `list${params.length}`;
-      statement += `, ${NEEDLE_LIST} AS ${column}`;
+    const needles = needlesOf(term, alphabet);
+    for (const needle of needles) {
       params.push(needle, needle + AFTER_EVERY_CODE, needle, needle, candidates);
-      return column;
-    });
-  });
-  const [row = {}] = await pack.all<Record<string, string | null>>(statement, params);
-  return {
-    terms: terms.map((term, at) => ({
-      term,
-      lists: columnsByTerm[at]?.map((column) => row[column] ?? '') ?? [],
-    })),
-    named: JSON.parse(row.named ?? '[]'),
-  };
+    }
+    count += needles.length;
+    found.push({ term, needles, lists: [] });
+  }
+
+  const rows = await pack.all<Record<string, string | null>>(selectLists(count), params);
+  const row = rows[0] ?? {};
+  let column = 0;
+  for (const term of found) term.lists = term.needles.map(() => row[column++] ?? '');
+  return { terms: found, named: row.named ? JSON.parse(row.named) : [] };
+}
+
+export function patternOf(terms: FoundTerm[]): HitPattern {
+  return { terms: terms.map(({ term }) => term) };
 }
 
 /** Settles the terms of a folded query and fetches their lists: one statement, or two. */

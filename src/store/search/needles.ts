@@ -62,7 +62,7 @@ export function tokensOf(folded: string, alphabet: string): string {
   return [...new Set(tokens)].join(' ');
 }
 
-const MAX_TOKENS = 6;
+const MAX_TOKENS = 5;
 
 /** An FTS5 query that finds every line that holds a term, and few others. */
 export function candidateQuery(term: string, alphabet: string): string {
@@ -74,8 +74,9 @@ export function candidateQuery(term: string, alphabet: string): string {
   const prefixMark = /[a-z]$/.test(term) ? '*' : '';
   if (units.length === 1) return `${units[0]}*`;
 
-  // Bigrams that cover the term are nearly as selective as all of them, for half the reading.
-  const step = Math.max(2, Math.ceil(units.length / MAX_TOKENS));
+  // The telling bigram often spans two common words (同内 in 合同内容), so a short term uses them
+  // all. For a long one, a few are selective enough.
+  const step = Math.ceil((units.length - 1) / MAX_TOKENS);
   const tokens: string[] = [];
   for (let at = 0; at < units.length - 2; at += step) tokens.push(`${units[at]}${units[at + 1]}`);
   return [...tokens, units.slice(-2).join('') + prefixMark].join(' ');

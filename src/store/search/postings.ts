@@ -2,13 +2,13 @@ import { DOCUMENT_TYPES } from '../law/types';
 
 /**
  * How often a needle occurs in each article, as a string of numbers, one a character: a string
- * crosses every SQLite binding cheaply and needs no parsing. There are two kinds.
+ * crosses every SQLite binding cheaply and needs no parsing. It is a run of groups, each with its
+ * number of hits (plus one, to avoid NUL), its size, and the gaps between its positions.
  *
- * A ranked list is stored in the pack. After its mark and the count of each type (plus one, to
- * avoid NUL) comes a group for each number of hits, most first: the hits, the group's size, and
- * the gaps between its positions.
+ * A ranked list is stored in the pack. After its mark and the count of each type (plus one) comes a
+ * group for each number of hits, most first.
  *
- * A counted list is made by a query: a position and the hits plus one, for each candidate line.
+ * A counted list is made by a query, with a group of one for each candidate line.
  */
 export type PostingList = string;
 
@@ -26,30 +26,32 @@ export const RANKED_MARK = 0xd7ff;
 
 const HEADER_LENGTH = 1 + DOCUMENT_TYPES.length;
 
-/** An index into DOCUMENT_TYPES. */
-export function typeAt(position: number, typeEnds: TypeEnds): number {
-  let type = 0;
-  while (position > (typeEnds[type] ?? Infinity)) type++;
-  return type;
+/** Each position's index into DOCUMENT_TYPES: a table, since it is wanted for every match. */
+export function typesByPosition(typeEnds: TypeEnds): Uint8Array {
+  const types = new Uint8Array(Math.max(...typeEnds) + 1);
+  typeEnds.forEach((end, type) => types.fill(type + 1, end + 1));
+  return types;
 }
 
-export function countByType(positions: readonly number[], typeEnds: TypeEnds): number[] {
-  const counts = typeEnds.map(() => 0);
-  for (const position of positions) (counts[typeAt(position, typeEnds)] as number)++;
+export function countByType(positions: readonly number[], types: Uint8Array): number[] {
+  const counts = DOCUMENT_TYPES.map(() => 0);
+  for (let at = 0; at < positions.length; at++) {
+    (counts[types[positions[at] as number] as number] as number)++;
+  }
   return counts;
 }
 
-export function encodeRanked(hitsByPosition: Map<number, number>, typeEnds: TypeEnds): PostingList {
+export function encodeRanked(hitsByPosition: Map<number, number>, types: Uint8Array): PostingList {
   const groups = new Map<number, number[]>();
   for (const [position, hits] of hitsByPosition) {
     const group = groups.get(hits);
     if (group) group.push(position);
     else groups.set(hits, [position]);
   }
-  const counts = countByType([...hitsByPosition.keys()], typeEnds);
+  const counts = countByType([...hitsByPosition.keys()], types);
   const numbers = [RANKED_MARK, ...counts.map((count) => count + 1)];
   for (const [hits, positions] of [...groups].sort(([a], [b]) => b - a)) {
-    numbers.push(hits, positions.length);
+    numbers.push(hits + 1, positions.length);
     let previous = 0;
     for (const position of positions.sort((a, b) => a - b)) {
       numbers.push(position - previous);
@@ -87,54 +89,46 @@ export function bestOfRanked(
 
 export function hasHits(list: PostingList): boolean {
   if (isRanked(list)) return true;
-  for (let at = 1; at < list.length; at += 2) if (list.charCodeAt(at) > 1) return true;
+  for (let at = 0; at < list.length; at += 3) if (list.charCodeAt(at) > 1) return true;
   return false;
 }
 
 export interface Intersection {
   positions: number[];
-  /** By position: the hits of all the terms together. */
-  hits: Int32Array;
+  /** By position: the hits of all the terms together, plus an amount that is the same for all. */
+  scores: Int32Array;
 }
 
-/**
- * The articles that hold every term, given each term's lists. The inner loops call nothing for an
- * article that is out already, since Hermes interprets them for thousands of postings.
- */
-export function intersect(terms: PostingList[][], lastPosition: number): Intersection {
-  const hits = new Int32Array(lastPosition + 1);
-  const termsHeld = new Uint8Array(lastPosition + 1);
-  let positions: number[] = [];
-  let done = 0;
+/** What a score gains for each term held. No article has as many hits. */
+export const TERM_SCORE = 2 ** 22;
 
-  function add(position: number, count: number): void {
-    (hits[position] as number) += count;
-    if (termsHeld[position] !== done) return;
-    termsHeld[position] = done + 1;
-    positions.push(position);
-  }
+/**
+ * The articles that hold every term, given each term's lists. The inner loop is kept bare, since
+ * Hermes interprets it for thousands of postings.
+ */
+export function intersect(terms: PostingList[][], positionCount: number): Intersection {
+  const scores = new Int32Array(positionCount);
+  let positions: number[] = [];
+  let stillIn = 0;
 
   for (const lists of [...terms].sort((a, b) => (a[0] ?? '').length - (b[0] ?? '').length)) {
+    const holdsTerm = stillIn + TERM_SCORE;
     positions = [];
     for (const list of lists) {
-      if (isRanked(list)) {
-        for (let group = HEADER_LENGTH, end; group < list.length; group = end) {
-          const count = list.charCodeAt(group);
-          end = group + 2 + list.charCodeAt(group + 1);
-          for (let at = group + 2, position = 0; at < end; at++) {
-            position += list.charCodeAt(at);
-            if (done === 0 || termsHeld[position]) add(position, count);
-          }
-        }
-      } else {
-        for (let at = 0; at < list.length; at += 2) {
-          const count = list.charCodeAt(at + 1) - 1;
-          if (count > 0) add(list.charCodeAt(at), count);
+      for (let group = isRanked(list) ? HEADER_LENGTH : 0, end; group < list.length; group = end) {
+        const hits = list.charCodeAt(group) - 1;
+        end = group + 2 + list.charCodeAt(group + 1);
+        if (hits === 0) continue;
+        for (let at = group + 2, position = 0; at < end; at++) {
+          const score = scores[(position += list.charCodeAt(at))] as number;
+          if (score < stillIn) continue;
+          if (score < holdsTerm) positions.push(position);
+          scores[position] = score + hits + (score < holdsTerm ? TERM_SCORE : 0);
         }
       }
     }
     if (positions.length === 0) break;
-    done++;
+    stillIn = holdsTerm;
   }
-  return { positions, hits };
+  return { positions, scores };
 }

@@ -1,12 +1,13 @@
 import { DOCUMENT_TYPES } from '../law/types';
 import type { FoundQuery } from './findTerms';
+import type { IndexMeta } from './indexMeta';
 import {
   bestOfRanked,
   countByType,
   intersect,
   isRanked,
   rankedCounts,
-  typeAt,
+  TERM_SCORE,
   type PositionRange,
   type PostingList,
   type TypeEnds,
@@ -26,7 +27,6 @@ interface MatchSet {
 }
 
 const POSITIONS = 2 ** 16;
-const MAX_HITS = 2 ** 24;
 
 /** One frequent needle: its stored list is the answer, and is read only as far as needed. */
 function storedMatches(list: PostingList): MatchSet {
@@ -36,22 +36,23 @@ function storedMatches(list: PostingList): MatchSet {
   };
 }
 
-function computedMatches({ terms, named }: FoundQuery, typeEnds: TypeEnds): MatchSet {
+function computedMatches({ terms, named }: FoundQuery, types: Uint8Array): MatchSet {
   const lists = terms.map((term) => term.lists);
-  const { positions, hits } = intersect(lists, Math.max(...typeEnds));
+  const { positions, scores } = intersect(lists, types.length);
   // A bonus that outweighs any hits, and is greater for an earlier type.
   for (const position of named) {
-    (hits[position] as number) += MAX_HITS * (typeEnds.length - typeAt(position, typeEnds));
+    (scores[position] as number) += TERM_SCORE * (DOCUMENT_TYPES.length - (types[position] ?? 0));
   }
   return {
-    countsByType: countByType(positions, typeEnds),
+    countsByType: countByType(positions, types),
     best({ first, last }, limit) {
       // Each sort key is one number, so that the sort needs no comparator.
       const keys = new Float64Array(positions.length);
       let size = 0;
-      for (const position of positions) {
+      for (let at = 0; at < positions.length; at++) {
+        const position = positions[at] as number;
         if (position < first || position > last) continue;
-        keys[size++] = position - (hits[position] as number) * POSITIONS;
+        keys[size++] = position - (scores[position] as number) * POSITIONS;
       }
       const sorted = keys.subarray(0, size).sort();
       const best: number[] = [];
@@ -72,15 +73,16 @@ function rangeOf(filter: SearchFilter, typeEnds: TypeEnds): PositionRange {
 /** Rows that the query names come first, in the order of their types; then hits, then position. */
 export function rank(
   found: FoundQuery,
-  typeEnds: TypeEnds,
+  { typeEnds, types }: IndexMeta,
   wanted: SearchFilter | 'auto',
   limit: number,
 ): Ranking {
-  const [only, ...others] = found.terms.flatMap((term) => term.lists);
+  const { terms, named } = found;
+  const only = terms.length === 1 && terms[0]?.lists.length === 1 && terms[0].lists[0];
   const set =
-    only && isRanked(only) && others.length === 0 && found.named.length === 0
+    only && isRanked(only) && named.length === 0
       ? storedMatches(only)
-      : computedMatches(found, typeEnds);
+      : computedMatches(found, types);
 
   const counts = { all: 0 } as SearchCounts;
   DOCUMENT_TYPES.forEach((type, at) => {

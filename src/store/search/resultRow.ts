@@ -1,4 +1,4 @@
-import { findHits, type HitPattern } from '../law/hits';
+import type { HitFinder } from '../law/hits';
 import { makeSnippet } from '../law/snippet';
 import type { Language } from '../law/types';
 import type { ArticleLabel, MarkedText, ResultRow } from './types';
@@ -9,29 +9,25 @@ export interface RowSource extends ArticleLabel {
   titles: string | null;
 }
 
-/** The first line of a text that has a hit, or else its first line. */
-export interface SnippetSource {
-  line: string;
-  lang: Language;
-}
-
 /** Of several names, the one that the hits cover most of. */
-function bestName(names: string, pattern: HitPattern): MarkedText | undefined {
-  if (findHits(names, pattern).length === 0) return undefined;
+function bestName(names: string, findHits: HitFinder): MarkedText | undefined {
+  if (findHits(names).length === 0) return undefined;
   let best: MarkedText | undefined;
   let bestShare = 0;
   for (const text of names.split('\n')) {
-    const hits = findHits(text, pattern);
+    const hits = findHits(text);
     const share = hits.reduce((sum, hit) => sum + hit.end - hit.start, 0) / text.length;
     if (share > bestShare) [best, bestShare] = [{ text, hits }, share];
   }
   return best;
 }
 
+/** `excerpt` is from the first line with a hit, or else the first line: see `makeSnippet`. */
 export function toResultRow(
   source: RowSource,
-  { line, lang }: SnippetSource,
-  pattern: HitPattern,
+  excerpt: string,
+  lang: Language,
+  findHits: HitFinder,
 ): ResultRow {
   const { heading, headingEn, aliases, titles } = source;
   const row: ResultRow = {
@@ -43,13 +39,13 @@ export function toResultRow(
     labelEn: source.labelEn,
     heading,
     headingEn,
-    headingHits: heading ? findHits(heading, pattern) : [],
-    headingEnHits: headingEn ? findHits(headingEn, pattern) : [],
-    snippet: makeSnippet(line, lang, pattern),
+    headingHits: heading ? findHits(heading) : [],
+    headingEnHits: headingEn ? findHits(headingEn) : [],
+    snippet: makeSnippet(excerpt, lang, findHits),
   };
-  const matchedAlias = aliases && bestName(aliases, pattern);
+  const matchedAlias = aliases && bestName(aliases, findHits);
   if (matchedAlias) row.matchedAlias = matchedAlias;
-  const matchedTitle = titles && bestName(titles, pattern);
+  const matchedTitle = titles && bestName(titles, findHits);
   if (matchedTitle) row.matchedTitle = matchedTitle;
   return row;
 }
