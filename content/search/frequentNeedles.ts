@@ -1,5 +1,5 @@
 /** A needle in this many lines gets a stored list, which bounds the work left for query time. */
-const MIN_LINES = 32;
+const MIN_LINES = 24;
 /** Longer needles have bigrams enough to find few lines but their own. */
 const MAX_LENGTH = 24;
 

@@ -11,13 +11,17 @@ export interface RowSource extends ArticleLabel {
 
 /** Of several names, the one that the hits cover most of. */
 function bestName(names: string, findHits: HitFinder): MarkedText | undefined {
-  if (findHits(names).length === 0) return undefined;
+  const anyHits = findHits(names);
+  if (anyHits.length === 0) return undefined;
+  if (!names.includes('\n')) return { text: names, hits: anyHits };
   let best: MarkedText | undefined;
   let bestShare = 0;
   for (const text of names.split('\n')) {
     const hits = findHits(text);
     const share = hits.reduce((sum, hit) => sum + hit.end - hit.start, 0) / text.length;
-    if (share > bestShare) [best, bestShare] = [{ text, hits }, share];
+    if (share <= bestShare) continue;
+    best = { text, hits };
+    bestShare = share;
   }
   return best;
 }
