@@ -26,7 +26,7 @@ export function Button({ label, filled, ...rest }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  button: { borderRadius: RADIUS, paddingHorizontal: SPACE.md, flexShrink: 1 },
+  button: { borderRadius: RADIUS, paddingHorizontal: SPACE.md },
   filled: { backgroundColor: colors.accent, paddingHorizontal: SPACE.xl },
   label: { textAlign: 'center' },
 }));

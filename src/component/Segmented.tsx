@@ -45,7 +45,7 @@ export function Segmented<Value extends string>(props: Props<Value>): ReactEleme
 
 const useStyles = themedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS + 2, backgroundColor: colors.sunken },
-  segment: { flex: 1, padding: 3, borderRadius: RADIUS + 2 },
+  segment: { flexGrow: 1, flexShrink: 1, padding: 3, borderRadius: RADIUS + 2 },
   face: {
     flexGrow: 1,
     alignItems: 'center',

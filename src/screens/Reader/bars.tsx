@@ -106,7 +106,11 @@ export function SelectionBar({
   return (
     <Bar>
       {onCopy && <Button label={t('selection.copy')} onPress={onCopy} />}
-      {onFavourite && <Button label={t('selection.favourite')} onPress={onFavourite} />}
+      {onFavourite && (
+        <View style={styles.wraps}>
+          <Button label={t('selection.favourite')} onPress={onFavourite} />
+        </View>
+      )}
       {onNote && <Button label={t('selection.note')} onPress={onNote} />}
       <View style={styles.end}>
         <IconButton icon="close" label={t('selection.cancel')} onPress={onCancel} />
@@ -126,6 +130,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   languages: { width: 210, flexShrink: 1 },
+  wraps: { flexShrink: 1 },
   end: { flexDirection: 'row', marginLeft: 'auto' },
   counter: { flex: 1, paddingLeft: SPACE.md },
 });

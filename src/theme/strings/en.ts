@@ -22,7 +22,7 @@ export const en = {
   },
   editorial: {
     headings: 'Model-written heading: unofficial, not reviewed by a lawyer',
-    short: 'Model-written, unofficial, not lawyer-reviewed',
+    short: 'marks unofficial model text, not lawyer-reviewed',
     library:
       'Headings and knowledge points are written by a model: unofficial, and not reviewed by a lawyer.',
     knowledge:
