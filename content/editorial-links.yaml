@@ -27,3 +27,10 @@ mental-harm-2020:4: [cc-2020:1183] # legal persons and unincorporated organisati
 mental-harm-2020:5: [cc-2020:1183] # factors that set the amount
 
 property-services-2020:2: [cc-2020:944] # the owner pays fees as agreed, and may resist or recover unauthorised charges
+
+# Two of the most litigated articles, whose main interpretations do not name them.
+family-1-2020:33: [cc-2020:1064] # when a debt from before the marriage binds the other spouse
+family-1-2020:34: [cc-2020:1064] # invented debts, and debts from crime, are not joint debts
+contract-2023:64: [cc-2020:585] # how a request to adjust liquidated damages is made and proved
+contract-2023:65: [cc-2020:585] # when liquidated damages are excessively higher than the loss
+contract-2023:66: [cc-2020:585] # the court's duty to raise the adjustment

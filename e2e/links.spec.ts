@@ -6,6 +6,8 @@ import {
   expectAtTop,
   packLines,
   read,
+  result,
+  search,
   scrollBy,
   shown,
 } from './support/app';
@@ -130,4 +132,23 @@ test('scrolling the Code makes no query of the pack', async ({ page }) => {
   expect(before).toBeGreaterThan(0);
   for (let step = 0; step < 4; step++) await scrollBy(page, 3000);
   expect(await page.evaluate(() => window.packQueries)).toBe(before);
+});
+
+test('a litigator goes from a rule’s name to its interpretations and knowledge point, and back', async ({
+  page,
+}) => {
+  await search(page, '夫妻共同债务');
+  await result(page, 1064).click();
+  await openRelated(page, 1064, 'interpretations');
+  await shown(page, 'link-family-1-2020:34').click();
+  await expectAtTop(page, article(page, 'family-1-2020:34'));
+  await button(page, '返回').click();
+  await choose(page, /^知识点/);
+  await shown(page, /^link-kp-/)
+    .first()
+    .click();
+  await expect(shown(page, 'document-front')).toBeVisible();
+  await button(page, '返回').click();
+  await button(page, '关闭').last().click();
+  await expect(article(page, 1064)).toBeInViewport();
 });
