@@ -64,6 +64,7 @@ test('acceptance 4: a result opens at its first hit, and the arrows step on', as
   expect(await currentHit(page).boundingBox()).not.toEqual(first);
   for (let press = 0; press < 4; press++) await button(page, '下一处').click();
   await expect(article(page, 945).getByTestId('highlight-currentHit')).toBeInViewport();
+  await expect(page).toHaveURL(/cc-2020:945\?q=/);
   await button(page, '上一处').click();
   await expect(article(page, 371).getByTestId('highlight-currentHit')).toBeInViewport();
 });
@@ -113,6 +114,19 @@ test('never opens a wrong article', async ({ page }) => {
   }
   await expect(results(page)).toHaveText([/第1001条/, /第1100条/]);
   await expect(page).toHaveURL(/\/search$/);
+});
+
+test('offers a document by its name, the articles in a list, and a search without quotes', async ({
+  page,
+}) => {
+  await search(page, '民法典第509条、第577条');
+  await expect(results(page)).toHaveText([/第509条/, /第577条/]);
+  await search(page, '“不可抗力”');
+  await button(page, '去掉标点再搜索').click();
+  await expect(result(page, 180)).toBeVisible();
+  await search(page, '民间借贷规定');
+  await result(page, 'lending-2020:s0').click();
+  await expect(shown(page, 'document-front')).toContainText('民间借贷');
 });
 
 test('states its limits, and takes typed text as text', async ({ page }) => {

@@ -25,10 +25,12 @@ const REPEALING_ARTICLE = articleId(CODE_ID, 1260);
 interface PreviewProps {
   article: ArticlePreview;
   pinpoint?: Pinpoint;
+  /** The most lines of text to show; all of them if absent. */
+  lines?: number;
   onOpen: (params: ReaderParams) => void;
 }
 
-function Preview({ article, pinpoint = {}, onOpen }: PreviewProps): ReactElement {
+export function Preview({ article, pinpoint = {}, lines, onOpen }: PreviewProps): ReactElement {
   const reading = useAppSelector(selectReadingLanguage);
   const { lang, text } = worded(reading === 'en' ? 'en' : 'zh', article.textZh, article.textEn);
   const marked = linesAt(article.textZh, pinpoint);
@@ -41,7 +43,7 @@ function Preview({ article, pinpoint = {}, onOpen }: PreviewProps): ReactElement
       onPress={() => onOpen({ id: article.id, ...pinpoint })}
     >
       <ResultTitle article={article} />
-      <Text lang={lang} lawSize={16}>
+      <Text lang={lang} lawSize={16} numberOfLines={lines}>
         <Highlighted text={text} highlights={highlights} />
       </Text>
     </Touchable>
@@ -95,7 +97,7 @@ function Outcome({ outcome, onOpen }: Omit<Props, 'onFullText'>): ReactElement {
               {t('search.goTo')}
             </Text>
           ) : (
-            <Notice text={t('search.ambiguous')} />
+            <Notice text={t(outcome.articles.length > 1 ? 'search.ambiguous' : 'search.perhaps')} />
           )}
           {found?.missingPinpoint && <Notice isAlert text={t('search.noSuchPart')} />}
           {outcome.articles.map((article) => (

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { articleName } from '../../component/articleName';
 import { Highlighted } from '../../component/Highlighted';
 import { ModelMark } from '../../component/ModelWritten';
@@ -17,39 +17,41 @@ interface TitleProps {
   hits?: Record<Language, Span[]>;
 }
 
-/** Number, heading and document. The heading is in the language that the query hit, if it did. */
+/** Document, number and heading. The heading is in the language that the query hit, if it did. */
 export function ResultTitle({ article, hits = { zh: [], en: [] } }: TitleProps): ReactElement {
   const { t, language } = useStrings();
-  const styles = useStyles();
   const other = language === 'zh' ? 'en' : 'zh';
   const lang = !hits[language].length && hits[other].length ? other : language;
   const heading = lang === 'zh' ? article.heading : article.headingEn;
   const name = articleName(language, article);
   const isCode = article.documentType === 'code';
   const isKnowledge = article.documentType === 'knowledge';
+  const title = isCode
+    ? t('types.code')
+    : isKnowledge
+      ? t('types.knowledge')
+      : article.documentTitle;
+  // Only a knowledge point's first section has its title for a heading.
+  const subject = heading ?? (isKnowledge ? article.documentTitle : null);
   return (
-    <View style={styles.title}>
+    <Text variant="small">
+      <Text variant="small" tone="muted" lang={isCode || isKnowledge ? language : 'zh'}>
+        {title}
+      </Text>
       {name.text !== '' && (
         <Text variant="label" tone="accent" lang={name.lang}>
-          {name.text}
+          {`  ${name.text}`}
         </Text>
       )}
-      {heading && (
-        <Text variant="small" lang={lang} style={styles.shrinks}>
-          <Highlighted text={heading} highlights={hits[lang]} />
+      {subject && (
+        <Text variant="small" lang={heading ? lang : 'zh'}>
+          {'  '}
+          <Highlighted text={subject} highlights={hits[lang]} />
           {'\u00A0'}
           <ModelMark />
         </Text>
       )}
-      <Text variant="caption" tone="muted" lang={isCode ? language : 'zh'} style={styles.document}>
-        {isCode
-          ? t('types.code')
-          : isKnowledge
-            ? `${t('types.knowledge')} · ${article.documentTitle} `
-            : article.documentTitle}
-        {isKnowledge && <ModelMark />}
-      </Text>
-    </View>
+    </Text>
   );
 }
 
@@ -102,7 +104,4 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.rule,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
-  shrinks: { flexShrink: 1 },
-  document: { marginLeft: 'auto', flexShrink: 1 },
 }));

@@ -14,6 +14,7 @@ import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { useOpenReader, type ReaderParams } from '../Reader/params';
 import { NumberResult } from './NumberResult';
+import { Offers } from './Offers';
 import { Suggestions } from './Suggestions';
 import { WordResults } from './WordResults';
 
@@ -98,6 +99,10 @@ export function SearchScreen(): ReactElement {
         <WordResults
           query={answered}
           results={words}
+          offers={
+            answer.offers.length ? <Offers articles={answer.offers} onOpen={openArticle} /> : null
+          }
+          onRetype={fill}
           onFilter={(filter) => setRequest({ ...request, filter })}
           onOpen={openHit}
         />

@@ -16,14 +16,26 @@ import { ResultView } from './ResultView';
 
 const FILTERS = ['all', ...DOCUMENT_TYPES] as const;
 
+const PUNCTUATION = /["“”‘「」『』《》,，、.。;；:：!！?？-]+/g;
+
 interface Props {
   query: string;
   results: SearchResults;
+  /** What the query names, if it names anything. */
+  offers: ReactElement | null;
+  onRetype: (query: string) => void;
   onFilter: (filter: SearchFilter) => void;
   onOpen: (id: string) => void;
 }
 
-export function WordResults({ query, results, onFilter, onOpen }: Props): ReactElement {
+export function WordResults({
+  query,
+  results,
+  offers,
+  onRetype,
+  onFilter,
+  onOpen,
+}: Props): ReactElement {
   const { t } = useStrings();
   const { filter, counts, matches } = results;
   const list = useRef<ListHandle>(null);
@@ -44,6 +56,9 @@ export function WordResults({ query, results, onFilter, onOpen }: Props): ReactE
   );
 
   const total = counts[filter];
+  // Punctuation is matched as typed, which whoever puts a phrase in quotes does not expect.
+  const bare = query.replace(PUNCTUATION, ' ').trim();
+  const canRetype = counts.all === 0 && bare !== '' && bare !== query.trim();
   return (
     <>
       <Column>
@@ -64,18 +79,26 @@ export function WordResults({ query, results, onFilter, onOpen }: Props): ReactE
               ? t('search.capped', { shown: matches.length, total })
               : t('search.total', { total })}
           </Text>
-          {total > 0 && <ModelLegend text={t('editorial.short')} style={styles.legend} />}
+          {(total > 0 || offers) && (
+            <ModelLegend text={t('editorial.short')} style={styles.legend} />
+          )}
         </View>
       </Column>
-      {total === 0 ? (
+      {total === 0 && !offers ? (
         <EmptyState
           icon="search-outline"
           title={t('search.none')}
           advice={t(counts.all ? 'search.noneOfType' : 'search.noneAdvice')}
+          action={
+            canRetype
+              ? { label: t('search.withoutPunctuation'), onPress: () => onRetype(bare) }
+              : undefined
+          }
         />
       ) : (
         <List
           ref={list}
+          ListHeaderComponent={offers}
           data={rows}
           extraData={onOpen}
           // By rank, so that each keystroke refills the rows on screen and does not build new ones.

@@ -46,7 +46,7 @@ const INSTRUMENT_ENDING = new RegExp(
 const ENGLISH_ENDING =
   /(?:.(?:law|code|act|regulations?|interpretation|provisions|rules|convention)|constitution)$/;
 const ORDINARY_WORD =
-  /(?:[违合非依无司立执守做说想看用算方本该此]法|^办法|[本该此](?:条例|解释|规定|办法)|^司法解释|^th(?:is|at)\w+)$/;
+  /(?:[违合非依无立执守做说想看用方该此]法|(?<!公)司法|(?<!预)算法|(?<!基)本法|^办法|[本该此](?:条例|解释|规定|办法)|^司法解释|^th(?:is|at)\w+)$/;
 
 /** Whether a folded name that the library does not know reads as some law's. */
 export function looksLikeLaw(name: string, isMarked: boolean): boolean {

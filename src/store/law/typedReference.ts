@@ -30,6 +30,7 @@ const PINPOINT_FORMS = [
 const NAME_AFTER = /^(.*?)(?: of|,)? ((?!paragraph|para\b|item|subparagraph)[a-z][a-z' ]+)$/;
 const LEAD_IN = /^(?:根据|依照|依据|按照|参照|参见|见|see )? ?(?:我国)?(?![ \d])/;
 const TRAILER = /(?: ?\(translation for reference only\)|([条款项])[之的]?规定)$/;
+const GROUPED_DIGITS = /(\bart(?:icle|\.)? ?1),(?=\d{3}\b)/;
 const OUTER_PUNCTUATION = /^["'【[—]+ ?|[ .,;:!?。、…"'】\]]+$/g;
 
 /** Removes the punctuation and the courtesies that surround a reference in running text. */
@@ -74,7 +75,10 @@ function readAt(text: string, index: number): TypedReference | null {
  * since 解释二十条 may be article 20, or article 10 of 解释二: the names decide.
  */
 export function readReferences(query: string): TypedReference[] {
-  const text = trimReference(query).replace(TRAILER, '$1').replace(OUTER_PUNCTUATION, '');
+  const text = trimReference(query)
+    .replace(GROUPED_DIGITS, '$1')
+    .replace(TRAILER, '$1')
+    .replace(OUTER_PUNCTUATION, '');
   const readings: TypedReference[] = [];
   for (let index = 0; index < text.length; index++) {
     const splitsWord = index > 0 && /\d\d|[a-z][a-z]/.test(text.slice(index - 1, index + 1));

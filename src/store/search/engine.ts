@@ -6,6 +6,7 @@ import { readCatalogue } from './catalogue';
 import { findTerms, patternOf, type FoundQuery } from './findTerms';
 import { readIndexMeta, type IndexMeta } from './indexMeta';
 import { lookUp } from './lookUp';
+import { findOffers } from './offers';
 import { rank } from './ranking';
 import { readRows } from './readRows';
 import type { SearchEngine } from './types';
@@ -59,6 +60,12 @@ export function openSearch(pack: Sql): SearchEngine {
         [JSON.stringify(matches)],
       );
       return { ids: rows.map((row) => row.id), pattern: patternOf(search.found.terms) };
+    },
+
+    async offers(query) {
+      const folded = foldText(cleanQuery(query));
+      if (queryProblem(folded)) return [];
+      return findOffers(pack, await catalogue(), simplify(folded, await indexMeta()));
     },
 
     async lookUp(query) {

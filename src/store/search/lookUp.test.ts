@@ -35,6 +35,7 @@ describe('lookUp', () => {
         '第⼀千零六⼗⼆条',
         'Art. 1062',
         'art1062',
+        'Article 1,062',
         'article 1062',
         '§1062',
         '§ 1062.',
@@ -195,6 +196,37 @@ describe('lookUp', () => {
     const outcome = await lookUp('第563条第9款');
     expect(outcome).toMatchObject({ kind: 'found', missingPinpoint: { paragraph: 9 } });
     expect(outcome.pinpoint).toBeUndefined();
+  });
+
+  test.each(['公司法', '预算法', '香港基本法'])(
+    '%s only ends like an ordinary word',
+    async (law) => {
+      expect(await lookUp(`${law}第16条`)).toEqual({ kind: 'not-held', law });
+    },
+  );
+
+  test.each([
+    ['民间借贷司法解释', ['lending-2020:s0']],
+    ['法释[2020]28号', ['security-2020:s0']],
+    ['婚姻家庭编解释', ['family-1-2020:s0', 'family-2-2025:s0']],
+    ['住房租赁条例', ['housing-rental-2025:1']],
+    [
+      '依照《中华人民共和国民法典》第五百零九条第一款、第五百七十七条之规定',
+      ['cc-2020:509', 'cc-2020:577'],
+    ],
+    ['担保制度解释第17条和第18条', ['security-2020:17', 'security-2020:18']],
+    ['Articles 577 and 584', ['cc-2020:577', 'cc-2020:584']],
+    ['第五百七十七条　当事人一方不履行合同义务', ['cc-2020:577']],
+    ['Article 577 Where a party fails', ['cc-2020:577']],
+    ['刑法第20条、第21条', []],
+    ['合同法第52条、第54条', []],
+    ['第20条 刑法', []],
+    ['Articles 5 and 6 of the Criminal Law', []],
+    ['本法第五条、第六条', []],
+    ['居住权', []],
+    ['最高人民法院', []],
+  ])('offers for %s: %j', async (query, ids) => {
+    expect((await (await engine).offers(query)).map(({ id }) => id)).toEqual(ids);
   });
 
   test('says how far a document goes', async () => {

@@ -40,6 +40,12 @@ async function readPreviews(pack: Sql, where: string, value: string): Promise<Ar
   return rows.map((row) => ({ ...row }));
 }
 
+/** A document's first row. */
+export function readOpening(pack: Sql, documentId: string): Promise<ArticlePreview[]> {
+  const firstRow = 'article.position = (SELECT min(position) FROM article WHERE document_id = ?)';
+  return readPreviews(pack, firstRow, documentId);
+}
+
 function foundAt(article: ArticlePreview, typed: Pinpoint): LookUpOutcome {
   const found = { kind: 'found', articles: [article] } satisfies LookUpOutcome;
   if (Object.keys(typed).length === 0) return found;
@@ -69,8 +75,7 @@ async function lookUpTitle(pack: Sql, title: string, { held }: Catalogue): Promi
   const named = nameKey(title) ? held.get(nameKey(title)) : undefined;
   const text = named?.isSeries || named?.book ? undefined : named?.documents[0];
   if (!text) return NONE;
-  const firstRow = 'article.position = (SELECT min(position) FROM article WHERE document_id = ?)';
-  const [article] = await readPreviews(pack, firstRow, text.id);
+  const [article] = await readOpening(pack, text.id);
   return article ? foundAt(article, {}) : NONE;
 }
 

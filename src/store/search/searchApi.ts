@@ -1,6 +1,13 @@
 import { api, type Services } from '../api';
 import { forgetQueries, readRecentQueries, rememberQuery, type RecentQuery } from './recentQueries';
-import type { LookUpOutcome, Matching, ResultRow, SearchFilter, SearchOutcome } from './types';
+import type {
+  ArticlePreview,
+  LookUpOutcome,
+  Matching,
+  ResultRow,
+  SearchFilter,
+  SearchOutcome,
+} from './types';
 
 export interface SearchRequest {
   query: string;
@@ -12,6 +19,7 @@ export interface SearchAnswer {
   query: string;
   byNumber: LookUpOutcome;
   byWords: SearchOutcome;
+  offers: ArticlePreview[];
 }
 
 const KEEP_ANSWER_SECONDS = 10;
@@ -22,11 +30,12 @@ export const searchApi = api.injectEndpoints({
       query:
         ({ query, filter }) =>
         async ({ search }: Services): Promise<SearchAnswer> => {
-          const [byNumber, byWords] = await Promise.all([
+          const [byNumber, byWords, offers] = await Promise.all([
             search.lookUp(query),
             search.search(query, filter),
+            search.offers(query),
           ]);
-          return { query, byNumber, byWords };
+          return { query, byNumber, byWords, offers };
         },
       keepUnusedDataFor: KEEP_ANSWER_SECONDS,
     }),

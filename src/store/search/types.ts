@@ -82,4 +82,6 @@ export interface SearchEngine {
   rows(query: string, positions: readonly number[]): Promise<ResultRow[]>;
   matching(query: string, filter: SearchFilter | 'auto'): Promise<Matching>;
   lookUp(query: string): Promise<LookUpOutcome>;
+  /** What to show above the results of a query that `lookUp` did not take for one reference. */
+  offers(query: string): Promise<ArticlePreview[]>;
 }

@@ -134,6 +134,8 @@ export const en = {
     byName: 'By a rule’s name',
     goTo: 'Press Enter to open',
     ambiguous: 'This can be read in more than one way. Choose:',
+    perhaps: 'Did you mean this?',
+    withoutPunctuation: 'Search without the punctuation',
     noSuchArticle: 'No such article',
     lastArticle: '{{title}} has articles 1 to {{last}}.',
     noArticles: '{{title}} has no numbered articles.',
@@ -157,6 +159,7 @@ export const en = {
     swipeDelete: 'Delete',
     unreadable: 'Your notes cannot be opened',
     deleted: 'Deleted',
+    deletedSeveral: '{{total}} removed',
     empty: { note: 'No notes yet', favourite: 'No favourites yet' },
     emptyAdvice: {
       note: 'While reading, use the note button under an article, or select a sentence.',

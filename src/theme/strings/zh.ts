@@ -127,6 +127,8 @@ export const zh: typeof en = {
     byName: '按制度名称',
     goTo: '按回车键打开',
     ambiguous: '该输入有多种理解，请选择：',
+    perhaps: '您要找的是否是：',
+    withoutPunctuation: '去掉标点再搜索',
     noSuchArticle: '没有该条文',
     lastArticle: '{{title}}只有第1条至第{{last}}条。',
     noArticles: '{{title}}不分条。',
@@ -149,6 +151,7 @@ export const zh: typeof en = {
     swipeDelete: '删除',
     unreadable: '无法打开您的笔记',
     deleted: '已删除',
+    deletedSeveral: '已删除 {{total}} 条',
     empty: { note: '还没有笔记', favourite: '还没有收藏' },
     emptyAdvice: {
       note: '阅读时点按条文下方的笔记按钮，或选中一句话。',
