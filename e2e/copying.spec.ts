@@ -61,6 +61,21 @@ test('a selection across articles gives each with its own reference', async ({ p
   );
 });
 
+test('a drag from the article’s number copies the article, and not our heading', async ({
+  page,
+}) => {
+  await read(page, 1063);
+  await article(page, 1063)
+    .getByText('第一千零六十三条')
+    .hover({ position: { x: 2, y: 10 } });
+  await page.mouse.down();
+  const end = await article(page, 1063).locator('[data-law-lang]').last().boundingBox();
+  await page.mouse.move(end.x + end.width - 1, end.y + end.height - 8, { steps: 5 });
+  await page.mouse.up();
+  await page.keyboard.press('ControlOrMeta+c');
+  expect(await clipboard(page)).toBe(`${packRow(1063).text_zh}\n${CODE}第一千零六十三条`);
+});
+
 test('a drag down the English column takes no Chinese', async ({ page }) => {
   await page.setViewportSize(DESKTOP);
   await read(page, 1063);

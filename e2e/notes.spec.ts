@@ -119,6 +119,37 @@ test('a note on a selection quotes it, and is found again from its article', asy
   await expect(shown(page, 'note-body')).toHaveValue('举证责任');
 });
 
+test('a double click deletes one note, and Undo brings back every one just deleted', async ({
+  page,
+}) => {
+  await read(page, 4);
+  for (const number of [4, 5, 6]) {
+    await writeNote(page, number, `笔记${number}`);
+    await expectSaved(page);
+    await page.goBack();
+  }
+  await page.goto('/notes');
+  const rows = shown(page, 'note-row');
+  await shown(page, 'delete-record').first().click();
+  await expect(rows).toHaveCount(2);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await shown(page, 'delete-record').last().click();
+  await expect(rows).toHaveText([/笔记5/]);
+  await button(page, '撤销').click();
+  await expect(rows).toHaveCount(3);
+});
+
+test('a note that is emptied goes', async ({ page }) => {
+  await read(page, 1);
+  await writeNote(page, 1, '写错了');
+  await expectSaved(page);
+  await shown(page, 'note-body').fill('');
+  await button(page, '完成').click();
+  await expect(article(page, 1)).toBeVisible();
+  await expect(article(page, 1).getByTestId('related-notes')).toBeHidden();
+});
+
 test('an editor left empty makes no note', async ({ page }) => {
   await read(page, 1);
   await article(page, 1).getByTestId('add-note').click();

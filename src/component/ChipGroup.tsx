@@ -43,7 +43,12 @@ export function ChipGroup<Value>({
           >
             <View style={[styles.chip, isChosen && styles.chosen]}>
               <Text variant="small" tone={isChosen ? 'accent' : chip.total === 0 ? 'muted' : 'ink'}>
-                {chip.total === undefined ? chip.label : `${chip.label} ${chip.total}`}
+                {chip.label}
+                {chip.total !== undefined && (
+                  <Text variant="caption" tone={isChosen ? 'accent' : 'muted'}>
+                    {` ${chip.total}`}
+                  </Text>
+                )}
               </Text>
             </View>
           </Touchable>

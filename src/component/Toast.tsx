@@ -18,6 +18,8 @@ import { Touchable } from './Touchable';
 interface Toast {
   message: string;
   action?: Action;
+  /** The things that its action is about. */
+  subjects?: string[];
 }
 
 /** Clears the tab bar and the Reader's toolbar. */
@@ -27,9 +29,12 @@ const ABOVE_BARS = 72;
 const durationOf = ({ message, action }: Toast): number =>
   action ? 10_000 : 2_000 + message.length * 60;
 
-const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+/** Takes a toast, or a function that makes one from the toast still showing. */
+type ShowToast = (toast: Toast | ((showing: Toast | null) => Toast)) => void;
 
-export function useToast(): (toast: Toast) => void {
+const ToastContext = createContext<ShowToast>(() => undefined);
+
+export function useToast(): ShowToast {
   return useContext(ToastContext);
 }
 

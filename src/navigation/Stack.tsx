@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { IconButton } from '../component/IconButton';
 import { useShortcut } from '../component/keyboard';
 import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen';
 import { NotFoundScreen } from '../screens/NotFound/NotFoundScreen';
@@ -15,14 +17,27 @@ const Root = createNativeStackNavigator<StackParams>();
 
 export function Stack(): ReactElement {
   const { t } = useStrings();
+  const header = useHeaderOptions();
   useShortcut('/', useOpenSearch());
   return (
     <Root.Navigator
-      screenOptions={{
-        ...useHeaderOptions(),
+      screenOptions={({ navigation }) => ({
+        ...header,
         headerBackButtonDisplayMode: 'minimal',
-        headerBackTitle: t('common.back'),
-      }}
+        // In a browser the default button's label is always partly in English.
+        headerLeft: Platform.select({
+          web: ({ canGoBack }: { canGoBack?: boolean }) =>
+            canGoBack && (
+              <IconButton
+                icon="arrow-back"
+                size={24}
+                tone="accent"
+                label={t('common.back')}
+                onPress={navigation.goBack}
+              />
+            ),
+        }),
+      })}
     >
       <Root.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
       <Root.Screen name="Reader" component={ReaderScreen} options={{ title: '' }} />

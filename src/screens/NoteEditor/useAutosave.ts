@@ -27,7 +27,11 @@ export function useAutosave(start: AutosaveStart): [AutosaveState, Autosave] {
     const subscription = AppState.addEventListener('change', () => void autosave.flush());
     return () => {
       subscription.remove();
-      void autosave.flush().then(() => dispatch(api.util.invalidateTags(['Drafts'])));
+      void autosave.flush().then(() => {
+        dispatch(api.util.invalidateTags(['Drafts']));
+        const { id, body } = autosave.getState().record;
+        if (!body) void dispatch(notesApi.endpoints.deleteIfEmpty.initiate(id, { track: false }));
+      });
     };
   }, [autosave, dispatch]);
 

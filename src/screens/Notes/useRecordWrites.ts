@@ -36,7 +36,19 @@ export function useRecordWrites(): RecordWrites {
         ),
       remove: (id, message) =>
         mark(id, true, () =>
-          toast({ message, action: { label: t('common.undo'), onPress: () => mark(id, false) } }),
+          // A second deletion must not take away the chance to undo the first.
+          toast((showing) => {
+            const subjects = [...new Set(showing?.subjects).add(id)];
+            const undo = (): void => subjects.forEach((subject) => mark(subject, false));
+            return {
+              message:
+                subjects.length > 1
+                  ? t('notes.deletedSeveral', { total: subjects.length })
+                  : message,
+              action: { label: t('common.undo'), onPress: undo },
+              subjects,
+            };
+          }),
         ),
     };
   }, [dispatch, t, toast]);

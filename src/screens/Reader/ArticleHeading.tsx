@@ -77,7 +77,7 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  block: { marginBottom: SPACE.xs, userSelect: 'none' },
+  block: { marginBottom: SPACE.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
   label: { fontWeight: '700', flexShrink: 1 },
   heading: { flexShrink: 1 },

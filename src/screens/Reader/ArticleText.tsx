@@ -78,5 +78,5 @@ const useStyles = themedStyles((colors) => ({
     paddingLeft: SPACE.md - 2,
     paddingRight: SPACE.md,
   },
-  notice: { gap: SPACE.xs, userSelect: 'none' },
+  notice: { gap: SPACE.xs },
 }));

@@ -1,18 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page } from '../../component/Page';
 import { useAppSelector } from '../../store/hooks';
-import { quotation } from '../../store/law/quotation';
-import type { Passage } from '../../store/law/types';
 import type { Article } from '../../store/library/articles';
 import type { LawDocument } from '../../store/library/documents';
 import type { DocumentText } from '../../store/library/documentText';
@@ -20,7 +11,6 @@ import { selectReadingLanguage } from '../../store/settings/settingsSlice';
 import { PANEL_WIDTH, WIDE_WIDTH } from '../../theme/metrics';
 import { themedStyles, useIsWide } from '../../theme/theme';
 import { AboutPanel } from './AboutPanel';
-import { pointAt } from './aim';
 import { DisplayBar, HitBar, SelectionBar } from './bars';
 import { Caution } from './Caution';
 import { openingAt } from './opening';
@@ -29,10 +19,10 @@ import { ReaderContext, type Reader, type RelatedTab } from './ReaderContext';
 import { ReaderList } from './ReaderList';
 import { RelatedPanel } from './RelatedPanel';
 import { rowsOf, type Row } from './rows';
-import { useSelection } from './selection';
 import { useArticleActions } from './useArticleActions';
-import { useHits } from './useHits';
+import { useHitInView, useHits } from './useHits';
 import { usePlace } from './usePlace';
+import { useSelectionActions } from './useSelectionActions';
 
 interface Props {
   source: LawDocument;
@@ -42,6 +32,9 @@ interface Props {
   params: ReaderParams;
   openElsewhere: (params: ReaderParams) => void;
 }
+
+/** A phone on its side is lower than this. */
+const ROOM_FOR_TWO_BARS = 480;
 
 type OpenPanel = { article: Article; tab: RelatedTab } | 'about' | null;
 
@@ -53,44 +46,21 @@ export function DocumentReader({ source, text, row, params, openElsewhere }: Pro
   const [opening] = useState(() => openingAt(row, params));
   const [panel, setPanel] = useState<OpenPanel>(null);
   const isWide = useIsWide();
-  const hasColumns =
-    useWindowDimensions().width - (panel && isWide ? PANEL_WIDTH : 0) >= WIDE_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isLow = height < ROOM_FOR_TWO_BARS;
+  const hasColumns = width - (panel && isWide ? PANEL_WIDTH : 0) >= WIDE_WIDTH;
 
   const keeper = usePlace(source, text, opening.aim);
   const actions = useArticleActions(source);
   const { hits, endSearch } = useHits(text, language, opened, openElsewhere);
-  const cursor = hits?.cursor;
-  const showHit = useEffectEvent(() => {
-    if (!hits) return;
-    const { article, current } = hits;
-    const point = current && pointAt(article, current.lang, current.start);
-    keeper.goTo({ rowKey: article.id, point, y: 'in-view' });
+  useHitInView(hits, keeper);
+  const { bySentence, bar: selectionBar } = useSelectionActions({
+    source,
+    text,
+    keeper,
+    actions,
+    isFocused,
   });
-  useEffect(() => showHit(), [cursor]);
-
-  const located = (passages: Passage[]): { article: Article; passage: Passage }[] =>
-    text.articles.flatMap((article) => {
-      const passage = passages.find(({ articleId }) => articleId === article.id);
-      return passage ? [{ article, passage }] : [];
-    });
-  const quote = (passages: Passage[]): string =>
-    located(passages)
-      .map(({ article, passage }) => quotation(source, article, passage.lang, passage))
-      .join('\n\n');
-  const selection = useSelection({ isActive: isFocused, page: () => keeper.page, quote });
-  const { passages, bySentence } = selection;
-  const [only] = passages.length === 1 ? located(passages) : [];
-  const onSelected = (act: Reader['actions']['favourite']): (() => void) | undefined =>
-    only &&
-    (() => {
-      const { lang, start, end } = only.passage;
-      act(only.article, lang, { start, end });
-      selection.clear();
-    });
-  const copySelected = (): void => {
-    actions.copy(quote(passages));
-    selection.clear();
-  };
 
   const openRelated = useCallback(
     (article: Article, tab: RelatedTab) => setPanel({ article, tab }),
@@ -131,15 +101,10 @@ export function DocumentReader({ source, text, row, params, openElsewhere }: Pro
         <View style={styles.main}>
           <View style={[styles.bars, { paddingBottom: useSafeAreaInsets().bottom }]}>
             {hits && <HitBar hits={hits} query={opened.q ?? ''} onClose={endSearch} />}
-            {passages.length ? (
-              <SelectionBar
-                onCopy={source.type === 'knowledge' ? undefined : copySelected}
-                onFavourite={onSelected(actions.favourite)}
-                onNote={onSelected(actions.addNote)}
-                onCancel={selection.clear}
-              />
+            {selectionBar ? (
+              <SelectionBar {...selectionBar} />
             ) : (
-              <DisplayBar onAbout={() => setPanel('about')} />
+              !(hits && isLow) && <DisplayBar onAbout={() => setPanel('about')} />
             )}
           </View>
           <ReaderList rows={rowsOf(text)} {...{ keeper, language, hasColumns, isFocused }} />

@@ -87,7 +87,7 @@ export function HitBar({
   );
 }
 
-interface SelectionBarProps {
+export interface SelectionBarProps {
   /** An action that does not fit the selection is absent. */
   onCopy?: () => void;
   onFavourite?: () => void;

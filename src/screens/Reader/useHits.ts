@@ -1,12 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { HitPattern } from '../../store/law/hits';
 import type { Passage, ReadingLanguage } from '../../store/law/types';
 import type { Article } from '../../store/library/articles';
 import type { DocumentText } from '../../store/library/documentText';
 import { useMatchingQuery } from '../../store/search/searchApi';
+import { pointAt } from './aim';
 import { articleHits } from './hits';
 import type { ReaderParams } from './params';
+import type { PlaceKeeper } from './placeKeeper';
+import type { ReaderNavigation } from './usePlace';
 
 export interface Hits {
   pattern: HitPattern;
@@ -17,6 +21,8 @@ export interface Hits {
   /** Undefined where only the article's heading, alias or title matches. */
   current: Passage | undefined;
   counter: { hit: number; hits: number; article: number; articles: number };
+  /** Opens the Reader at this article, with the same search. */
+  address: ReaderParams;
   step: (by: 1 | -1) => void;
 }
 
@@ -56,8 +62,31 @@ export function useHits(
       else openElsewhere({ id, q, type, hit: by > 0 ? undefined : 'last' });
     };
     const counter = { hit: index + 1, hits: last + 1, article: rank + 1, articles: ids.length };
-    return { pattern, matchingIds, article, cursor, current: found[index], counter, step };
+    return {
+      pattern,
+      matchingIds,
+      article,
+      cursor,
+      current: found[index],
+      counter,
+      step,
+      address: { id: article.id, q, type },
+    };
   }, [cursor, data, language, matchingIds, openElsewhere, q, text, type]);
 
   return { hits, endSearch: () => setCursor(null) };
+}
+
+/** Brings the current hit on screen at each step, and keeps its article in the address. */
+export function useHitInView(hits: Hits | null, keeper: PlaceKeeper): void {
+  const navigation = useNavigation<ReaderNavigation>();
+  const show = useEffectEvent(() => {
+    if (!hits) return;
+    const { article, current } = hits;
+    const point = current && pointAt(article, current.lang, current.start);
+    keeper.goTo({ rowKey: article.id, point, y: 'in-view' });
+    const { routes, index } = navigation.getState();
+    if (routes[index]?.params.id !== article.id) navigation.replaceParams(hits.address);
+  });
+  useEffect(() => show(), [hits?.cursor]);
 }

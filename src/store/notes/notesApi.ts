@@ -7,6 +7,7 @@ import { listDrafts, type Draft } from './drafts';
 import { locateRecord, type RecordKind, type UserRecord, type Whereabouts } from './record';
 import {
   addFavourite,
+  deleteIfEmpty,
   listArticleRecords,
   listRecords,
   listTags,
@@ -92,6 +93,10 @@ export const notesApi = api.injectEndpoints({
     }),
     addFavourite: build.mutation<null, UserRecord>({
       query: (favourite) => write((sql) => addFavourite(sql, favourite)),
+      invalidatesTags: ['Records'],
+    }),
+    deleteIfEmpty: build.mutation<null, string>({
+      query: (id) => write((sql) => deleteIfEmpty(sql, id)),
       invalidatesTags: ['Records'],
     }),
     setDeleted: build.mutation<null, { id: string; deleted: boolean }>({

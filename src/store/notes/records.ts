@@ -152,6 +152,13 @@ export async function setDeleted(sql: Sql, id: string, deleted: boolean): Promis
   await indexTags(sql, id);
 }
 
+/** A note that the user has emptied would be a blank row. */
+export async function deleteIfEmpty(sql: Sql, id: string): Promise<void> {
+  const stored = await readRecord(sql, id);
+  if (stored?.kind === 'note' && !stored.body && !stored.tags.length)
+    await setDeleted(sql, id, true);
+}
+
 export async function purgeTombstones(userData: Database): Promise<void> {
   const expired = 'FROM record WHERE deleted_at < ?';
   const params = [Date.now() - TOMBSTONE_MS];
