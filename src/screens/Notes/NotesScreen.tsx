@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChipGroup } from '../../component/ChipGroup';
 import { EmptyState } from '../../component/EmptyState';
@@ -13,13 +13,16 @@ import { GUTTER, SPACE } from '../../theme/metrics';
 import { RecordRow } from './RecordRow';
 import { WaitingDrafts } from './WaitingDrafts';
 
+const FIRST_TAGS = 12;
 const KINDS = ['note', 'favourite'] as const;
 
 export function NotesScreen(): ReactElement {
   const { t } = useStrings();
   const [chosen, setChosen] = useState<RecordFilter>({ kind: 'note', tag: null });
   const { kind } = chosen;
-  const { currentData: tags = [] } = useTagsQuery(kind);
+  const { currentData: allTags } = useTagsQuery(kind);
+  // Hundreds of chips would hold up the list, so those beyond the first screenful follow it.
+  const tags = useDeferredValue(allTags) ?? allTags?.slice(0, FIRST_TAGS) ?? [];
   // The chosen tag goes when its last record does.
   const tag = tags.some((other) => other.tag === chosen.tag) ? chosen.tag : null;
   const { currentData, error, refetch, fetchNextPage } = useRecordsInfiniteQuery({ kind, tag });
@@ -53,6 +56,7 @@ export function NotesScreen(): ReactElement {
           data={records}
           keyExtractor={(record) => record.id}
           estimatedItemSize={150}
+          drawDistance={100}
           renderItem={({ item }) => <RecordRow record={item} />}
           onEndReached={() => void fetchNextPage()}
           onEndReachedThreshold={2}

@@ -35,7 +35,11 @@ export function ResultTitle({ article, hits = { zh: [], en: [] } }: TitleProps):
   const subject = heading ?? (isKnowledge ? article.documentTitle : null);
   return (
     <Text variant="small">
-      <Text variant="small" tone="muted" lang={isCode || isKnowledge ? language : 'zh'}>
+      <Text
+        variant={name.text ? 'small' : 'label'}
+        tone={name.text ? 'muted' : 'accent'}
+        lang={isCode || isKnowledge ? language : 'zh'}
+      >
         {title}
       </Text>
       {name.text !== '' && (
