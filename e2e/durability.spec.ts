@@ -150,6 +150,21 @@ test('a full disk is shown, the text stays, and it saves once there is room', as
   await expect(shown(page, 'note-body')).toHaveValue(long);
 });
 
+test('a save that fails as the editor closes is reported, and made at the next start', async ({
+  page,
+}) => {
+  await read(page, 1);
+  await writeNote(page, 1, '一');
+  await expectSaved(page);
+  await page.evaluate(() => {
+    navigator.locks.request = () => Promise.reject(new Error('refused'));
+    document.execCommand('insertText', false, '二');
+    [...document.querySelectorAll('button')].find((done) => done.textContent === '完成').click();
+  });
+  await expect(page.getByRole('alert')).toContainText('无法保存笔记');
+  await expectNotes(page, [/一二/]);
+});
+
 test('where the browser refuses storage, it says so and the law is still read', async ({
   page,
 }) => {

@@ -5,6 +5,7 @@ import { markEditing } from '../../store/db/otherTabs';
 import { useAppDispatch } from '../../store/hooks';
 import { Autosave, type AutosaveStart, type AutosaveState } from '../../store/notes/autosave';
 import { notesApi } from '../../store/notes/notesApi';
+import { storageFailed } from '../../store/settings/storageSlice';
 
 /** Saves as the user types, and at once when the editor closes or the app goes to the back. */
 export function useAutosave(start: AutosaveStart): [AutosaveState, Autosave] {
@@ -29,8 +30,11 @@ export function useAutosave(start: AutosaveStart): [AutosaveState, Autosave] {
       subscription.remove();
       void autosave.flush().then(() => {
         dispatch(api.util.invalidateTags(['Drafts']));
-        const { id, body } = autosave.getState().record;
-        if (!body) void dispatch(notesApi.endpoints.deleteIfEmpty.initiate(id, { track: false }));
+        const { record, failure } = autosave.getState();
+        // The editor has gone, so the app says it. The text waits in Notes as a draft.
+        if (failure) dispatch(storageFailed(failure));
+        else if (!record.body)
+          void dispatch(notesApi.endpoints.deleteIfEmpty.initiate(record.id, { track: false }));
       });
     };
   }, [autosave, dispatch]);
