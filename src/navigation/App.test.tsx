@@ -48,6 +48,12 @@ test('a long press selects a sentence, taps extend it, and Copy cites the paragr
   expect(selected()).toBe('');
 });
 
+test('a long press in a later paragraph selects the sentence there', async () => {
+  const { row, sentences } = await openArticle(1254);
+  await fireEvent(row.getByText(sentences.at(-1)), 'longPress');
+  expect(selected()).toBe(sentences.at(-1));
+});
+
 test('a sentence saved by a long press stays marked', async () => {
   const { row, sentences } = await openArticle(1254);
   await fireEvent(row.getByText(sentences[2]), 'longPress');

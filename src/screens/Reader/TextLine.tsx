@@ -76,9 +76,15 @@ export function TextLine({
       );
     });
 
+  // No sentence crosses a line, so a long section need not be split again for each of its lines.
+  const sentences = (bySentence ? splitSentences(line.text) : []).map(({ start, end }) => ({
+    start: line.start + start,
+    end: line.start + end,
+  }));
+
   const pressable = (span: Span): ReactNode => {
     if (!bySentence) return linked(span);
-    return cutSpan(span, splitSentences(text)).map((piece) => {
+    return cutSpan(span, sentences).map((piece) => {
       const [found] = piece.marks;
       if (!found) return <Fragment key={piece.start}>{linked(piece)}</Fragment>;
       const sentence = { ...found, articleId: article.id, lang };
