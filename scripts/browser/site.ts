@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import { REPOSITORY_ROOT } from '../../content/paths';
 import { serveFolder } from '../../web/serveFolder';
 
-const ROOT = path.resolve(__dirname, '../..');
-export const WEB_BUILD = path.join(ROOT, 'dist/web');
+export const WEB_BUILD = path.join(REPOSITORY_ROOT, 'dist/web');
 
 /** A build of the web app on a free loopback port, for tests and benchmarks. */
 export interface Site {
@@ -33,12 +33,12 @@ export async function startSite(folder = WEB_BUILD): Promise<Site> {
 
 /** Builds the web app around another pack. */
 export function buildSite(pack: string, folder: string): void {
-  const vite = path.join(ROOT, 'node_modules/vite/bin/vite.js');
+  const vite = path.join(REPOSITORY_ROOT, 'node_modules/vite/bin/vite.js');
   execFileSync(
     process.execPath,
     [vite, 'build', '--config', 'web/vite.config.mts', '--outDir', folder],
     {
-      cwd: ROOT,
+      cwd: REPOSITORY_ROOT,
       env: { ...process.env, WEB_PACK: pack },
     },
   );

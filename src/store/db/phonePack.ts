@@ -3,6 +3,7 @@ import { PACK_SETTINGS } from './packSettings';
 import { connect, deleteFile, reusingStatements, withFile, type Connection } from './phoneFiles';
 import { folders } from './phoneFolders';
 import { forgetCopy, listCopies, recordCopy } from './phonePackLedger';
+import { findDamage } from './quickCheck';
 import type { Sql } from './sql';
 
 /** Opens the app's pack of this name, first copying it out of the app if no sound copy exists. */
@@ -55,12 +56,8 @@ async function makeCopy(name: string): Promise<void> {
 }
 
 async function checkCopy(name: string): Promise<void> {
-  const [result] = await withFile({ location: folders.pack, name, readOnly: true }, (sql) =>
-    sql.all<{ quick_check: string }>('PRAGMA quick_check(1)'),
-  );
-  if (result?.quick_check !== 'ok') {
-    throw new Error(`The copy of ${name} is damaged: ${result?.quick_check}`);
-  }
+  const damage = await withFile({ location: folders.pack, name, readOnly: true }, findDamage);
+  if (damage !== null) throw new Error(`The copy of ${name} is damaged: ${damage}`);
 }
 
 async function removeCopy(name: string): Promise<void> {

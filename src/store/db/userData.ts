@@ -1,4 +1,5 @@
 import { MIGRATIONS } from './migrations';
+import { findDamage } from './quickCheck';
 import type { Database, Host, Sql } from './sql';
 import { untilSuccess } from './untilSuccess';
 
@@ -34,8 +35,7 @@ async function migrateOnce(sql: Sql): Promise<number> {
 }
 
 async function checkIntegrity(database: Database): Promise<void> {
-  const [row] = await database.all<{ quick_check: string }>('PRAGMA quick_check(1)');
-  if (row?.quick_check !== 'ok') throw new StorageError('damaged');
+  if ((await findDamage(database)) !== null) throw new StorageError('damaged');
 }
 
 /**

@@ -46,9 +46,13 @@ const DOCUMENT_COLUMNS: Record<keyof LawDocument, string> = {
                 ORDER BY position DESC LIMIT 1)`,
 };
 
+export function readDocuments(pack: Sql): Promise<LawDocument[]> {
+  return selectAsJson<LawDocument>(pack, DOCUMENT_COLUMNS, 'document ORDER BY position');
+}
+
 export async function readCatalogue(pack: Sql): Promise<Catalogue> {
   const [documents, meta] = await Promise.all([
-    selectAsJson<LawDocument>(pack, DOCUMENT_COLUMNS, 'document ORDER BY position'),
+    readDocuments(pack),
     pack.all<{ key: string; value: string }>(
       "SELECT key, value FROM meta WHERE key IN ('content_version', 'law_as_of')",
     ),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { idsBeingEdited, tellOtherTabs } from '../db/otherTabs';
 import type { Database } from '../db/sql';
+import { storedByPrefix } from '../db/storedByPrefix';
 import { bodyProblem, tagsProblem } from './content';
 import type { UserRecord } from './record';
 import { saveEdit } from './records';
@@ -27,12 +28,9 @@ export function dropDraft(recordId: string): Promise<void> {
 
 /** The drafts that were left behind. One whose editor is open in another tab is that tab's own. */
 export async function listDrafts(): Promise<Draft[]> {
-  const live = (await idsBeingEdited()).map((id) => PREFIX + id);
-  const keys = (await AsyncStorage.getAllKeys()).filter(
-    (key) => key.startsWith(PREFIX) && !live.includes(key),
-  );
-  const stored = Object.values(await AsyncStorage.getMany(keys));
-  return stored.flatMap((json) => (json ? [JSON.parse(json) as Draft] : []));
+  const live = await idsBeingEdited();
+  const stored = await storedByPrefix<Draft>(PREFIX);
+  return stored.filter(([id]) => !live.includes(id)).map(([, draft]) => draft);
 }
 
 /** Saves what the last run left unsaved. A draft past a limit waits for the user in Notes. */

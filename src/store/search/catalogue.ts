@@ -1,7 +1,7 @@
 import type { Sql } from '../db/sql';
 import { CODE_ID } from '../law/ids';
 import { nameKey, repealedLaws, seriesKey } from '../law/lawNames';
-import type { DocumentType } from '../law/types';
+import { readDocuments, type LawDocument } from '../library/documents';
 
 export interface HeldDocument {
   id: string;
@@ -25,20 +25,6 @@ export interface Catalogue {
   repealed: Map<string, string>;
 }
 
-interface DocumentRow extends HeldDocument {
-  type: DocumentType;
-  titleZh: string;
-  titleEn: string | null;
-  docNumber: string | null;
-}
-
-const DOCUMENTS = `
-  SELECT id, type, short_title AS shortTitle, title_zh AS titleZh, title_en AS titleEn,
-    doc_number AS docNumber,
-    coalesce((SELECT number FROM article WHERE document_id = document.id AND number IS NOT NULL
-              ORDER BY position DESC LIMIT 1), 0) AS lastNumber
-  FROM document WHERE type <> 'case'`;
-
 const BOOKS = `
   WITH RECURSIVE division (id, book) AS (
     SELECT id, label_zh FROM toc_node WHERE document_id = ? AND kind = 'book'
@@ -51,7 +37,7 @@ const LAST_ARTICLE = `
   SELECT text_zh AS zh, text_en AS en FROM article
   WHERE document_id = ? AND number IS NOT NULL ORDER BY position DESC LIMIT 1`;
 
-function namesOf({ type, titleZh, shortTitle, titleEn, docNumber }: DocumentRow): string[] {
+function namesOf({ type, titleZh, shortTitle, titleEn, docNumber }: LawDocument): string[] {
   // Alone, a knowledge point's title is just a legal term: "违约金 30" cites nothing.
   if (type === 'knowledge') return [`知识点${titleZh}`, `knowledge point ${titleEn}`];
   return [titleZh, shortTitle, titleEn, docNumber].filter((name) => name !== null);
@@ -59,7 +45,7 @@ function namesOf({ type, titleZh, shortTitle, titleEn, docNumber }: DocumentRow)
 
 export async function readCatalogue(pack: Sql): Promise<Catalogue> {
   const [documents, books, [repealing]] = await Promise.all([
-    pack.all<DocumentRow>(DOCUMENTS),
+    readDocuments(pack),
     pack.all<{ label: string; first: number; last: number }>(BOOKS, [CODE_ID, CODE_ID]),
     pack.all<{ zh: string; en: string | null }>(LAST_ARTICLE, [CODE_ID]),
   ]);
@@ -69,8 +55,14 @@ export async function readCatalogue(pack: Sql): Promise<Catalogue> {
     const documents = new Set(held.get(key)?.documents).add(text);
     held.set(key, { ...held.get(key), ...more, documents: [...documents] });
   };
-  for (const row of documents) {
-    for (const name of namesOf(row)) {
+  for (const source of documents) {
+    if (source.type === 'case') continue;
+    const row = {
+      id: source.id,
+      shortTitle: source.shortTitle,
+      lastNumber: source.lastNumber ?? 0,
+    };
+    for (const name of namesOf(source)) {
       const key = nameKey(name);
       add(key, row);
       const series = seriesKey(key);

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { storedByPrefix } from '../db/storedByPrefix';
 import type { Place } from '../library/readingPosition';
 import type { Settings } from './settings';
 
@@ -25,9 +26,5 @@ export async function clearAside(changes: Preferences): Promise<void> {
 }
 
 export async function readAside(): Promise<Preferences> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
-  const stored = Object.entries(await AsyncStorage.getMany(keys));
-  return Object.fromEntries(
-    stored.flatMap(([key, json]) => (json ? [[key.slice(PREFIX.length), JSON.parse(json)]] : [])),
-  );
+  return Object.fromEntries(await storedByPrefix(PREFIX));
 }
