@@ -1,6 +1,6 @@
 import { createInstance, type TFunction } from 'i18next';
 import { createContext, useContext } from 'react';
-import type { Language } from '../store/law/types';
+import type { Language, ReadingLanguage } from '../store/law/types';
 import { en } from './strings/en';
 import { zh } from './strings/zh';
 
@@ -43,7 +43,7 @@ export interface Worded {
   text: string;
 }
 
-/** The wording in the language wanted, or the Chinese where there is no English. */
-export function worded(wanted: Language, zh: string, en: string | null): Worded {
+/** The wording in the language wanted, or the Chinese where that is both or there is no English. */
+export function worded(wanted: ReadingLanguage, zh: string, en: string | null): Worded {
   return wanted === 'en' && en ? { lang: 'en', text: en } : { lang: 'zh', text: zh };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { articleName } from '../../component/articleName';
+import { documentName } from '../../component/documentName';
 import { Icon } from '../../component/Icon';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
@@ -26,10 +27,7 @@ export function ContinueBanner(): ReactElement | null {
   const article = text?.articles.find(({ id }) => id === position?.articleId);
   if (!position || !source || !article) return null;
 
-  const title =
-    source.type === 'code'
-      ? t('types.code')
-      : worded(language, source.shortTitle, source.titleEn).text;
+  const title = documentName(language, source).text;
   const opening = worded(language, article.textZh, article.textEn);
   return (
     <Column style={styles.frame}>

@@ -29,7 +29,7 @@ interface Props {
 /** One linked text, with enough of its words to judge it without opening it. */
 export function LinkRow({ link, group, other, texts }: Props): ReactElement | null {
   const { t, language } = useStrings();
-  const reading = useReader().language === 'en' ? 'en' : 'zh';
+  const reading = useReader().language;
   const styles = useStyles();
   const size = Math.max(12, useReadingSize() - 3);
   const openReader = useOpenReader();

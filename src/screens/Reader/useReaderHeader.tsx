@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { documentName } from '../../component/documentName';
 import { IconButton } from '../../component/IconButton';
 import { Text } from '../../component/Text';
 import type { LawDocument } from '../../store/library/documents';
@@ -26,10 +27,7 @@ export function useReaderHeader(
   useLayoutEffect(() => {
     const label = (division: Division): ReturnType<typeof worded> =>
       worded(language, division.labelZh, division.labelEn);
-    const name =
-      source.type === 'code'
-        ? { lang: language, text: t('types.code') }
-        : worded(language, source.shortTitle, source.titleEn);
+    const name = documentName(language, source);
     const chapter = path.find(({ kind }) => kind === 'chapter') ?? path.at(-1);
     const book = path.find((division) => division.kind === 'book' && division !== chapter);
     const title = chapter ? label(chapter) : name;

@@ -32,7 +32,7 @@ interface PreviewProps {
 
 export function Preview({ article, pinpoint = {}, lines, onOpen }: PreviewProps): ReactElement {
   const reading = useAppSelector(selectReadingLanguage);
-  const { lang, text } = worded(reading === 'en' ? 'en' : 'zh', article.textZh, article.textEn);
+  const { lang, text } = worded(reading, article.textZh, article.textEn);
   const marked = linesAt(article.textZh, pinpoint);
   const highlights = splitLines(text).filter((_, index) => marked.includes(index));
   return (

@@ -73,9 +73,7 @@ function DisplaySection(): ReactElement {
   const settings = useAppSelector(selectSettings);
   const change = (changes: Partial<Settings>): void => void dispatch(changePreferences(changes));
   const article = useArticlesQuery([SAMPLE_ID]).data?.[SAMPLE_ID];
-  const sample =
-    article &&
-    worded(settings.readingLanguage === 'en' ? 'en' : 'zh', article.textZh, article.textEn);
+  const sample = article && worded(settings.readingLanguage, article.textZh, article.textEn);
 
   const choice = <Key extends 'theme' | 'readingLanguage' | 'interfaceLanguage'>(
     key: Key,
