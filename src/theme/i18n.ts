@@ -1,8 +1,7 @@
 import { createInstance, type TFunction } from 'i18next';
 import { createContext, useContext } from 'react';
 import type { Language, ReadingLanguage } from '../store/law/types';
-import { en } from './strings/en';
-import { zh } from './strings/zh';
+import { en, zh } from './strings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

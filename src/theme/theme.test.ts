@@ -1,6 +1,5 @@
 import { DARK, LIGHT } from './colors';
-import { en } from './strings/en';
-import { zh } from './strings/zh';
+import { en, zh } from './strings';
 
 function luminance(hex) {
   const [r, g, b] = [1, 3, 5].map((at) => {

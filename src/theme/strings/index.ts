@@ -1,0 +1,30 @@
+import * as common from './common';
+import * as library from './library';
+import * as notes from './notes';
+import * as reader from './reader';
+import * as related from './related';
+import * as search from './search';
+import * as settings from './settings';
+import * as startup from './startup';
+
+export const en = {
+  ...common.en,
+  ...library.en,
+  ...notes.en,
+  ...reader.en,
+  ...related.en,
+  ...search.en,
+  ...settings.en,
+  ...startup.en,
+};
+
+export const zh: typeof en = {
+  ...common.zh,
+  ...library.zh,
+  ...notes.zh,
+  ...reader.zh,
+  ...related.zh,
+  ...search.zh,
+  ...settings.zh,
+  ...startup.zh,
+};

@@ -1,0 +1,73 @@
+export const en = {
+  library: {
+    continue: 'Continue reading',
+    code: 'Civil Code',
+    interpretation: 'Judicial interpretations',
+    regulation: 'Related laws and regulations',
+    case: 'Guiding cases',
+    knowledge: 'Knowledge points',
+    asOf: 'The law is current to {{date}}.',
+  },
+  facts: {
+    issuer: 'Issued by',
+    number: 'Number',
+    amendedBy: 'Amended by',
+    published: 'Published',
+    effective: 'This version applies from',
+    source: 'Source',
+    copiedFrom: 'by way of {{repo}}',
+    translation: 'English',
+    translationNote: 'For reference only. The Chinese text prevails.',
+  },
+  sources: {
+    official: 'Official texts',
+    officialBody:
+      'The Code, the interpretations and the regulations are those of the National Database of Laws and Regulations (flk.npc.gov.cn), by way of the public repository lawtext/laws. The guiding cases are the Supreme People’s Court’s (court.gov.cn), by way of Hausen24/legal-case-research (MIT licence). Each document names its own source at its start.',
+    english: 'The English translation',
+    englishBody:
+      'The National People’s Congress published the translation of the Code for reference only. The Chinese text prevails. Its layout has been repaired and its words are unchanged. Where it is known to omit or depart from the Chinese, the article says so; there may be other such places. The other texts have no translation.',
+    currency: 'How current it is',
+    currencyBody:
+      'The law is as of {{date}}, and the library is a selection. Later texts are absent. Check for them before you rely on a provision.',
+    editorial: 'What a model wrote',
+    editorialBody:
+      'Article headings, aliases, knowledge points, editorial links and notices on the translation were written by a language model from the texts. They are unofficial and have not been reviewed by a lawyer. They carry this mark, and a copied provision never includes a heading.',
+  },
+};
+
+export const zh: typeof en = {
+  library: {
+    continue: '继续阅读',
+    code: '民法典',
+    interpretation: '司法解释',
+    regulation: '相关法律法规',
+    case: '指导性案例',
+    knowledge: '知识点',
+    asOf: '法律文本截至{{date}}。',
+  },
+  facts: {
+    issuer: '发布机关',
+    number: '文号',
+    amendedBy: '修正依据',
+    published: '公布日期',
+    effective: '本版本施行日期',
+    source: '来源',
+    copiedFrom: '经由 {{repo}}',
+    translation: '英译本',
+    translationNote: '仅供参考，以中文文本为准。',
+  },
+  sources: {
+    official: '官方文本',
+    officialBody:
+      '民法典、司法解释和法律法规来自国家法律法规数据库（flk.npc.gov.cn），经由公开仓库 lawtext/laws 取得。指导性案例来自最高人民法院（court.gov.cn），经由 Hausen24/legal-case-research（MIT 许可）取得。每份文件开头均注明其来源。',
+    english: '英译本',
+    englishBody:
+      '民法典英译本由全国人民代表大会公布，仅供参考，以中文文本为准。本应用只修复了排版，未改动用词。已知漏译或与中文不一致之处，在相应条文下注明；可能还有未发现之处。其他文件没有英译本。',
+    currency: '时效',
+    currencyBody:
+      '法律文本截至{{date}}，且仅为选录，此后的文件未收录。援引之前，请核查有无新的规定。',
+    editorial: '模型撰写的内容',
+    editorialBody:
+      '条文标题、别称、知识点、编辑关联和译文提示由语言模型依据原文撰写，非官方，未经律师审核。这些内容均带有此标记；复制条文时不会带上标题。',
+  },
+};

@@ -1,0 +1,65 @@
+export const en = {
+  settings: {
+    display: 'Display',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    fontSize: 'Font size',
+    smaller: 'Smaller text',
+    larger: 'Larger text',
+    readingLanguage: 'Reading language',
+    readingLanguages: { zh: '中文', en: 'English', both: 'Both' },
+    interfaceLanguage: 'Interface language',
+    interfaceLanguages: { system: 'System', zh: '中文', en: 'English' },
+    content: 'Content',
+    contentVersion: 'Content version',
+    asOf: 'Law current to',
+    sources: 'Sources',
+    prevails: 'The English translation is for reference only. The Chinese text prevails.',
+    storage: 'Storage used',
+    packSize: 'Law texts',
+    userSize: 'Your notes and settings',
+    unreadable: 'Cannot be read',
+    safekeeping: {
+      'device-backup':
+        'Your notes live on this device. Its backup, if you have it on, includes them. Deleting the app deletes them.',
+      'browser-persistent':
+        'Your notes live in this browser, under this address, and the browser has agreed to keep them. Clearing the site’s data deletes them. Your device’s backup includes them if it covers the browser’s profile.',
+      'browser-evictable':
+        'Your notes live in this browser, under this address. The browser may clear them when space runs low; installing the app makes that less likely. Clearing the site’s data deletes them. Your device’s backup includes them if it covers the browser’s profile.',
+    },
+    privacy: 'No account and no tracking. The app sends nothing anywhere.',
+  },
+};
+
+export const zh: typeof en = {
+  settings: {
+    display: '显示',
+    theme: '主题',
+    themes: { system: '跟随系统', light: '浅色', dark: '深色' },
+    fontSize: '字号',
+    smaller: '缩小字号',
+    larger: '放大字号',
+    readingLanguage: '阅读语言',
+    readingLanguages: { zh: '中文', en: '英文', both: '对照' },
+    interfaceLanguage: '界面语言',
+    interfaceLanguages: { system: '跟随系统', zh: '中文', en: 'English' },
+    content: '内容',
+    contentVersion: '内容版本',
+    asOf: '法律文本截至',
+    sources: '资料来源',
+    prevails: '英译本仅供参考，以中文文本为准。',
+    storage: '存储占用',
+    packSize: '法律文本',
+    userSize: '您的笔记和设置',
+    unreadable: '无法读取',
+    safekeeping: {
+      'device-backup':
+        '笔记保存在本设备上。如已开启设备备份，备份会包含笔记。删除应用会同时删除笔记。',
+      'browser-persistent':
+        '笔记保存在本浏览器的当前网址下，浏览器已同意长期保留。清除本站数据会删除笔记。设备备份如涵盖浏览器的用户资料，即包含笔记。',
+      'browser-evictable':
+        '笔记保存在本浏览器的当前网址下。空间不足时浏览器可能将其清除，安装本应用可降低这种可能。清除本站数据会删除笔记。设备备份如涵盖浏览器的用户资料，即包含笔记。',
+    },
+    privacy: '无需账号，没有跟踪，不向任何地方发送数据。',
+  },
+};
