@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import packUrl from 'pack?url';
 import { App } from '../src/navigation/App';
-import { webHost } from '../src/store/db/host.web';
+import { webHost } from '../src/store/db/web/host.web';
 import type { Host } from '../src/store/db/sql';
 import { ignoreStrayClicks } from './ignoreStrayClicks';
 

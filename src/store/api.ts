@@ -1,6 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Database, Sql } from './db/sql';
-import { storageProblemOf, type StorageProblem } from './db/userData';
+import { storageProblemOf, type StorageProblem } from './db/user/userData';
 import type { SearchEngine } from './search/engine';
 
 export interface Services {

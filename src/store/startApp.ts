@@ -1,7 +1,7 @@
 import { api } from './api';
 import { onChangeInOtherTab } from './db/otherTabs';
 import type { Host } from './db/sql';
-import { openUserData } from './db/userData';
+import { openUserData } from './db/user/userData';
 import { readCatalogue } from './library/documents';
 import { catalogueRead } from './library/librarySlice';
 import { recoverDrafts } from './notes/drafts';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { PACK, provision } from '../../../test/pack';
 import { nodeHost } from '../db/host.node';
-import { openUserData, storageProblemOf } from '../db/userData';
+import { openUserData, storageProblemOf } from '../db/user/userData';
 import { Autosave, SAVE_DELAY_MS } from './autosave';
 import { listDrafts, recoverDrafts } from './drafts';
 import { newRecord } from './record';

@@ -1,4 +1,4 @@
-import type { StorageProblem } from '../db/userData';
+import type { StorageProblem } from '../db/user/userData';
 import { bodyProblem, sameContent, tagsProblem, type Content } from './content';
 import { dropDraft, keepDraft, type Draft } from './drafts';
 import type { UserRecord } from './record';

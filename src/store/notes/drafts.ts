@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { idsBeingEdited, tellOtherTabs } from '../db/otherTabs';
 import type { Database } from '../db/sql';
-import { storedByPrefix } from '../db/storedByPrefix';
+import { storedByPrefix } from '../db/user/storedByPrefix';
 import { bodyProblem, tagsProblem } from './content';
 import type { UserRecord } from './record';
 import { saveEdit } from './records';

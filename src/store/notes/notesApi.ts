@@ -1,6 +1,6 @@
 import { api, type Services } from '../api';
 import { tellOtherTabs } from '../db/otherTabs';
-import { askToKeepStorage } from '../db/persistence';
+import { askToKeepStorage } from '../db/user/persistence';
 import type { Sql } from '../db/sql';
 import { readArticles } from '../library/articles';
 import { listDrafts, type Draft } from './drafts';

@@ -1,6 +1,6 @@
 import { PACK, provision } from '../../../test/pack';
 import { nodeHost } from '../db/host.node';
-import { openUserData } from '../db/userData';
+import { openUserData } from '../db/user/userData';
 import { locateRecord, newRecord } from './record';
 import {
   addFavourite,

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { storedByPrefix } from '../db/storedByPrefix';
+import { storedByPrefix } from '../db/user/storedByPrefix';
 import type { Place } from '../library/readingPosition';
 import type { Settings } from './settings';
 

@@ -1,6 +1,6 @@
 import { tellOtherTabs } from '../db/otherTabs';
 import type { Database } from '../db/sql';
-import { storageProblemOf } from '../db/userData';
+import { storageProblemOf } from '../db/user/userData';
 import { positionChanged } from '../library/librarySlice';
 import { readPosition, writePosition } from '../library/readingPosition';
 import type { AppThunk } from '../store';

@@ -1,5 +1,5 @@
 import { api, type Services } from '../api';
-import { readSafekeeping, type Safekeeping } from '../db/persistence';
+import { readSafekeeping, type Safekeeping } from '../db/user/persistence';
 import type { Sql } from '../db/sql';
 
 interface StorageUse {

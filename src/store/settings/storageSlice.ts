@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { StorageProblem } from '../db/userData';
+import type { StorageProblem } from '../db/user/userData';
 
 interface StorageState {
   /** Why the user's database failed, for work that has no screen of its own to say so. */

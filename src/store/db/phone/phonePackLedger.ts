@@ -1,6 +1,6 @@
 import { deleteFile, isDamage, withFile } from './phoneFiles';
 import { folders } from './phoneFolders';
-import type { SqlValue } from './sql';
+import type { SqlValue } from '../sql';
 
 /**
  * op-sqlite cannot list a folder, so a small database beside the copies of the pack names them.

@@ -1,7 +1,7 @@
 import { open, type DB, type SQLiteError } from '@op-engineering/op-sqlite';
-import type { Sql, SqlValue } from './sql';
-import { statementCache } from './statementCache';
-import { inTurn } from './transactions';
+import type { Sql, SqlValue } from '../sql';
+import { statementCache } from '../statementCache';
+import { inTurn } from '../transactions';
 
 const SQLITE_CORRUPT = 11;
 const SQLITE_CANTOPEN = 14;

@@ -2,9 +2,9 @@ import { packFileName } from 'bundled-pack';
 import { connect } from './phoneFiles';
 import { folders } from './phoneFolders';
 import { openBundledPack } from './phonePack';
-import type { Host } from './sql';
-import { inTurn, withTransactions } from './transactions';
-import { untilSuccess } from './untilSuccess';
+import type { Host } from '../sql';
+import { inTurn, withTransactions } from '../transactions';
+import { untilSuccess } from '../untilSuccess';
 
 /**
  * The host on iOS and Android. Android may mount the app again in the same JavaScript runtime, so

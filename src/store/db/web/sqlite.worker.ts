@@ -4,9 +4,9 @@ import initSqlite, {
   type SAHPoolUtil,
 } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
-import { PACK_SETTINGS } from './packSettings';
-import type { SqlValue } from './sql';
-import { statementCache } from './statementCache';
+import { PACK_SETTINGS } from '../packSettings';
+import type { SqlValue } from '../sql';
+import { statementCache } from '../statementCache';
 
 // Started at once, beside the pack's download. `openPack` is what reports a failure.
 const sqliteReady = initSqlite();

@@ -1,8 +1,8 @@
 import { transfer, wrap, type Remote } from 'comlink';
 import { download } from './download.web';
-import type { Host, Sql, SqlValue } from './sql';
+import type { Host, Sql, SqlValue } from '../sql';
 import type { SqliteWorker } from './sqlite.worker';
-import { withTransactions } from './transactions';
+import { withTransactions } from '../transactions';
 
 /** A closing tab gives up its lock a moment before its files. */
 const HANDOVER_WAITS_MS = [20, 100, 400];

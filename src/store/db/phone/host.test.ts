@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { stagePack } from '../../../scripts/phones/stagePack';
-import { FakePhone } from '../../../test/fakePhone';
-import type { Host } from './sql';
+import { stagePack } from '../../../../scripts/phones/stagePack';
+import { FakePhone } from '../../../../test/fakePhone';
+import type { Host } from '../sql';
 
 describe.each([
   {

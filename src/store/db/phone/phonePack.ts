@@ -1,10 +1,10 @@
 import { moveAssetsDatabase } from '@op-engineering/op-sqlite';
-import { PACK_SETTINGS } from './packSettings';
+import { PACK_SETTINGS } from '../packSettings';
 import { connect, deleteFile, reusingStatements, withFile, type Connection } from './phoneFiles';
 import { folders } from './phoneFolders';
 import { forgetCopy, listCopies, recordCopy } from './phonePackLedger';
-import { findDamage } from './quickCheck';
-import type { Sql } from './sql';
+import { findDamage } from '../quickCheck';
+import type { Sql } from '../sql';
 
 /** Opens the app's pack of this name, first copying it out of the app if no sound copy exists. */
 export async function openBundledPack(name: string): Promise<Sql> {

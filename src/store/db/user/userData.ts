@@ -1,7 +1,7 @@
 import { MIGRATIONS } from './migrations';
-import { findDamage } from './quickCheck';
-import type { Database, Host, Sql } from './sql';
-import { untilSuccess } from './untilSuccess';
+import { findDamage } from '../quickCheck';
+import type { Database, Host, Sql } from '../sql';
+import { untilSuccess } from '../untilSuccess';
 
 export type StorageProblem = 'damaged' | 'newer' | 'unavailable';
 

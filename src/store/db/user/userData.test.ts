@@ -2,11 +2,11 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from '
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { PACK } from '../../../test/pack';
-import { readPosition } from '../library/readingPosition';
-import { listRecords, listTags } from '../notes/records';
-import { readSettings, writeSettings } from '../settings/settings';
-import { nodeHost } from './host.node';
+import { PACK } from '../../../../test/pack';
+import { readPosition } from '../../library/readingPosition';
+import { listRecords, listTags } from '../../notes/records';
+import { readSettings, writeSettings } from '../../settings/settings';
+import { nodeHost } from '../host.node';
 import { MIGRATIONS } from './migrations';
 import { openUserData, storageProblemOf } from './userData';
 
