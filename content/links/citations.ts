@@ -1,14 +1,14 @@
 import { splitLines } from '../../src/store/law/structure';
 import type { Language, Passage, Span } from '../../src/store/law/types';
-import { isTodaysEquivalent } from './caseFacts';
-import type { Context, Reason } from './context';
-import { findChineseReferences } from './findChinese';
-import { findEnglishReferences } from './findEnglish';
+import { isTodaysEquivalent } from './resolve/caseFacts';
+import type { Context, Reason } from './resolve/context';
+import { findChineseReferences } from './find/findChinese';
+import { findEnglishReferences } from './find/findEnglish';
 import type { Document, Library, Row } from './library';
-import { namesIn, type Names } from './names';
-import type { Reference } from './reference';
-import { resolveLocator, type Target } from './resolveLocator';
-import { resolveSource } from './resolveSource';
+import { namesIn, type Names } from './find/names';
+import type { Reference } from './find/reference';
+import { resolveLocator, type Target } from './resolve/resolveLocator';
+import { resolveSource } from './resolve/resolveSource';
 
 export interface Citation extends Passage, Target {
   cited: Document;

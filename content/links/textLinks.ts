@@ -1,4 +1,4 @@
-import { decidedBefore, listsProvisions, onlyConsulted } from './caseFacts';
+import { decidedBefore, listsProvisions, onlyConsulted } from './resolve/caseFacts';
 import type { Citation } from './citations';
 import type { Document } from './library';
 import type { Link } from './tables';

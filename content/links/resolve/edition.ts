@@ -1,4 +1,4 @@
-import type { Document } from './library';
+import type { Document } from '../library';
 
 const AMENDMENT_YEAR = /(\d{4})(?:年[\d月日]*)?修[正订]/;
 const DOCUMENT_NUMBER = /法释[〔[（(【](\d{4})[〕\]）)】]第?(\d+)号/;

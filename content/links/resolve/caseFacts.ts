@@ -1,5 +1,5 @@
-import type { Span } from '../../src/store/law/types';
-import type { Document, Row } from './library';
+import type { Span } from '../../../src/store/law/types';
+import type { Document, Row } from '../library';
 
 const OUTCOME_SECTION = /^(?:裁判|执行)结果$/;
 const DECISION_DATE = /(\d{4})年(\d+)月(\d+)日(?=作出|出具|以[（(])/g;

@@ -1,4 +1,4 @@
-import type { Document, Library } from './library';
+import type { Document, Library } from '../library';
 
 /** What a name stands for in one document. */
 export interface Named {

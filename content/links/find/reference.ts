@@ -1,4 +1,4 @@
-import type { Pinpoint, Span } from '../../src/store/law/types';
+import type { Pinpoint, Span } from '../../../src/store/law/types';
 
 /** The words that say which text is cited. `word` is what it is called: 法, 解释, 条例. */
 export type Source =

@@ -1,8 +1,8 @@
-import { linesAt } from '../../src/store/law/structure';
-import type { Pinpoint } from '../../src/store/law/types';
+import { linesAt } from '../../../src/store/law/structure';
+import type { Pinpoint } from '../../../src/store/law/types';
 import type { Context, Reason } from './context';
-import { findArticle, type Document } from './library';
-import type { Locator } from './reference';
+import { findArticle, type Document } from '../library';
+import type { Locator } from '../find/reference';
 import { resolveDivision } from './resolveDivision';
 
 export interface Target {

@@ -1,9 +1,9 @@
-import { formatProvision } from '../../src/store/law/provisionLabel';
-import type { Language } from '../../src/store/law/types';
-import type { ArticleRow, ParsedDocument } from '../pack/types';
+import { formatProvision } from '../../../src/store/law/provisionLabel';
+import type { Language } from '../../../src/store/law/types';
+import type { ArticleRow, ParsedDocument } from '../../pack/types';
 import type { Provision } from './provision';
 import type { KnowledgePoint, Statement } from './readKnowledge';
-import type { CitationRow, Link } from './tables';
+import type { CitationRow, Link } from '../tables';
 
 const SECTION_LABELS = {
   rule: { zh: '规则', en: 'Rule' },

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { linesAt } from '../../src/store/law/structure';
-import type { Pinpoint } from '../../src/store/law/types';
-import { ContentError } from '../ContentError';
-import { findArticle, type Document, type Library, type Row } from './library';
+import { linesAt } from '../../../src/store/law/structure';
+import type { Pinpoint } from '../../../src/store/law/types';
+import { ContentError } from '../../ContentError';
+import { findArticle, type Document, type Library, type Row } from '../library';
 
 /** An article or a part of it that our own data names, found in the pack. */
 export interface Provision {

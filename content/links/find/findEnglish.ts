@@ -1,4 +1,4 @@
-import type { Pinpoint } from '../../src/store/law/types';
+import type { Pinpoint } from '../../../src/store/law/types';
 import type { DivisionKind, DivisionStep, Locator, Member, Reference } from './reference';
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];

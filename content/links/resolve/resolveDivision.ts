@@ -1,6 +1,6 @@
-import { parseNumeral } from '../../src/store/law/numerals';
-import type { Division, Document, Row } from './library';
-import type { DivisionStep } from './reference';
+import { parseNumeral } from '../../../src/store/law/numerals';
+import type { Division, Document, Row } from '../library';
+import type { DivisionStep } from '../find/reference';
 
 const LABEL = /^第(.+?)(?:分编|编|章|节)\s*(.*)$/;
 

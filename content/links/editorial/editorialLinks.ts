@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { ContentError } from '../ContentError';
-import { readDataFile } from '../readDataFile';
-import type { Library } from './library';
+import { ContentError } from '../../ContentError';
+import { readDataFile } from '../../readDataFile';
+import type { Library } from '../library';
 import { findProvision } from './provision';
-import type { Link } from './tables';
+import type { Link } from '../tables';
 
 const articleSchema = z.string().regex(/^[a-z0-9-]+:\d+$/, 'Write an article as cc-2020:1179');
 const schema = z.record(articleSchema, z.array(articleSchema).nonempty());

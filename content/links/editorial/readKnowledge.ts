@@ -1,10 +1,10 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { ContentError } from '../ContentError';
-import { CONTENT_DIRECTORY } from '../paths';
-import { readDataFile } from '../readDataFile';
-import type { Library } from './library';
+import { ContentError } from '../../ContentError';
+import { CONTENT_DIRECTORY } from '../../paths';
+import { readDataFile } from '../../readDataFile';
+import type { Library } from '../library';
 import { findProvision, provisionSchema, type Provision } from './provision';
 
 export const SECTIONS = ['rule', 'elements', 'effect', 'exceptions'] as const;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { composeKnowledgePoint } from './composeKnowledge';
 import { readEditorialLinks } from './editorialLinks';
 import { readKnowledgePoints } from './readKnowledge';
-import { SAMPLE_LIBRARY } from './sampleLibrary';
+import { SAMPLE_LIBRARY } from '../sampleLibrary';
 
 let directory;
 beforeEach(() => {

@@ -1,5 +1,5 @@
-import { NUMERAL_CHARACTERS, parseNumeral } from '../../src/store/law/numerals';
-import type { Span } from '../../src/store/law/types';
+import { NUMERAL_CHARACTERS, parseNumeral } from '../../../src/store/law/numerals';
+import type { Span } from '../../../src/store/law/types';
 import type { DivisionKind, DivisionStep, Locator, Member, Reference, Source } from './reference';
 import { sourceBefore } from './sourceBefore';
 
