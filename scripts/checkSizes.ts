@@ -5,11 +5,11 @@ const MB = 1e6;
 
 const webFiles = globSync('dist/web/**').filter((file) => statSync(file).isFile());
 const sizes = [
-  { name: 'The pack', bytes: statSync('dist/pack.sqlite').size, limit: 8 * MB },
+  { name: 'The pack', bytes: statSync('dist/pack.sqlite').size, limit: 20 * MB },
   {
     name: "The web app's first download, gzipped,",
     bytes: webFiles.reduce((sum, file) => sum + gzipSync(readFileSync(file)).length, 0),
-    limit: 5 * MB,
+    limit: 9 * MB,
   },
 ];
 

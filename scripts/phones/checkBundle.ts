@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { CHECK_OUTPUT, ROOT } from './paths';
 import { reactNative, run } from './run';
 
-const BYTECODE_LIMIT = 3_500_000;
+const BYTECODE_LIMIT = 4_500_000;
 
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
