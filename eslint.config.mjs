@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -28,6 +29,16 @@ const VIEWS = folders(
   ['navigation', 'screens', 'component', 'theme'],
   'The store imports no view.',
 );
+
+const SCREENS = readdirSync(new URL('src/screens', import.meta.url));
+
+/** A screen's folder. `shared` is held to the same rule, so it imports no screen either. */
+const screen = (name) =>
+  layer(`src/screens/${name}/**`, folders(['navigation'], ONE_WAY), {
+    regex: `(\\.\\.|screens)/(${SCREENS.filter((other) => other !== name && other !== 'shared').join('|')})/`,
+    caseSensitive: true,
+    message: 'No screen imports another. What several need goes in screens/shared or component.',
+  });
 
 // Node and Chromium have these, so no test would notice them.
 const NOT_IN_HERMES = 'Hermes, the JavaScript engine on phones, lacks this.';
@@ -60,7 +71,7 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   layer('src/navigation/**'),
-  layer('src/screens/**', folders(['navigation'], ONE_WAY)),
+  SCREENS.map(screen),
   layer('src/component/**', folders(['navigation', 'screens'], ONE_WAY), STORE_BUT_LAW),
   layer('src/theme/**', folders(['navigation', 'screens', 'component'], ONE_WAY), STORE_BUT_LAW),
   layer('src/store/**', VIEWS),

@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { IconButton } from '../component/IconButton';
 import { useShortcut } from '../component/keyboard';
 import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen';
-import { NotFoundScreen } from '../screens/NotFound/NotFoundScreen';
+import { NotFound } from '../screens/shared/NotFound';
 import { ReaderScreen } from '../screens/Reader/ReaderScreen';
-import { useOpenSearch } from '../screens/Search/useOpenSearch';
+import { useOpenSearch } from '../screens/shared/useOpenSearch';
 import { SourcesScreen } from '../screens/Sources/SourcesScreen';
 import { useStrings } from '../theme/i18n';
 import { useHeaderOptions } from './header';
@@ -51,7 +51,7 @@ export function Stack(): ReactElement {
         component={SourcesScreen}
         options={{ title: t('settings.sources') }}
       />
-      <Root.Screen name="NotFound" component={NotFoundScreen} />
+      <Root.Screen name="NotFound" component={NotFound} />
     </Root.Navigator>
   );
 }

@@ -1,44 +1,48 @@
-import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
-import type { LibraryParams } from '../screens/Library/LibraryScreen';
-import type { NoteEditorParams } from '../screens/NoteEditor/NoteEditorScreen';
-import type { ReaderParams } from '../screens/Reader/params';
-import { DOCUMENT_TYPES } from '../store/law/types';
+import {
+  findFocusedRoute,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import { checkParams, type ParamsOf } from './params';
 
 export type TabParams = {
-  Library: LibraryParams;
-  Search: undefined;
+  Library: ParamsOf<'Library'> | undefined;
+  Search: ParamsOf<'Search'> | undefined;
   Notes: undefined;
   Settings: undefined;
 };
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
-  Reader: ReaderParams;
-  NoteEditor: NoteEditorParams;
+  Reader: ParamsOf<'Reader'>;
+  NoteEditor: ParamsOf<'NoteEditor'>;
   Sources: undefined;
   NotFound: undefined;
 };
 
+// How React Navigation learns the routes, and how screens do without importing this folder.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- it merges with theirs
     interface RootParamList extends StackParams {}
+    type ScreenParams = StackParams & TabParams;
   }
 }
 
-// Anyone can type an address, so a value that makes no sense counts as absent.
-const whole = (value: string): number | undefined =>
-  /^\d+$/.test(value) ? Number(value) : undefined;
-const oneOf =
-  (...values: readonly string[]) =>
-  (value: string): string | undefined =>
-    values.includes(value) ? value : undefined;
-
-const PASSAGE = { lang: oneOf('zh', 'en'), start: whole, end: whole };
+const checkedStateFromPath: typeof getStateFromPath = (path, config) => {
+  const state = getStateFromPath(path, config);
+  const route = state && findFocusedRoute(state);
+  const params = route && checkParams(route.name, route.params);
+  if (!params) return { index: 1, routes: [{ name: 'Tabs' }, { name: 'NotFound', path }] };
+  Object.assign(route, { params: Object.keys(params).length ? params : undefined });
+  return state;
+};
 
 export const LINKING: LinkingOptions<StackParams> = {
   prefixes: [],
+  getStateFromPath: checkedStateFromPath,
   config: {
     // So that a page opened by its address has a way back.
     initialRouteName: 'Tabs',
@@ -51,11 +55,8 @@ export const LINKING: LinkingOptions<StackParams> = {
           Settings: 'settings',
         },
       },
-      Reader: {
-        path: 'read/:id',
-        parse: { ...PASSAGE, paragraph: whole, item: whole, type: oneOf(...DOCUMENT_TYPES) },
-      },
-      NoteEditor: { path: 'notes/:id', parse: PASSAGE },
+      Reader: 'read/:id',
+      NoteEditor: 'notes/:id',
       Sources: 'settings/sources',
       NotFound: '*',
     },

@@ -13,7 +13,7 @@ import { selectDocumentsById, selectPosition } from '../../store/library/library
 import { useStrings, worded } from '../../theme/i18n';
 import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import { placeParams, useOpenReader } from '../Reader/params';
+import { placeParams, useOpenReader } from '../shared/routes';
 
 export function ContinueBanner(): ReactElement | null {
   const { t, language } = useStrings();

@@ -11,13 +11,10 @@ import { selectCatalogue, selectDocumentsById } from '../../store/library/librar
 import { formatDate } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
-import { useOpenReader } from '../Reader/params';
+import { useOpenReader, type ScreenProps } from '../shared/routes';
 import { ContinueBanner } from './ContinueBanner';
 import { pathTo, treeRows, type TreeRow } from './tree';
 import { TreeRowView } from './TreeRowView';
-
-/** `show` is an article to unfold the tree to. */
-export type LibraryParams = { show?: string } | undefined;
 
 function Footnotes(): ReactElement {
   const { t, language } = useStrings();
@@ -32,11 +29,7 @@ function Footnotes(): ReactElement {
   );
 }
 
-export function LibraryScreen({
-  route: { params },
-}: {
-  route: { params?: LibraryParams };
-}): ReactElement {
+export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): ReactElement {
   const { documents } = useAppSelector(selectCatalogue);
   const openReader = useOpenReader();
   const list = useRef<ListHandle>(null);

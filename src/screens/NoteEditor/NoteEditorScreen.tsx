@@ -7,7 +7,6 @@ import { problemOf } from '../../store/api';
 import { useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';
 import { textIn } from '../../store/law/quotation';
-import type { Language } from '../../store/law/types';
 import type { Article } from '../../store/library/articles';
 import type { LawDocument } from '../../store/library/documents';
 import { useArticlesQuery } from '../../store/library/libraryApi';
@@ -16,18 +15,10 @@ import type { AutosaveStart } from '../../store/notes/autosave';
 import { useDraftsQuery, useRecordQuery } from '../../store/notes/notesApi';
 import { newRecord, type UserRecord } from '../../store/notes/record';
 import { useStrings } from '../../theme/i18n';
+import type { Params, ScreenProps } from '../shared/routes';
 import { NoteForm } from './NoteForm';
 
-/** The record to edit and, for one that is not stored yet, the text that it is on. */
-export interface NoteEditorParams {
-  id: string;
-  article?: string;
-  lang?: Language;
-  start?: number;
-  end?: number;
-}
-
-function newNote(params: NoteEditorParams, source: LawDocument, article: Article): UserRecord {
+function newNote(params: Params<'NoteEditor'>, source: LawDocument, article: Article): UserRecord {
   const { id, start = 0, end = 0 } = params;
   const lang = params.lang === 'en' && article.textEn ? 'en' : 'zh';
   const isSpan = start >= 0 && start < end && end <= textIn(lang, article).length;
@@ -35,11 +26,7 @@ function newNote(params: NoteEditorParams, source: LawDocument, article: Article
 }
 
 /** Edits a note, or a favourite's tags. */
-export function NoteEditorScreen({
-  route: { params },
-}: {
-  route: { params: NoteEditorParams };
-}): ReactElement {
+export function NoteEditorScreen({ route: { params } }: ScreenProps<'NoteEditor'>): ReactElement {
   const { t } = useStrings();
   const navigation = useNavigation();
   const stored = useRecordQuery(params.id, { refetchOnMountOrArgChange: true });

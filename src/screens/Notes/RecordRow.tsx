@@ -9,9 +9,9 @@ import type { ListedRecord } from '../../store/notes/notesApi';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import { recordParams, useOpenReader } from '../Reader/params';
+import { recordParams, useOpenReader } from '../shared/routes';
 import { SwipeToDelete } from './SwipeToDelete';
-import { useRecordWrites } from './useRecordWrites';
+import { useRecordWrites } from '../shared/useRecordWrites';
 
 export const RecordRow = memo(function RecordRow({
   record,

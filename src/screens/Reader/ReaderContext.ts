@@ -4,11 +4,11 @@ import type { Article } from '../../store/library/articles';
 import type { LawDocument } from '../../store/library/documents';
 import type { DocumentText } from '../../store/library/documentText';
 import type { LinkGroup } from '../../store/links/links';
-import type { Landmarks } from './aim';
-import type { Opening } from './opening';
-import type { Selection } from './selection';
+import type { Landmarks } from './place/aim';
+import type { Opening } from './place/opening';
+import type { Selection } from './selection/selection';
 import type { ArticleActions } from './useArticleActions';
-import type { Hits } from './useHits';
+import type { Hits } from './hits/useHits';
 
 export type RelatedTab = LinkGroup | 'notes';
 

@@ -7,11 +7,11 @@ import type { ReadingLanguage } from '../../store/law/types';
 import { useStrings } from '../../theme/i18n';
 import { SPACE } from '../../theme/metrics';
 import { useReadingSize } from '../../theme/theme';
-import { ArticleRow } from './ArticleRow';
-import { DivisionRow } from './DivisionRow';
-import { FrontRow } from './FrontRow';
-import type { PlaceKeeper } from './placeKeeper';
-import type { Row } from './rows';
+import { ArticleRow } from './rows/ArticleRow';
+import { DivisionRow } from './rows/DivisionRow';
+import { FrontRow } from './rows/FrontRow';
+import type { PlaceKeeper } from './place/placeKeeper';
+import type { Row } from './rows/rows';
 
 /** The header, the toolbar and the shortest row: what need not be blank under the last article. */
 const NEVER_BLANK = 200;

@@ -6,11 +6,11 @@ import { useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';
 import { useDocumentTextQuery } from '../../store/library/libraryApi';
 import { selectDocumentsById } from '../../store/library/librarySlice';
-import { NotFound } from '../NotFound/NotFoundScreen';
+import { NotFound } from '../shared/NotFound';
 import { DocumentReader } from './DocumentReader';
-import type { ReaderParams } from './params';
-import { findRow, rowsOf } from './rows';
-import type { ReaderNavigation } from './usePlace';
+import type { ReaderParams } from '../shared/routes';
+import { findRow, rowsOf } from './rows/rows';
+import type { ReaderNavigation } from './place/usePlace';
 
 /** Reads any document: the Code, an interpretation, a regulation, a case or a knowledge point. */
 export function ReaderScreen({

@@ -6,8 +6,8 @@ import type { Article } from '../../store/library/articles';
 import type { LawDocument } from '../../store/library/documents';
 import { newRecord, newRecordId } from '../../store/notes/record';
 import { useStrings } from '../../theme/i18n';
-import { useRecordWrites } from '../Notes/useRecordWrites';
-import { writeClipboard } from './clipboard';
+import { useRecordWrites } from '../shared/useRecordWrites';
+import { writeClipboard } from './selection/clipboard';
 
 export interface ArticleActions {
   copy: (text: string) => void;

@@ -17,7 +17,7 @@ import { selectReadingLanguage } from '../../store/settings/settingsSlice';
 import { useStrings, worded } from '../../theme/i18n';
 import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import type { ReaderParams } from '../Reader/params';
+import type { ReaderParams } from '../shared/routes';
 import { ResultTitle } from './ResultView';
 
 const REPEALING_ARTICLE = articleId(CODE_ID, 1260);

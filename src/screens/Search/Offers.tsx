@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Column } from '../../component/Page';
 import type { ArticlePreview } from '../../store/search/types';
 import { GUTTER, SPACE } from '../../theme/metrics';
-import type { ReaderParams } from '../Reader/params';
+import type { ReaderParams } from '../shared/routes';
 import { Preview } from './NumberResult';
 
 interface Props {

@@ -12,7 +12,7 @@ import { searchApi, useSearchQuery, type SearchRequest } from '../../store/searc
 import { selectFieldRequests } from '../../store/search/searchSlice';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE, TOUCH_TARGET } from '../../theme/metrics';
-import { useOpenReader, type ReaderParams } from '../Reader/params';
+import { useOpenReader, type ReaderParams } from '../shared/routes';
 import { NumberResult } from './NumberResult';
 import { Offers } from './Offers';
 import { Suggestions } from './Suggestions';

@@ -1,18 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../component/Button';
-import { FontSizeStepper } from '../../component/FontSizeStepper';
-import { IconButton } from '../../component/IconButton';
-import { useShortcut } from '../../component/keyboard';
-import { Segmented } from '../../component/Segmented';
-import { Text } from '../../component/Text';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { changePreferences } from '../../store/settings/preferences';
-import { FONT_SIZES, READING_LANGUAGES } from '../../store/settings/settings';
-import { selectSettings } from '../../store/settings/settingsSlice';
-import { useStrings } from '../../theme/i18n';
-import { COLUMN_WIDTH, SPACE } from '../../theme/metrics';
-import type { Hits } from './useHits';
+import { Button } from '../../../component/Button';
+import { FontSizeStepper } from '../../../component/FontSizeStepper';
+import { IconButton } from '../../../component/IconButton';
+import { useShortcut } from '../../../component/keyboard';
+import { Segmented } from '../../../component/Segmented';
+import { Text } from '../../../component/Text';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { changePreferences } from '../../../store/settings/preferences';
+import { FONT_SIZES, READING_LANGUAGES } from '../../../store/settings/settings';
+import { selectSettings } from '../../../store/settings/settingsSlice';
+import { useStrings } from '../../../theme/i18n';
+import { COLUMN_WIDTH, SPACE } from '../../../theme/metrics';
+import type { Hits } from '../hits/useHits';
 
 function Bar({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.bar}>{children}</View>;

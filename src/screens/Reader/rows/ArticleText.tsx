@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Highlight } from '../../component/Highlighted';
-import { ModelLegend } from '../../component/ModelWritten';
-import { Notice } from '../../component/Notice';
-import { textIn } from '../../store/law/quotation';
-import { lineUnits, splitLines } from '../../store/law/structure';
-import type { Language } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
-import { useStrings, worded } from '../../theme/i18n';
-import { SPACE } from '../../theme/metrics';
-import { themedStyles, useReadingSize } from '../../theme/theme';
+import type { Highlight } from '../../../component/Highlighted';
+import { ModelLegend } from '../../../component/ModelWritten';
+import { Notice } from '../../../component/Notice';
+import { textIn } from '../../../store/law/quotation';
+import { lineUnits, splitLines } from '../../../store/law/structure';
+import type { Language } from '../../../store/law/types';
+import type { Article } from '../../../store/library/articles';
+import { useStrings, worded } from '../../../theme/i18n';
+import { SPACE } from '../../../theme/metrics';
+import { themedStyles, useReadingSize } from '../../../theme/theme';
 import { useParallel } from './layout';
-import { useReader } from './ReaderContext';
+import { useReader } from '../ReaderContext';
 import { TextLine } from './TextLine';
 
 interface Props {

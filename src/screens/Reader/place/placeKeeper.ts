@@ -1,8 +1,8 @@
 import type { ViewInstance } from 'react-native';
-import type { ListHandle } from '../../component/List';
+import type { ListHandle } from '../../../component/List';
 import { Landmarks, placeOf, type Aim } from './aim';
-import type { Place } from '../../store/library/readingPosition';
-import type { Row } from './rows';
+import type { Place } from '../../../store/library/readingPosition';
+import type { Row } from '../rows/rows';
 
 /** The list measures rows over several frames, so an aim counts as met once it has held this long. */
 const CALM_FRAMES = 3;

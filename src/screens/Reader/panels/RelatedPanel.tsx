@@ -1,27 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { articleName } from '../../component/articleName';
-import { ChipGroup } from '../../component/ChipGroup';
-import { EmptyState, ReadFailure } from '../../component/EmptyState';
-import { ModelMark } from '../../component/ModelWritten';
-import { Panel } from '../../component/Panel';
-import { RecordSummary } from '../../component/RecordSummary';
-import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
-import { useAppSelector } from '../../store/hooks';
-import { documentIdOf } from '../../store/law/ids';
-import type { Article } from '../../store/library/articles';
-import { selectCatalogue, selectDocumentsById } from '../../store/library/librarySlice';
-import { groupLinks, LINK_GROUPS, type Link, type LinkGroup } from '../../store/links/links';
-import { useLinkedTextsQuery } from '../../store/links/linksApi';
-import { useArticleRecordsQuery, type ListedRecord } from '../../store/notes/notesApi';
-import { formatDate } from '../../theme/format';
-import { useStrings, worded } from '../../theme/i18n';
-import { GUTTER, SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/theme';
+import { articleName } from '../../../component/articleName';
+import { ChipGroup } from '../../../component/ChipGroup';
+import { EmptyState, ReadFailure } from '../../../component/EmptyState';
+import { ModelMark } from '../../../component/ModelWritten';
+import { Panel } from '../../../component/Panel';
+import { RecordSummary } from '../../../component/RecordSummary';
+import { Text } from '../../../component/Text';
+import { Touchable } from '../../../component/Touchable';
+import { useAppSelector } from '../../../store/hooks';
+import { documentIdOf } from '../../../store/law/ids';
+import type { Article } from '../../../store/library/articles';
+import { selectCatalogue, selectDocumentsById } from '../../../store/library/librarySlice';
+import { groupLinks, LINK_GROUPS, type Link, type LinkGroup } from '../../../store/links/links';
+import { useLinkedTextsQuery } from '../../../store/links/linksApi';
+import { useArticleRecordsQuery, type ListedRecord } from '../../../store/notes/notesApi';
+import { formatDate } from '../../../theme/format';
+import { useStrings, worded } from '../../../theme/i18n';
+import { GUTTER, SPACE } from '../../../theme/metrics';
+import { themedStyles } from '../../../theme/theme';
 import { LinkRow } from './LinkRow';
-import { useReader, type RelatedTab } from './ReaderContext';
+import { useReader, type RelatedTab } from '../ReaderContext';
 
 function LinkList({
   article,

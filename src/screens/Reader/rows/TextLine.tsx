@@ -1,18 +1,18 @@
 import { StackActions, useLinkProps } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Highlighted, type Highlight } from '../../component/Highlighted';
-import { Text } from '../../component/Text';
-import { textIn } from '../../store/law/quotation';
-import { splitSentences } from '../../store/law/sentences';
-import { cutSpan } from '../../store/law/spans';
-import type { Line } from '../../store/law/structure';
-import type { Language, Span } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
-import type { Citation } from '../../store/links/links';
-import { themedStyles, useReadingSize } from '../../theme/theme';
-import { useReader } from './ReaderContext';
-import { selectableLine } from './selection';
+import { Highlighted, type Highlight } from '../../../component/Highlighted';
+import { Text } from '../../../component/Text';
+import { textIn } from '../../../store/law/quotation';
+import { splitSentences } from '../../../store/law/sentences';
+import { cutSpan } from '../../../store/law/spans';
+import type { Line } from '../../../store/law/structure';
+import type { Language, Span } from '../../../store/law/types';
+import type { Article } from '../../../store/library/articles';
+import type { Citation } from '../../../store/links/links';
+import { themedStyles, useReadingSize } from '../../../theme/theme';
+import { useReader } from '../ReaderContext';
+import { selectableLine } from '../selection/selection';
 
 const ITEM_MARKER = /^[（(][^）)]{1,4}[）)] ?/;
 

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import type { HitPattern } from '../../store/law/hits';
-import type { Passage, ReadingLanguage } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
-import type { DocumentText } from '../../store/library/documentText';
-import { useMatchingQuery } from '../../store/search/searchApi';
-import { pointAt } from './aim';
+import type { HitPattern } from '../../../store/law/hits';
+import type { Passage, ReadingLanguage } from '../../../store/law/types';
+import type { Article } from '../../../store/library/articles';
+import type { DocumentText } from '../../../store/library/documentText';
+import { useMatchingQuery } from '../../../store/search/searchApi';
+import { pointAt } from '../place/aim';
 import { articleHits } from './hits';
-import type { ReaderParams } from './params';
-import type { PlaceKeeper } from './placeKeeper';
-import type { ReaderNavigation } from './usePlace';
+import type { ReaderParams } from '../../shared/routes';
+import type { PlaceKeeper } from '../place/placeKeeper';
+import type { ReaderNavigation } from '../place/usePlace';
 
 export interface Hits {
   pattern: HitPattern;

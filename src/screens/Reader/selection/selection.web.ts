@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import type { Language, Passage } from '../../store/law/types';
+import type { Language, Passage } from '../../../store/law/types';
 import type { Selection, SelectionHost } from './selection';
 
 /** A tap on the selection bar clears the selection first. The bar stays until the tap lands. */

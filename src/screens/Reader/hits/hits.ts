@@ -1,8 +1,8 @@
-import { findHits, type HitPattern } from '../../store/law/hits';
-import { textIn } from '../../store/law/quotation';
-import type { Language, Passage, ReadingLanguage } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
-import { pointAt } from './aim';
+import { findHits, type HitPattern } from '../../../store/law/hits';
+import { textIn } from '../../../store/law/quotation';
+import type { Language, Passage, ReadingLanguage } from '../../../store/law/types';
+import type { Article } from '../../../store/library/articles';
+import { pointAt } from '../place/aim';
 
 /** The languages to show of an article: those chosen, and `needed` too. Chinese comes first. */
 export function shownLanguages(

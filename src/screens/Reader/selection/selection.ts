@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { ViewInstance, ViewProps } from 'react-native';
-import type { Passage } from '../../store/law/types';
+import type { Passage } from '../../../store/law/types';
 
 export interface Selection {
   /** One passage for each article that the selection reaches into, in reading order. */

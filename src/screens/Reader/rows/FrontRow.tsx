@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../component/Text';
-import { worded } from '../../theme/i18n';
-import { SPACE } from '../../theme/metrics';
-import { themedStyles, useReadingSize } from '../../theme/theme';
-import { DocumentFacts } from './DocumentFacts';
-import { shownLanguages } from './hits';
+import { Text } from '../../../component/Text';
+import { worded } from '../../../theme/i18n';
+import { SPACE } from '../../../theme/metrics';
+import { themedStyles, useReadingSize } from '../../../theme/theme';
+import { DocumentFacts } from '../panels/DocumentFacts';
+import { shownLanguages } from '../hits/hits';
 import { useMeasure } from './layout';
-import { useReader } from './ReaderContext';
+import { useReader } from '../ReaderContext';
 import { FRONT_KEY } from './rows';
 
 /** A document's title page. */

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { useAppDispatch } from '../../store/hooks';
-import type { LawDocument } from '../../store/library/documents';
-import { divisionPath, type DocumentText } from '../../store/library/documentText';
-import { changePreferences } from '../../store/settings/preferences';
+import { useAppDispatch } from '../../../store/hooks';
+import type { LawDocument } from '../../../store/library/documents';
+import { divisionPath, type DocumentText } from '../../../store/library/documentText';
+import { changePreferences } from '../../../store/settings/preferences';
 import type { Aim } from './aim';
-import { placeParams, type ReaderParams } from './params';
+import { placeParams, type ReaderParams } from '../../shared/routes';
 import { PlaceKeeper } from './placeKeeper';
-import { rowsOf } from './rows';
-import { useReaderHeader } from './useReaderHeader';
+import { rowsOf } from '../rows/rows';
+import { useReaderHeader } from '../bars/useReaderHeader';
 
 export type ReaderNavigation = NativeStackNavigationProp<{ Reader: ReaderParams }, 'Reader'>;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Panel } from '../../component/Panel';
-import { Text } from '../../component/Text';
-import { useStrings } from '../../theme/i18n';
-import { GUTTER, SPACE } from '../../theme/metrics';
+import { Panel } from '../../../component/Panel';
+import { Text } from '../../../component/Text';
+import { useStrings } from '../../../theme/i18n';
+import { GUTTER, SPACE } from '../../../theme/metrics';
 import { DocumentFacts } from './DocumentFacts';
-import { useReader } from './ReaderContext';
+import { useReader } from '../ReaderContext';
 
 interface Props {
   isBeside: boolean;

@@ -1,8 +1,8 @@
-import { linesAt, splitLines } from '../../store/law/structure';
-import type { Passage } from '../../store/law/types';
+import { linesAt, splitLines } from '../../../store/law/structure';
+import type { Passage } from '../../../store/law/types';
 import { pointAt, type Aim } from './aim';
-import type { ReaderParams } from './params';
-import type { Row } from './rows';
+import type { ReaderParams } from '../../shared/routes';
+import type { Row } from '../rows/rows';
 
 /** Where the Reader opens, and what it marks there. */
 export interface Opening {

@@ -25,7 +25,3 @@ export function NotFound({ articleId }: { articleId?: string }): ReactElement {
     </Page>
   );
 }
-
-export function NotFoundScreen(): ReactElement {
-  return <NotFound />;
-}

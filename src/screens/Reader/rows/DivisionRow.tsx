@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../component/Text';
-import type { Division } from '../../store/library/documentText';
-import { worded } from '../../theme/i18n';
-import { SPACE } from '../../theme/metrics';
-import { useReadingSize } from '../../theme/theme';
-import { shownLanguages } from './hits';
+import { Text } from '../../../component/Text';
+import type { Division } from '../../../store/library/documentText';
+import { worded } from '../../../theme/i18n';
+import { SPACE } from '../../../theme/metrics';
+import { useReadingSize } from '../../../theme/theme';
+import { shownLanguages } from '../hits/hits';
 import { useMeasure } from './layout';
-import { useReader } from './ReaderContext';
+import { useReader } from '../ReaderContext';
 
 const SCALES: Record<Division['kind'], number> = {
   book: 1.45,

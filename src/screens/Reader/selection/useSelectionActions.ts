@@ -1,12 +1,12 @@
-import { quotation } from '../../store/law/quotation';
-import type { Passage } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
-import type { LawDocument } from '../../store/library/documents';
-import type { DocumentText } from '../../store/library/documentText';
-import type { SelectionBarProps } from './bars';
-import type { PlaceKeeper } from './placeKeeper';
+import { quotation } from '../../../store/law/quotation';
+import type { Passage } from '../../../store/law/types';
+import type { Article } from '../../../store/library/articles';
+import type { LawDocument } from '../../../store/library/documents';
+import type { DocumentText } from '../../../store/library/documentText';
+import type { SelectionBarProps } from '../bars/bars';
+import type { PlaceKeeper } from '../place/placeKeeper';
 import { useSelection, type Selection } from './selection';
-import type { ArticleActions } from './useArticleActions';
+import type { ArticleActions } from '../useArticleActions';
 
 interface Needs {
   source: LawDocument;

@@ -1,12 +1,12 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ExternalLink } from '../../component/ExternalLink';
-import { ModelLegend } from '../../component/ModelWritten';
-import { Text } from '../../component/Text';
-import type { LawDocument } from '../../store/library/documents';
-import { formatDate } from '../../theme/format';
-import { useStrings } from '../../theme/i18n';
-import { SPACE } from '../../theme/metrics';
+import { ExternalLink } from '../../../component/ExternalLink';
+import { ModelLegend } from '../../../component/ModelWritten';
+import { Text } from '../../../component/Text';
+import type { LawDocument } from '../../../store/library/documents';
+import { formatDate } from '../../../theme/format';
+import { useStrings } from '../../../theme/i18n';
+import { SPACE } from '../../../theme/metrics';
 
 /** Who issued a document, under what number, from when it applies and where the text is from. */
 export function DocumentFacts({ source }: { source: LawDocument }): ReactElement {

@@ -1,23 +1,19 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { Language, Pinpoint } from '../../store/law/types';
 import type { Place } from '../../store/library/readingPosition';
 import type { ListedRecord } from '../../store/notes/notesApi';
-import type { SearchFilter } from '../../store/search/types';
 
-/** What the Reader opens at. All of it may come from a URL, so none of it is trusted to exist. */
-export interface ReaderParams extends Pinpoint {
-  /** An article, a division or a document. */
-  id: string;
-  /** A place in the article's text to resume at or, with `end`, a passage to mark. */
-  lang?: Language;
-  start?: number;
-  end?: number;
-  /** A search whose hits to highlight, and which of the article's hits to start on. */
-  q?: string;
-  type?: SearchFilter;
-  hit?: 'last';
+/** A screen's parameters, as `navigation/params.ts` declares them. None is trusted to exist. */
+export type Params<Screen extends keyof ReactNavigation.ScreenParams> =
+  ReactNavigation.ScreenParams[Screen];
+
+export interface ScreenProps<Screen extends keyof ReactNavigation.ScreenParams> {
+  route: { key: string; params?: Params<Screen> } & (undefined extends Params<Screen>
+    ? unknown
+    : { params: Params<Screen> });
 }
+
+export type ReaderParams = Params<'Reader'>;
 
 /** Params that drop everything but the place, for `setParams`, which merges. */
 export function placeParams({ articleId, lang, offset }: Place): ReaderParams {

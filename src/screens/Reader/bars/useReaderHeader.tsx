@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { documentName } from '../../component/documentName';
-import { IconButton } from '../../component/IconButton';
-import { Text } from '../../component/Text';
-import type { LawDocument } from '../../store/library/documents';
-import type { Division } from '../../store/library/documentText';
-import { useStrings, worded } from '../../theme/i18n';
-import { TOUCH_TARGET } from '../../theme/metrics';
-import { useOpenSearch } from '../Search/useOpenSearch';
+import { documentName } from '../../../component/documentName';
+import { IconButton } from '../../../component/IconButton';
+import { Text } from '../../../component/Text';
+import type { LawDocument } from '../../../store/library/documents';
+import type { Division } from '../../../store/library/documentText';
+import { useStrings, worded } from '../../../theme/i18n';
+import { TOUCH_TARGET } from '../../../theme/metrics';
+import { useOpenSearch } from '../../shared/useOpenSearch';
 
 /** The room that the back button and the two actions leave for the title. */
 const BUTTONS_WIDTH = TOUCH_TARGET * 4;

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Highlight } from '../../component/Highlighted';
-import type { Language, Passage } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
-import { useArticleRecordsQuery } from '../../store/notes/notesApi';
-import { SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/theme';
+import type { Highlight } from '../../../component/Highlighted';
+import type { Language, Passage } from '../../../store/law/types';
+import type { Article } from '../../../store/library/articles';
+import { useArticleRecordsQuery } from '../../../store/notes/notesApi';
+import { SPACE } from '../../../theme/metrics';
+import { themedStyles } from '../../../theme/theme';
 import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeading } from './ArticleHeading';
 import { ArticleText } from './ArticleText';
-import { articleHits, shownLanguages } from './hits';
+import { articleHits, shownLanguages } from '../hits/hits';
 import { useMeasure } from './layout';
-import { useReader } from './ReaderContext';
+import { useReader } from '../ReaderContext';
 
 interface Props {
   article: Article;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ModelLegend } from '../../component/ModelWritten';
-import { Text } from '../../component/Text';
-import { useStrings, worded } from '../../theme/i18n';
-import { GUTTER } from '../../theme/metrics';
-import { themedStyles } from '../../theme/theme';
-import { useReader } from './ReaderContext';
+import { ModelLegend } from '../../../component/ModelWritten';
+import { Text } from '../../../component/Text';
+import { useStrings, worded } from '../../../theme/i18n';
+import { GUTTER } from '../../../theme/metrics';
+import { themedStyles } from '../../../theme/theme';
+import { useReader } from '../ReaderContext';
 
 /** What a reader must know of the document wherever in it they have landed. */
 export function Caution(): ReactElement | null {

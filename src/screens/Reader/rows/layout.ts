@@ -1,8 +1,8 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
-import type { Language } from '../../store/law/types';
-import { GUTTER, SPACE } from '../../theme/metrics';
-import { useReadingSize } from '../../theme/theme';
-import { useReader } from './ReaderContext';
+import type { Language } from '../../../store/law/types';
+import { GUTTER, SPACE } from '../../../theme/metrics';
+import { useReadingSize } from '../../../theme/theme';
+import { useReader } from '../ReaderContext';
 
 /** The measure of a line, in Chinese characters. */
 const ONE_COLUMN = 38;

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { articleName } from '../../component/articleName';
-import { IconButton } from '../../component/IconButton';
-import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
-import { quotation } from '../../store/law/quotation';
-import type { Language } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
-import { groupLinks, LINK_GROUPS } from '../../store/links/links';
-import { articleFavouriteId, type UserRecord } from '../../store/notes/record';
-import { useStrings } from '../../theme/i18n';
-import { RADIUS, SPACE } from '../../theme/metrics';
-import { useReader, type RelatedTab } from './ReaderContext';
+import { articleName } from '../../../component/articleName';
+import { IconButton } from '../../../component/IconButton';
+import { Text } from '../../../component/Text';
+import { Touchable } from '../../../component/Touchable';
+import { quotation } from '../../../store/law/quotation';
+import type { Language } from '../../../store/law/types';
+import type { Article } from '../../../store/library/articles';
+import { groupLinks, LINK_GROUPS } from '../../../store/links/links';
+import { articleFavouriteId, type UserRecord } from '../../../store/notes/record';
+import { useStrings } from '../../../theme/i18n';
+import { RADIUS, SPACE } from '../../../theme/metrics';
+import { useReader, type RelatedTab } from '../ReaderContext';
 
 interface Props {
   article: Article;

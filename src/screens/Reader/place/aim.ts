@@ -1,10 +1,10 @@
 import type { ViewInstance } from 'react-native';
-import { textIn } from '../../store/law/quotation';
-import { splitLines } from '../../store/law/structure';
-import type { Language } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
-import type { Place } from '../../store/library/readingPosition';
-import type { Row } from './rows';
+import { textIn } from '../../../store/law/quotation';
+import { splitLines } from '../../../store/law/structure';
+import type { Language } from '../../../store/law/types';
+import type { Article } from '../../../store/library/articles';
+import type { Place } from '../../../store/library/readingPosition';
+import type { Row } from '../rows/rows';
 
 /** A point part of the way through a line (a paragraph or item). It survives any reflow. */
 export interface LinePoint {

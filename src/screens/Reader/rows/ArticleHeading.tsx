@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Highlighted } from '../../component/Highlighted';
-import { ModelMark } from '../../component/ModelWritten';
-import { Text } from '../../component/Text';
-import { findHits, type HitPattern } from '../../store/law/hits';
-import type { Language } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
-import { useStrings, worded } from '../../theme/i18n';
-import { SPACE } from '../../theme/metrics';
-import { useReadingSize } from '../../theme/theme';
+import { Highlighted } from '../../../component/Highlighted';
+import { ModelMark } from '../../../component/ModelWritten';
+import { Text } from '../../../component/Text';
+import { findHits, type HitPattern } from '../../../store/law/hits';
+import type { Language } from '../../../store/law/types';
+import type { Article } from '../../../store/library/articles';
+import { useStrings, worded } from '../../../theme/i18n';
+import { SPACE } from '../../../theme/metrics';
+import { useReadingSize } from '../../../theme/theme';
 import { useParallel } from './layout';
-import { useReader } from './ReaderContext';
+import { useReader } from '../ReaderContext';
 
 interface Props {
   article: Article;

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { articleName } from '../../component/articleName';
-import { Highlighted } from '../../component/Highlighted';
-import { ModelLegend } from '../../component/ModelWritten';
-import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
-import { documentIdOf } from '../../store/law/ids';
-import { sentenceAt } from '../../store/law/sentences';
-import type { LawDocument } from '../../store/library/documents';
-import type { Link, LinkGroup } from '../../store/links/links';
-import type { LinkedTexts } from '../../store/links/linksApi';
-import { formatDate } from '../../theme/format';
-import { useStrings, worded } from '../../theme/i18n';
-import { GUTTER, SPACE } from '../../theme/metrics';
-import { themedStyles, useReadingSize } from '../../theme/theme';
-import { useOpenReader } from './params';
-import { useReader } from './ReaderContext';
+import { articleName } from '../../../component/articleName';
+import { Highlighted } from '../../../component/Highlighted';
+import { ModelLegend } from '../../../component/ModelWritten';
+import { Text } from '../../../component/Text';
+import { Touchable } from '../../../component/Touchable';
+import { documentIdOf } from '../../../store/law/ids';
+import { sentenceAt } from '../../../store/law/sentences';
+import type { LawDocument } from '../../../store/library/documents';
+import type { Link, LinkGroup } from '../../../store/links/links';
+import type { LinkedTexts } from '../../../store/links/linksApi';
+import { formatDate } from '../../../theme/format';
+import { useStrings, worded } from '../../../theme/i18n';
+import { GUTTER, SPACE } from '../../../theme/metrics';
+import { themedStyles, useReadingSize } from '../../../theme/theme';
+import { useOpenReader } from '../../shared/routes';
+import { useReader } from '../ReaderContext';
 
 const PREVIEW_LINES = 8;
 

@@ -1,5 +1,9 @@
-import type { Article } from '../../store/library/articles';
-import { divisionPath, type Division, type DocumentText } from '../../store/library/documentText';
+import type { Article } from '../../../store/library/articles';
+import {
+  divisionPath,
+  type Division,
+  type DocumentText,
+} from '../../../store/library/documentText';
 
 /** Users' records are read for this many articles at once, so that scrolling seldom asks. */
 const BATCH_SIZE = 25;
