@@ -11,6 +11,7 @@ import { readKnowledgePoints } from './editorial/readKnowledge';
 import { insertCitations, insertLinks } from './tables';
 import { textLinks } from './textLinks';
 import { unlinkedReport } from './unlinkedReport';
+import { writeLists } from './writeLists';
 
 const REPORT_FILE = 'unlinked.txt';
 
@@ -34,6 +35,8 @@ export function writeLinks(db: DatabaseSync, onProgress?: Progress): void {
     ...[...texts, ...points].flatMap(({ links }) => links),
     ...readEditorialLinks(library),
   ]);
+
+  writeLists(db);
 
   const unlinked = texts.flatMap((text) => text.unlinked);
   const packFile = db.location();

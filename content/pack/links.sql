@@ -22,3 +22,20 @@ CREATE TABLE link (
   PRIMARY KEY (from_id, to_id)
 ) WITHOUT ROWID;
 CREATE INDEX link_by_target ON link (to_id);
+
+-- The lists of an article's Related panel, in the order shown. They follow from the tables above.
+CREATE TABLE link_list (
+  article_id TEXT NOT NULL REFERENCES article (id),
+  list TEXT NOT NULL, -- one of LINK_GROUPS
+  place INTEGER NOT NULL, -- from 0
+  other_id TEXT NOT NULL REFERENCES article (id), -- the link's other end
+  shown_id TEXT NOT NULL REFERENCES article (id), -- the same, or a case's holding, or a knowledge point's rule
+  PRIMARY KEY (article_id, list, place)
+) WITHOUT ROWID;
+
+CREATE TABLE link_count (
+  document_id TEXT NOT NULL REFERENCES document (id),
+  article_id TEXT NOT NULL REFERENCES article (id),
+  counts TEXT NOT NULL, -- JSON: the length of each list that is not empty
+  PRIMARY KEY (document_id, article_id)
+) WITHOUT ROWID;

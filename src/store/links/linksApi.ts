@@ -2,6 +2,13 @@ import { api, type Services } from '../api';
 import type { Sql } from '../db/sql';
 import { documentIdOf } from '../law/ids';
 import { readArticles, type Article } from '../library/articles';
+import {
+  readLinkCounts,
+  readLinkPage,
+  type LinkCounts,
+  type LinkPage,
+  type ListedLink,
+} from './lists';
 
 export interface LinkedTexts {
   /** By article id. */
@@ -25,8 +32,21 @@ async function readLinkedTexts(pack: Sql, ids: string[]): Promise<LinkedTexts> {
   };
 }
 
-const linksApi = api.injectEndpoints({
+export const linksApi = api.injectEndpoints({
   endpoints: (build) => ({
+    linkCounts: build.query<Record<string, LinkCounts>, string>({
+      query:
+        (documentId) =>
+        // Frozen at the top, so that Immer does not walk every article's counts.
+        async ({ pack }: Services) =>
+          Object.freeze(await readLinkCounts(pack, documentId)),
+    }),
+    linkPage: build.query<ListedLink[], LinkPage>({
+      query:
+        (page) =>
+        ({ pack }: Services) =>
+          readLinkPage(pack, page),
+    }),
     linkedTexts: build.query<LinkedTexts, string[]>({
       query:
         (ids) =>
@@ -36,4 +56,4 @@ const linksApi = api.injectEndpoints({
   }),
 });
 
-export const { useLinkedTextsQuery } = linksApi;
+export const { useLinkCountsQuery, useLinkPageQuery, useLinkedTextsQuery } = linksApi;
