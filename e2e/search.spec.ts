@@ -133,7 +133,7 @@ test('states its limits, and takes typed text as text', async ({ page }) => {
   for (const [typed, message] of [
     ['a', '至少需要'],
     ['😀', '至少需要'],
-    ['合'.repeat(201), '200 个字符'],
+    ['合'.repeat(2001), '2000 个字符'],
     ['<b>NEAR( "x', '没有匹配'],
   ]) {
     await search(page, typed);

@@ -1,6 +1,6 @@
 import type { DatabaseSync } from 'node:sqlite';
 import type { ArticleLabel } from '../../src/store/search/types';
-import { LABEL_COLUMNS } from '../../src/store/search/articleLabel';
+import { LABEL_COLUMNS } from '../../src/store/search/rows/articleLabel';
 
 /** An article with all that it can be found by. */
 export interface SearchableRow extends ArticleLabel {
@@ -29,4 +29,9 @@ export function namesOf(row: SearchableRow): string[] {
   return [row.heading, row.headingEn, row.aliases, row.titles].flatMap(
     (names) => names?.split('\n') ?? [],
   );
+}
+
+/** All that an exact search looks in, one paragraph or name a line. */
+export function searchableText(row: SearchableRow): string {
+  return [row.textZh, row.textEn ?? '', ...namesOf(row)].join('\n');
 }

@@ -29,7 +29,7 @@ test.each([
 });
 
 describe('a snippet', () => {
-  const snippetOf = (line, lang, pattern) => makeSnippet(`\n${line}`, lang, hitFinder(pattern));
+  const snippetOf = (line, lang, pattern) => makeSnippet(line, lang, hitFinder(pattern)(line));
 
   test('starts shortly before the first hit, and never inside a surrogate pair', () => {
     const line = `${'𠮷'.repeat(50)}，定金，${'𠮷'.repeat(50)}`;

@@ -1,29 +1,27 @@
+import { stem } from 'porter2';
 import { variantsOf } from './fold';
-import { mustStartWord } from './terms';
+import { isLiteral, mustStartWord, type HitPattern } from './terms';
 import type { Span } from './types';
 
-/** What a search looks for, as plain data: its terms, folded and in simplified characters. */
-export interface HitPattern {
-  terms: string[];
-}
+export type { HitPattern };
 
 const WORD_CHARACTER = /[a-zA-Z0-9ａ-ｚＡ-Ｚ０-９]/;
 
-/** Finds the hits in an original text, from an offset on: sorted spans that do not overlap. */
-export type HitFinder = (text: string, from?: number) => Span[];
+/** Finds the hits in an original text: sorted spans that do not overlap. */
+export type HitFinder = (text: string) => Span[];
 
 function literalFinder(term: string): HitFinder {
   const { length } = term;
-  return (text, from) => {
+  return (text) => {
     const hits: Span[] = [];
-    for (let at = text.indexOf(term, from); at >= 0; at = text.indexOf(term, at + length)) {
+    for (let at = text.indexOf(term); at >= 0; at = text.indexOf(term, at + length)) {
       hits.push({ start: at, end: at + length });
     }
     return hits;
   };
 }
 
-const variantClasses: Record<string, string> = {};
+const variantClasses: Record<string, string> = { ' ': `[- ${variantsOf(' ')}${variantsOf('-')}]` };
 const variantClass = (plain: string): string =>
   (variantClasses[plain] ??= `[\\x${plain.charCodeAt(0).toString(16)}${variantsOf(plain)}]`);
 
@@ -31,9 +29,8 @@ const variantClass = (plain: string): string =>
 function variantFinder(term: string): HitFinder {
   const regex = new RegExp(term.replace(/[ -~]/g, variantClass), 'g');
   const startsWord = mustStartWord(term);
-  return (text, from = 0) => {
+  return (text) => {
     const hits: Span[] = [];
-    regex.lastIndex = from;
     while (regex.test(text)) {
       const end = regex.lastIndex;
       const start = end - term.length;
@@ -43,6 +40,20 @@ function variantFinder(term: string): HitFinder {
     }
     return hits;
   };
+}
+
+export function termFinder(term: string): HitFinder {
+  return isLiteral(term) ? literalFinder(term) : variantFinder(term);
+}
+
+function stemFinder(stems: string[]): HitFinder {
+  // Stemming keeps a word's first two letters, so only words that start alike need it.
+  const openings = new Set(stems.map((one) => one.slice(0, 2)));
+  const words = new RegExp(`\\b(?:${[...openings].join('|')})[a-z]*`, 'gi');
+  return (text) =>
+    [...text.matchAll(words)]
+      .filter(([word]) => stems.includes(stem(word.toLowerCase())))
+      .map(({ 0: word, index }) => ({ start: index, end: index + word.length }));
 }
 
 /** Merges two sorted lists of spans, joining those that overlap. */
@@ -60,14 +71,23 @@ function merge(some: Span[], others: Span[]): Span[] {
   return merged;
 }
 
-export function hitFinder({ terms }: HitPattern): HitFinder {
-  const finders = terms
-    .filter(Boolean)
-    .map((term) => (/[ -~]/.test(term) ? variantFinder(term) : literalFinder(term)));
+function together(finders: HitFinder[]): HitFinder {
   if (finders.length === 0) return () => [];
-  return finders.reduce(
-    (first, next) => (text, from) => merge(first(text, from), next(text, from)),
-  );
+  return finders.reduce((first, next) => (text) => merge(first(text), next(text)));
+}
+
+export function hitFinder({ terms, phrases = [], stems = [] }: HitPattern): HitFinder {
+  const finders = terms.map(termFinder);
+  const findWords = together(stems.length ? [...finders, stemFinder(stems)] : finders);
+  if (phrases.length === 0) return findWords;
+
+  const inPhrases = phrases.join(' ').split(' ');
+  const findPhrases = together(phrases.map(termFinder));
+  const findOthers = together(finders.filter((_, at) => !inPhrases.includes(terms[at] ?? '')));
+  return (text) => {
+    const hits = findPhrases(text);
+    return hits.length > 0 ? merge(hits, findOthers(text)) : findWords(text);
+  };
 }
 
 const findersByPattern = new WeakMap<HitPattern, HitFinder>();

@@ -1,4 +1,3 @@
-import type { HitFinder, HitPattern } from './hits';
 import type { Language, Span } from './types';
 
 /** Part of one paragraph or item. Its hits are offsets into its own text. */
@@ -11,46 +10,54 @@ export interface Snippet {
   cutAfter: boolean;
 }
 
-/** How much to show before the first hit, and after it. */
-export const EXCERPT_LEAD = { zh: 10, en: 28 };
+/** How much to show before a hit, and after it. */
+const LEAD = { zh: 10, en: 28 };
 const TAIL = { zh: 70, en: 150 };
 
-/** How much of a line a snippet can need: its first hit, the context, and a hit across its end. */
-export function excerptLength(lang: Language, { terms }: HitPattern): number {
-  return 2 + EXCERPT_LEAD[lang] + TAIL[lang] + 2 * terms.join('').length;
+/** How much of a Chinese text a snippet can need before a term's first hit, and from there on. */
+export function excerptBounds(term: string): { lead: number; length: number } {
+  return { lead: LEAD.zh + 1, length: 2 + LEAD.zh + TAIL.zh + 2 * term.length };
 }
 
 function startsInsidePair(text: string, index: number): boolean {
-  return index < text.length && (text.charCodeAt(index) & 0xfc00) === 0xdc00;
+  return (text.charCodeAt(index) & 0xfc00) === 0xdc00;
 }
 
-/**
- * The part of a line around its first hit, or its opening if it has none. The excerpt starts with
- * a newline and then the line, or else one character before the hit's `EXCERPT_LEAD`. It may stop
- * after `excerptLength` characters.
- */
-export function makeSnippet(excerpt: string, lang: Language, findHits: HitFinder): Snippet {
-  const { length } = excerpt;
-  const opensLine = excerpt[0] === '\n';
-  const hits = findHits(excerpt, opensLine ? 1 : 1 + EXCERPT_LEAD[lang]);
-  const first = hits[0] ?? { start: 1, end: 1 };
-  let start = Math.max(1, first.start - EXCERPT_LEAD[lang]);
-  let end = Math.min(length, first.end + TAIL[lang]);
-  const cutBefore = start > 1 || !opensLine;
-  if (lang === 'en') {
-    const nextWord = cutBefore ? excerpt.indexOf(' ', start - 1) + 1 : 0;
-    if (nextWord > 0 && nextWord <= first.start) start = nextWord;
-    if (end < length) end = Math.max(first.end, excerpt.lastIndexOf(' ', end));
-  }
-  if (startsInsidePair(excerpt, start)) start += 1;
-  if (startsInsidePair(excerpt, end)) end += 1;
+/** The index of the hit whose snippet would show the most that is marked. */
+export function densestHit(text: string, lang: Language, hits: Span[]): number {
+  const marked = hits.map(({ start, end }, at) => {
+    const lineEnd = `${text}\n`.indexOf('\n', end);
+    const limit = Math.min(lineEnd, start + TAIL[lang] * 0.6);
+    const shown = hits.slice(at, at + 20).filter((hit) => hit.start < limit);
+    return [...new Set(shown.map((hit) => text.slice(hit.start, hit.end)))].join('').length;
+  });
+  return Math.max(0, marked.indexOf(Math.max(...marked)));
+}
 
-  for (let at = 0; at < hits.length; at++) {
-    const hit = hits[at] as Span;
-    if (hit.start >= end) hits.length = at;
-    else if (hit.end > end) end = hit.end;
-    hit.start -= start;
-    hit.end -= start;
+/** The part of a paragraph around one of a text's hits, or the text's opening if it has none. */
+export function makeSnippet(text: string, lang: Language, allHits: Span[], around = 0): Snippet {
+  const hit = allHits[around] ?? { start: 0, end: 0 };
+  const lineStart = hit.start && text.lastIndexOf('\n', hit.start) + 1;
+  const lineBreak = text.indexOf('\n', hit.end);
+  const lineEnd = lineBreak < 0 ? text.length : lineBreak;
+  let start = Math.max(lineStart, hit.start - LEAD[lang]);
+  let end = Math.min(lineEnd, hit.end + TAIL[lang]);
+  const cutBefore = start > lineStart;
+  if (lang === 'en') {
+    const nextWord = cutBefore ? text.indexOf(' ', start - 1) + 1 : 0;
+    if (nextWord > 0 && nextWord <= hit.start) start = nextWord;
+    if (end < lineEnd) end = Math.max(hit.end, text.lastIndexOf(' ', end));
   }
-  return { lang, text: excerpt.slice(start, end), hits, cutBefore, cutAfter: end < length };
+  if (startsInsidePair(text, start)) start += 1;
+  if (startsInsidePair(text, end)) end += 1;
+
+  const hits: Span[] = [];
+  for (let at = 0; at < allHits.length; at++) {
+    const shown = allHits[at] as Span;
+    if (shown.start >= end) break;
+    if (shown.start < start) continue;
+    if (shown.end > end) end = shown.end;
+    hits.push({ start: shown.start - start, end: shown.end - start });
+  }
+  return { lang, text: text.slice(start, end), hits, cutBefore, cutAfter: end < lineEnd };
 }

@@ -1,65 +1,56 @@
 import type { Sql } from '../db/sql';
 import { untilSuccess } from '../db/untilSuccess';
 import { cleanQuery, foldText, simplify } from '../law/fold';
-import { queryProblem, type QueryProblem } from '../law/terms';
-import { readCatalogue } from './catalogue';
-import { findTerms, patternOf, type FoundQuery } from './findTerms';
-import { readIndexMeta, type IndexMeta } from './indexMeta';
-import { lookUp } from './lookUp';
-import { findOffers } from './offers';
-import { rank } from './ranking';
-import { readRows } from './readRows';
+import { exactPattern, queryProblem } from '../law/terms';
+import { countByType, exactMarking, MAX_MATCHES, PAGE_SIZE, under } from './exact/filters';
+import { findExact } from './exact/findExact';
+import { readIndexMeta } from './index/indexMeta';
+import { readCatalogue } from './references/catalogue';
+import { lookUp } from './references/lookUp';
+import { findOffers } from './references/offers';
+import { readRows } from './rows/readRows';
 import type { SearchEngine } from './types';
 
 export type { SearchEngine };
-
-export const MAX_MATCHES = 200;
-export const PAGE_SIZE = 20;
-
-interface Search {
-  meta: IndexMeta;
-  found: FoundQuery;
-}
 
 export function openSearch(pack: Sql): SearchEngine {
   const indexMeta = untilSuccess(() => readIndexMeta(pack));
   const catalogue = untilSuccess(() => readCatalogue(pack));
 
-  async function begin(typed: string): Promise<Search | QueryProblem> {
-    const query = foldText(cleanQuery(typed));
-    const problem = queryProblem(query);
-    if (problem) return problem;
-    const meta = await indexMeta();
-    const found = await findTerms(pack, meta.alphabet, simplify(query, meta));
-    return { meta, found };
-  }
-
   return {
-    async search(query, filter) {
-      const search = await begin(query);
-      if (typeof search === 'string') return { status: search };
-      const { meta, found } = search;
-      const ranking = rank(found, meta, filter, MAX_MATCHES);
-      const firstPage = ranking.matches.slice(0, PAGE_SIZE);
-      const rows = await readRows(pack, found.terms, firstPage);
-      return { status: 'done', ...ranking, rows };
+    async search(typed, wanted) {
+      const query = foldText(cleanQuery(typed));
+      const problem = queryProblem(query);
+      if (problem) return { status: problem };
+      const meta = await indexMeta();
+      const { pattern, positions } = await findExact(pack, meta, simplify(query, meta));
+      const counts = countByType(positions, meta.types);
+      const filter = wanted !== 'auto' ? wanted : counts.code > 0 ? 'code' : 'all';
+      const matches = under(filter, positions, meta.types, MAX_MATCHES);
+      const rows = await readRows(
+        pack,
+        matches.slice(0, PAGE_SIZE),
+        pattern,
+        exactMarking(pattern),
+      );
+      return { status: 'done', filter, counts, matches, rows };
     },
 
     async rows(query, positions) {
-      const search = await begin(query);
-      if (typeof search === 'string') return [];
-      return readRows(pack, search.found.terms, positions);
+      const pattern = exactPattern(simplify(foldText(cleanQuery(query)), await indexMeta()));
+      return readRows(pack, positions, pattern, exactMarking(pattern));
     },
 
-    async matching(query, filter) {
-      const search = await begin(query);
-      if (typeof search === 'string') return { ids: [], pattern: { terms: [] } };
-      const { matches } = rank(search.found, search.meta, filter, Infinity);
+    async matching(typed, filter) {
+      const query = foldText(cleanQuery(typed));
+      if (queryProblem(query)) return { ids: [], pattern: { terms: [] } };
+      const meta = await indexMeta();
+      const { pattern, positions } = await findExact(pack, meta, simplify(query, meta));
       const rows = await pack.all<{ id: string }>(
         'SELECT id FROM article WHERE position IN (SELECT value FROM json_each(?)) ORDER BY position',
-        [JSON.stringify(matches)],
+        [JSON.stringify(under(filter === 'auto' ? 'all' : filter, positions, meta.types))],
       );
-      return { ids: rows.map((row) => row.id), pattern: patternOf(search.found.terms) };
+      return { ids: rows.map((row) => row.id), pattern };
     },
 
     async offers(query) {

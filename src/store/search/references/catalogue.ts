@@ -1,7 +1,7 @@
-import type { Sql } from '../db/sql';
-import { CODE_ID } from '../law/ids';
-import { nameKey, repealedLaws, seriesKey } from '../law/lawNames';
-import { readDocuments, type LawDocument } from '../library/documents';
+import type { Sql } from '../../db/sql';
+import { CODE_ID } from '../../law/ids';
+import { nameKey, repealedLaws, seriesKey } from '../../law/lawNames';
+import { readDocuments, type LawDocument } from '../../library/documents';
 
 export interface HeldDocument {
   id: string;

@@ -1,9 +1,9 @@
-import { PACK_FILE } from '../../../content/paths';
-import { nodeHost } from '../db/host.node';
-import { toChineseNumeral } from '../law/numerals';
-import { referenceLine } from '../law/quotation';
-import { splitLines } from '../law/structure';
-import { openSearch } from './engine';
+import { PACK_FILE } from '../../../../content/paths';
+import { nodeHost } from '../../db/host.node';
+import { toChineseNumeral } from '../../law/numerals';
+import { referenceLine } from '../../law/quotation';
+import { splitLines } from '../../law/structure';
+import { openSearch } from '../engine';
 
 const opening = nodeHost(PACK_FILE).openPack(() => {});
 const engine = opening.then(openSearch);
@@ -166,7 +166,7 @@ describe('lookUp', () => {
         '婚姻家庭编解释二',
         '指导案例175号 违约金',
         '《》',
-        '1'.repeat(201),
+        '1'.repeat(2001),
       ],
     }),
   )('%j: %s', async (query, expected) => {

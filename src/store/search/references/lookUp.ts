@@ -1,18 +1,18 @@
-import type { Sql } from '../db/sql';
-import { articleId } from '../law/ids';
-import { looksLikeLaw, mayAbbreviate, nameKey } from '../law/lawNames';
-import { lineUnits, linesAt } from '../law/structure';
+import type { Sql } from '../../db/sql';
+import { articleId } from '../../law/ids';
+import { looksLikeLaw, mayAbbreviate, nameKey } from '../../law/lawNames';
+import { lineUnits, linesAt } from '../../law/structure';
 import {
   readCaseReference,
   readReferences,
   readTitleReference,
   type TypedCase,
   type TypedReference,
-} from '../law/typedReference';
-import type { Pinpoint } from '../law/types';
-import { LABEL_COLUMNS } from './articleLabel';
+} from '../../law/typedReference';
+import type { Pinpoint } from '../../law/types';
+import { LABEL_COLUMNS } from '../rows/articleLabel';
 import type { Catalogue, HeldDocument } from './catalogue';
-import type { ArticlePreview, LookUpOutcome } from './types';
+import type { ArticlePreview, LookUpOutcome } from '../types';
 
 /** A cleaned query, and its folded form with the same offsets. */
 export interface ReferenceQuery {

@@ -1,10 +1,10 @@
-import type { Sql } from '../db/sql';
-import { foldText } from '../law/fold';
-import { nameKey } from '../law/lawNames';
-import { readReferenceList } from '../law/referenceList';
+import type { Sql } from '../../db/sql';
+import { foldText } from '../../law/fold';
+import { nameKey } from '../../law/lawNames';
+import { readReferenceList } from '../../law/referenceList';
 import type { Catalogue } from './catalogue';
 import { lookUp, readOpening } from './lookUp';
-import type { ArticlePreview } from './types';
+import type { ArticlePreview } from '../types';
 
 /** Enough of a pasted article to tell it from a law's name, and little enough to survive line breaks. */
 const OPENING_WORDS = 12;

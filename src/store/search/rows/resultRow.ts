@@ -1,0 +1,71 @@
+import type { HitFinder } from '../../law/hits';
+import { densestHit, makeSnippet } from '../../law/snippet';
+import type { Language, Span } from '../../law/types';
+import type { ArticleLabel, MarkedText, ResultRow } from '../types';
+
+export interface RowSource extends ArticleLabel {
+  /** One a line, as are `titles`. */
+  aliases: string | null;
+  titles: string | null;
+  /** Either text may be cut down to what its snippet needs. */
+  textZh: string;
+  textEn: string | null;
+}
+
+/** What all the rows of one kind of match share. */
+export interface Marking {
+  findHits: HitFinder;
+  /** The language of the snippet where neither text has a hit. */
+  lang: Language;
+  /** Cut the snippet where the hits are thickest, and not at the first. */
+  atDensest?: boolean;
+}
+
+/** Of several names, the one that the hits cover most of. */
+function bestName(names: string, findHits: HitFinder): MarkedText | undefined {
+  const anyHits = findHits(names);
+  if (anyHits.length === 0) return undefined;
+  if (!names.includes('\n')) return { text: names, hits: anyHits };
+  let best: MarkedText | undefined;
+  let bestShare = 0;
+  for (const text of names.split('\n')) {
+    const hits = findHits(text);
+    const share = hits.reduce((sum, hit) => sum + hit.end - hit.start, 0) / text.length;
+    if (share <= bestShare) continue;
+    best = { text, hits };
+    bestShare = share;
+  }
+  return best;
+}
+
+const NO_HITS: Span[] = [];
+
+export function toResultRow(source: RowSource, marking: Marking): ResultRow {
+  const { heading, headingEn, aliases, titles, textZh, textEn } = source;
+  const { findHits, atDensest } = marking;
+  let lang: Language = textEn && atDensest ? marking.lang : 'zh';
+  let text = (lang === 'en' && textEn) || textZh;
+  let hits = findHits(text);
+  if (hits.length === 0 && textEn && lang === 'zh') {
+    const english = findHits(textEn);
+    if (english.length > 0 || marking.lang === 'en') [lang, text, hits] = ['en', textEn, english];
+  }
+  const row: ResultRow = {
+    id: source.id,
+    documentTitle: source.documentTitle,
+    documentType: source.documentType,
+    number: source.number,
+    numberLabel: source.numberLabel,
+    labelEn: source.labelEn,
+    heading,
+    headingEn,
+    headingHits: heading ? findHits(heading) : NO_HITS,
+    headingEnHits: headingEn ? findHits(headingEn) : NO_HITS,
+    snippet: makeSnippet(text, lang, hits, atDensest ? densestHit(text, lang, hits) : 0),
+  };
+  const matchedAlias = aliases && bestName(aliases, findHits);
+  if (matchedAlias) row.matchedAlias = matchedAlias;
+  const matchedTitle = titles && bestName(titles, findHits);
+  if (matchedTitle) row.matchedTitle = matchedTitle;
+  return row;
+}
