@@ -62,13 +62,26 @@ describe('the Android project', () => {
     const { activity } = application;
     expect(activity['android:screenOrientation']).toBeUndefined();
     expect(activity['android:configChanges'].split('|')).toEqual(
-      expect.arrayContaining(['orientation', 'screenSize', 'uiMode']),
+      expect.arrayContaining([
+        'density',
+        'fontScale',
+        'locale',
+        'orientation',
+        'screenSize',
+        'uiMode',
+      ]),
     );
     expect(activity['intent-filter']).toEqual({
       action: { 'android:name': 'android.intent.action.MAIN' },
       category: { 'android:name': 'android.intent.category.LAUNCHER' },
     });
     expect(read('../../gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+  });
+
+  it('gives the navigation bar the theme of each new configuration', () => {
+    expect(read('main/java/org/civilcodereference/app/MainActivity.kt')).toMatch(
+      /fun onConfigurationChanged[^}]+UI_MODE_NIGHT_MASK[^}]+isAppearanceLightNavigationBars/,
+    );
   });
 
   it('sets the fragment factory of react-native-screens before restoring the activity', () => {

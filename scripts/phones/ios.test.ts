@@ -145,3 +145,13 @@ describe("Xcode's pack phase, run by a shell on a small project", () => {
     });
   });
 });
+
+it('gives a reason for each restricted API that its libraries call, and collects nothing', () => {
+  const privacy = plist.parse(read('CivilCode/PrivacyInfo.xcprivacy'));
+  expect(privacy.NSPrivacyAccessedAPITypes.map((api) => api.NSPrivacyAccessedAPIType)).toEqual(
+    ['DiskSpace', 'FileTimestamp', 'UserDefaults', 'SystemBootTime'].map(
+      (category) => `NSPrivacyAccessedAPICategory${category}`,
+    ),
+  );
+  expect(privacy).toMatchObject({ NSPrivacyCollectedDataTypes: [], NSPrivacyTracking: false });
+});

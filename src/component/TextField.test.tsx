@@ -18,3 +18,8 @@ test('never writes into the field while typing, and never puts old text back at 
   await screen.rerender(field(DARK, '旧xin'));
   expect(nativeDefault()).toBe('旧xin');
 });
+
+test('a phone focuses the field natively, once its view has a window', async () => {
+  await render(<TextField label="Note" autoFocus />);
+  expect(screen.getByLabelText('Note').props.autoFocus).toBe(true);
+});

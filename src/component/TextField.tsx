@@ -8,6 +8,7 @@ import {
   type Ref,
 } from 'react';
 import {
+  Platform,
   TextInput,
   useWindowDimensions,
   type TextInputInstance,
@@ -34,9 +35,10 @@ export function TextField({
 }: Props): ReactElement {
   const input = useRef<TextInputInstance>(null);
   useImperativeHandle(ref, () => input.current as TextInputInstance, []);
-  // Not by `autoFocus`: react-native-web then puts the cursor back before a very quick first
-  // keystroke, and 528 becomes 285.
-  const [takesFocus] = useState(autoFocus);
+  // With `autoFocus`, react-native-web puts the cursor back before a very quick first keystroke,
+  // and 528 becomes 285. Phones need it: an effect can run before their view has a window.
+  const isWeb = Platform.OS === 'web';
+  const [takesFocus] = useState(autoFocus && isWeb);
   useEffect(() => {
     if (takesFocus) input.current?.focus();
   }, [takesFocus]);
@@ -52,6 +54,7 @@ export function TextField({
     <TextInput
       ref={input}
       aria-label={label}
+      autoFocus={autoFocus && !isWeb}
       defaultValue={shown}
       onChangeText={(text) => {
         typed.current = text;
