@@ -33,7 +33,7 @@ module.exports = {
       displayName: 'phone screens',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
-      setupFiles: ['<rootDir>/test/phoneSetup.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phoneSetup.tsx'],
       transformIgnorePatterns,
     },
   ],

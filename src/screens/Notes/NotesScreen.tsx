@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ChipGroup } from '../../component/ChipGroup';
 import { EmptyState } from '../../component/EmptyState';
 import { List } from '../../component/List';
@@ -11,6 +12,7 @@ import type { RecordFilter } from '../../store/notes/records';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { RecordRow } from './RecordRow';
+import { useGuardedDelete } from './useGuardedDelete';
 import { WaitingDrafts } from './WaitingDrafts';
 
 const FIRST_TAGS = 12;
@@ -26,6 +28,7 @@ export function NotesScreen(): ReactElement {
   // The chosen tag goes when its last record does.
   const tag = tags.some((other) => other.tag === chosen.tag) ? chosen.tag : null;
   const { currentData, error, refetch, fetchNextPage } = useRecordsInfiniteQuery({ kind, tag });
+  const remove = useGuardedDelete();
   const records = useMemo(() => currentData?.pages.flat(), [currentData]);
 
   const body = (): ReactElement | undefined => {
@@ -57,7 +60,7 @@ export function NotesScreen(): ReactElement {
           keyExtractor={(record) => record.id}
           estimatedItemSize={150}
           drawDistance={100}
-          renderItem={({ item }) => <RecordRow record={item} />}
+          renderItem={({ item }) => <RecordRow record={item} onDelete={remove} />}
           onEndReached={() => void fetchNextPage()}
           onEndReachedThreshold={2}
         />
@@ -91,7 +94,7 @@ export function NotesScreen(): ReactElement {
           />
         </Column>
       )}
-      {body()}
+      <GestureHandlerRootView>{body()}</GestureHandlerRootView>
     </Page>
   );
 }

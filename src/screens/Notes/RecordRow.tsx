@@ -11,29 +11,28 @@ import { GUTTER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 import { recordParams, useOpenReader } from '../shared/routes';
 import { SwipeToDelete } from './SwipeToDelete';
-import { useRecordWrites } from '../shared/useRecordWrites';
 
-export const RecordRow = memo(function RecordRow({
-  record,
-}: {
+interface Props {
   record: ListedRecord;
-}): ReactElement {
+  onDelete: (id: string) => void;
+}
+
+export const RecordRow = memo(function RecordRow({ record, onDelete }: Props): ReactElement {
   const { t } = useStrings();
   const styles = useStyles();
   const navigation = useNavigation();
   const openReader = useOpenReader();
-  const { remove } = useRecordWrites();
   const { id, reference } = record;
 
   const edit = (): void => navigation.navigate('NoteEditor', { id });
-  const onDelete = (): void => remove(id, t('notes.deleted'));
+  const remove = (): void => onDelete(id);
   // With its article gone, the editor is where the stored text can be read whole.
   const open =
     record.whereabouts.state === 'article-gone' ? edit : () => openReader(recordParams(record));
 
   return (
     <Column>
-      <SwipeToDelete onDelete={onDelete}>
+      <SwipeToDelete onDelete={remove}>
         {(isSwiping) => (
           <View testID="note-row" style={styles.row}>
             <Touchable role="link" style={styles.summary} onPress={() => isSwiping || open()}>
@@ -52,7 +51,7 @@ export const RecordRow = memo(function RecordRow({
                 icon="trash-outline"
                 size={18}
                 label={t('notes.delete', { reference })}
-                onPress={() => isSwiping || onDelete()}
+                onPress={() => isSwiping || remove()}
               />
             </View>
           </View>

@@ -1,11 +1,12 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, PanResponder, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Text } from '../../component/Text';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 
-/** A drag counts as a swipe once it is this long and mostly sideways. */
+/** A drag counts as a swipe once it has gone this far left, and less far up or down. */
 const SWIPE_STARTS = 12;
 const DELETES_AT = 96;
 
@@ -20,29 +21,20 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const styles = useStyles();
   const [shift] = useState(() => new Animated.Value(0));
   const [isSwiping, setSwiping] = useState(false);
-  const latest = useRef(onDelete);
-  latest.current = onDelete;
-
-  const [{ panHandlers }] = useState(() => {
-    const slideBack = (): void =>
+  const swipe = usePanGesture({
+    activeOffsetX: -SWIPE_STARTS,
+    failOffsetY: [-SWIPE_STARTS, SWIPE_STARTS],
+    onActivate() {
+      shift.stopAnimation();
+      setSwiping(true);
+    },
+    onUpdate: ({ translationX }) => shift.setValue(Math.min(0, translationX)),
+    onDeactivate({ translationX, canceled }) {
+      if (!canceled && translationX < -DELETES_AT) onDelete();
       Animated.timing(shift, { toValue: 0, duration: 160, useNativeDriver: false }).start(
         ({ finished }) => finished && setSwiping(false),
       );
-    return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
-        dx < -SWIPE_STARTS && Math.abs(dx) > 2 * Math.abs(dy),
-      onPanResponderGrant: () => {
-        shift.stopAnimation();
-        setSwiping(true);
-      },
-      onPanResponderMove: (_, { dx }) => shift.setValue(Math.min(0, dx)),
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderRelease: (_, { dx }) => {
-        if (dx < -DELETES_AT) latest.current();
-        slideBack();
-      },
-      onPanResponderTerminate: slideBack,
-    });
+    },
   });
 
   return (
@@ -54,12 +46,11 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
           </Text>
         </View>
       )}
-      <Animated.View
-        {...panHandlers}
-        style={[styles.front, { transform: [{ translateX: shift }] }]}
-      >
-        {children(isSwiping)}
-      </Animated.View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={[styles.front, { transform: [{ translateX: shift }] }]}>
+          {children(isSwiping)}
+        </Animated.View>
+      </GestureDetector>
     </View>
   );
 }
@@ -73,6 +64,5 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: GUTTER,
     backgroundColor: colors.accent,
   },
-  // A touch browser would otherwise take the sideways drag for itself.
-  front: { backgroundColor: colors.paper, ...({ touchAction: 'pan-y' } as object) },
+  front: { backgroundColor: colors.paper },
 }));
