@@ -48,6 +48,8 @@ test('acceptance 6: a tagged note is listed, filtered and deleted by a swipe, wi
   await expect(rows.filter({ hasText: '违约金酌减' })).toBeVisible();
 
   await choose(page, '全部');
+  // Sooner than this, a second delete is taken for a double press.
+  await page.waitForTimeout(500);
   await rows.first().getByTestId('delete-record').click();
   await expect(rows).toHaveText([/违约金酌减/]);
 });
@@ -130,17 +132,21 @@ test('a double click deletes one note, and Undo brings back every one just delet
   }
   await page.goto('/notes');
   const rows = shown(page, 'note-row');
+  await expect(rows).toHaveCount(3);
+  // The clock stands still between the two clicks, however slow the machine is.
+  await page.evaluate(() => void (performance.now = () => 1e6));
   await shown(page, 'delete-record').first().click();
   await expect(rows).toHaveCount(2);
   await page.mouse.down({ clickCount: 2 });
   await page.mouse.up({ clickCount: 2 });
+  await page.evaluate(() => void (performance.now = () => 1e6 + 1000));
   await shown(page, 'delete-record').last().click();
   await expect(rows).toHaveText([/笔记5/]);
   await button(page, '撤销').click();
   await expect(rows).toHaveCount(3);
 });
 
-test('a note that is emptied goes', async ({ page }) => {
+test('a note that is emptied goes, and Undo brings its text back', async ({ page }) => {
   await read(page, 1);
   await writeNote(page, 1, '写错了');
   await expectSaved(page);
@@ -148,6 +154,42 @@ test('a note that is emptied goes', async ({ page }) => {
   await button(page, '完成').click();
   await expect(article(page, 1)).toBeVisible();
   await expect(article(page, 1).getByTestId('related-notes')).toBeHidden();
+  await button(page, '撤销').click();
+  await article(page, 1).getByTestId('related-notes').click();
+  await expect(shown(page, 'panel')).toContainText('写错了');
+});
+
+test('Discard changes returns to the note as it was opened, and can be undone', async ({
+  page,
+}) => {
+  await read(page, 1);
+  await writeNote(page, 1, '珍贵的笔记');
+  await expectSaved(page);
+  await page.goto('/notes');
+  await shown(page, 'edit-record').click();
+  await shown(page, 'note-body').fill('改了一半');
+  await expectSaved(page);
+  await shown(page, 'note-body').fill('');
+  await expect(shown(page, 'save-status')).toContainText('空笔记');
+  await shown(page, 'note-body').fill('长'.repeat(10_500));
+  await button(page, '完成').click();
+  await button(page, '放弃修改').click();
+  await expect(shown(page, 'note-row')).toContainText('珍贵的笔记');
+  await button(page, '撤销').click();
+  await expect(shown(page, 'note-row')).toContainText('改了一半');
+});
+
+test('the editor uses the height that it has', async ({ page }) => {
+  await read(page, 1);
+  await writeNote(page, 1, '行\n'.repeat(200));
+  for (const [height, least] of [
+    [844, 400],
+    [480, 120],
+  ]) {
+    await page.setViewportSize({ width: 390, height });
+    await expect(shown(page, 'note-tags')).toBeInViewport({ ratio: 1 });
+    expect((await shown(page, 'note-body').boundingBox()).height).toBeGreaterThanOrEqual(least);
+  }
 });
 
 test('an editor left empty makes no note', async ({ page }) => {

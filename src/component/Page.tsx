@@ -23,13 +23,25 @@ export function Column({ style, children }: Props): ReactElement {
   return <View style={[styles.column, style]}>{children}</View>;
 }
 
+interface ScrollingProps {
+  /** Stretches short content to the page's height. */
+  fills?: boolean;
+  children: ReactNode;
+}
+
 /** A page of text or controls that scrolls as one. */
-export function ScrollingPage({ children }: { children: ReactNode }): ReactElement {
+export function ScrollingPage({ fills, children }: ScrollingProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.xxl;
   return (
     <Page>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-        <Column style={[styles.padded, { paddingBottom }]}>{children}</Column>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={fills && styles.grows}
+      >
+        <Column style={[styles.padded, fills && styles.grows, { paddingBottom }]}>
+          {children}
+        </Column>
       </ScrollView>
     </Page>
   );
@@ -38,5 +50,6 @@ export function ScrollingPage({ children }: { children: ReactNode }): ReactEleme
 const styles = StyleSheet.create({
   page: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, marginHorizontal: 'auto' },
+  grows: { flexGrow: 1 },
   padded: { paddingHorizontal: GUTTER },
 });

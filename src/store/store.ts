@@ -8,11 +8,19 @@ import {
 } from '@reduxjs/toolkit';
 import { api, type Services } from './api';
 import { librarySlice } from './library/librarySlice';
+import { editorSlice } from './notes/editorSlice';
 import { searchSlice } from './search/searchSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { storageSlice } from './settings/storageSlice';
 
-const reducer = combineSlices(api, librarySlice, searchSlice, settingsSlice, storageSlice);
+const reducer = combineSlices(
+  api,
+  editorSlice,
+  librarySlice,
+  searchSlice,
+  settingsSlice,
+  storageSlice,
+);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

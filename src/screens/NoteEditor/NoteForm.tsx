@@ -1,5 +1,10 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Button } from '../../component/Button';
@@ -9,7 +14,7 @@ import { Panel } from '../../component/Panel';
 import { RecordQuote } from '../../component/RecordSummary';
 import { Text } from '../../component/Text';
 import { TextField } from '../../component/TextField';
-import type { Article } from '../../store/library/articles';
+import { useArticlesQuery } from '../../store/library/libraryApi';
 import type { AutosaveStart } from '../../store/notes/autosave';
 import {
   bodyProblem,
@@ -19,27 +24,27 @@ import {
   parseTags,
   tagsProblem,
 } from '../../store/notes/content';
-import { useRecordQuery } from '../../store/notes/notesApi';
 import { locateRecord } from '../../store/notes/record';
 import { formatCount } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
+import type { Params } from '../shared/routes';
 import { useAutosave } from './useAutosave';
 
 interface Props {
   start: AutosaveStart;
-  /** The record's article in today's pack, if it is still there. */
-  article: Article | undefined;
+  address: Params<'NoteEditor'>;
 }
 
-export function NoteForm({ start, article }: Props): ReactElement {
+export function NoteForm({ start, address }: Props): ReactElement {
   const { t } = useStrings();
   const navigation = useNavigation();
-  const [{ record, typed, status, failure, forked, generation }, autosave] = useAutosave(start);
-  const { data: stored } = useRecordQuery(record.id);
+  const { state: editing, autosave, discard } = useAutosave(start);
+  const { record, typed, status, failure, forked, generation } = editing;
+  // A conflict copy has an id of its own, and a reload must open that.
   useEffect(() => {
-    if (stored) autosave.follow(stored);
-  }, [autosave, status, stored]);
+    if (address.id !== record.id) navigation.dispatch(CommonActions.setParams({ id: record.id }));
+  }, [address.id, navigation, record.id]);
 
   const isNote = record.kind === 'note';
   useLayoutEffect(() => {
@@ -55,7 +60,8 @@ export function NoteForm({ start, article }: Props): ReactElement {
   const isBlocked = isTooLong || tagsFault !== null || failure !== null;
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(isBlocked, ({ data }) => setLeaving(data.action));
-  const { state } = locateRecord(record, article);
+  const { data: articles } = useArticlesQuery([record.articleId]);
+  const state = articles ? locateRecord(record, articles[record.articleId]).state : 'found';
 
   return (
     <KeyboardAvoidingView
@@ -63,7 +69,7 @@ export function NoteForm({ start, article }: Props): ReactElement {
       keyboardVerticalOffset={useHeaderHeight()}
       style={styles.fills}
     >
-      <ScrollingPage>
+      <ScrollingPage fills={isNote}>
         <View style={styles.form}>
           <RecordQuote
             record={record}
@@ -71,13 +77,18 @@ export function NoteForm({ start, article }: Props): ReactElement {
             lines={isNote && state === 'found' ? 3 : undefined}
           />
           {forked && <Notice isAlert text={t('editor.forked')} />}
+          {status === 'deleted' && (
+            <Notice isAlert text={t('editor.deleted')}>
+              <Button label={t('editor.keep')} onPress={() => void autosave.keep(record)} />
+            </Notice>
+          )}
           {failure && (
             <Notice isAlert text={`${t('editor.failed')} ${t(`storage.${failure}`)}`}>
               <Button label={t('common.retry')} onPress={() => void autosave.flush()} />
             </Notice>
           )}
           {isNote && (
-            <View style={styles.field}>
+            <View style={[styles.field, styles.grows]}>
               <View style={styles.between}>
                 <Text variant="label">{t('editor.body')}</Text>
                 <Text variant="caption" tone={isTooLong ? 'accent' : 'muted'}>
@@ -98,7 +109,7 @@ export function NoteForm({ start, article }: Props): ReactElement {
                 testID="note-body"
                 label={t('editor.body')}
                 multiline
-                autoFocus={!start.isStored}
+                autoFocus={start.status === 'new'}
                 defaultValue={typed.body}
                 onChangeText={(body) => autosave.change({ body })}
                 style={styles.body}
@@ -142,10 +153,7 @@ export function NoteForm({ start, article }: Props): ReactElement {
             <Button filled label={t('editor.keepEditing')} onPress={() => setLeaving(null)} />
             <Button
               label={t('editor.discard')}
-              onPress={() => {
-                autosave.discard();
-                navigation.dispatch(leaving);
-              }}
+              onPress={() => void discard().then(() => navigation.dispatch(leaving))}
             />
           </View>
         </Panel>
@@ -156,7 +164,8 @@ export function NoteForm({ start, article }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
-  form: { gap: SPACE.lg, paddingTop: SPACE.lg },
+  grows: { flexGrow: 1 },
+  form: { flexGrow: 1, gap: SPACE.lg, paddingTop: SPACE.lg },
   field: { gap: 6 },
   between: {
     flexDirection: 'row',
@@ -164,6 +173,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.md,
   },
-  body: { height: 260, lineHeight: 25, textAlignVertical: 'top' },
+  // The field shrinks above a keyboard and scrolls its own text, so the caret stays in sight.
+  body: { flexGrow: 1, flexBasis: 0, minHeight: 120, lineHeight: 25, textAlignVertical: 'top' },
   question: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingBottom: SPACE.lg },
 });

@@ -1,14 +1,27 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useToast } from '../../component/Toast';
 import { api, problemOf } from '../../store/api';
 import { markEditing } from '../../store/db/otherTabs';
 import { useAppDispatch } from '../../store/hooks';
 import { Autosave, type AutosaveStart, type AutosaveState } from '../../store/notes/autosave';
-import { notesApi } from '../../store/notes/notesApi';
+import { notesApi, useRecordQuery } from '../../store/notes/notesApi';
 import { storageFailed } from '../../store/settings/storageSlice';
+import { useStrings } from '../../theme/i18n';
+import { useRecordWrites } from '../shared/useRecordWrites';
+
+interface Editing {
+  state: AutosaveState;
+  autosave: Autosave;
+  /** Returns to the record as it was opened, and offers Undo for what had been saved since. */
+  discard: () => Promise<void>;
+}
 
 /** Saves as the user types, and at once when the editor closes or the app goes to the back. */
-export function useAutosave(start: AutosaveStart): [AutosaveState, Autosave] {
+export function useAutosave(start: AutosaveStart): Editing {
+  const { t } = useStrings();
+  const toast = useToast();
+  const { remove } = useRecordWrites();
   const dispatch = useAppDispatch();
   const [autosave] = useState(
     () =>
@@ -22,6 +35,7 @@ export function useAutosave(start: AutosaveStart): [AutosaveState, Autosave] {
       ),
   );
 
+  const deleteEmptied = useEffectEvent((id: string) => remove(id, t('editor.emptiedDeleted')));
   useEffect(() => {
     // A draft from an earlier run may be savable now.
     void autosave.flush();
@@ -30,16 +44,34 @@ export function useAutosave(start: AutosaveStart): [AutosaveState, Autosave] {
       subscription.remove();
       void autosave.flush().then(() => {
         dispatch(api.util.invalidateTags(['Drafts']));
-        const { record, failure } = autosave.getState();
+        const { record, status, failure } = autosave.getState();
         // The editor has gone, so the app says it. The text waits in Notes as a draft.
         if (failure) dispatch(storageFailed(failure));
-        else if (!record.body)
-          void dispatch(notesApi.endpoints.deleteIfEmpty.initiate(record.id, { track: false }));
+        else if (status === 'emptied') deleteEmptied(record.id);
       });
     };
   }, [autosave, dispatch]);
 
   const state = useSyncExternalStore(autosave.subscribe, autosave.getState);
-  useEffect(() => markEditing(state.record.id), [state.record.id]);
-  return [state, autosave];
+  useEffect(() => markEditing(autosave.draftKey), [autosave]);
+
+  const { data: stored } = useRecordQuery(state.record.id, { skip: state.status === 'new' });
+  useEffect(() => {
+    if (stored) autosave.follow(stored);
+  }, [autosave, state.status, stored]);
+
+  const discard = async (): Promise<void> => {
+    const saved = await autosave.discard();
+    if (!saved) return;
+    const undo = async (): Promise<void> => {
+      await autosave.keep(saved);
+      const { failure } = autosave.getState();
+      if (failure) dispatch(storageFailed(failure));
+    };
+    toast({
+      message: t('editor.discarded'),
+      action: { label: t('common.undo'), onPress: () => void undo() },
+    });
+  };
+  return { state, autosave, discard };
 }

@@ -12,8 +12,8 @@ export function WaitingDrafts(): ReactElement {
   const { data: drafts = [] } = useDraftsQuery(undefined);
   return (
     <>
-      {drafts.map(({ record: { id, reference } }) => (
-        <Notice key={id} isAlert text={t('notes.draft', { reference })}>
+      {drafts.map(({ key, record: { id, reference } }) => (
+        <Notice key={key} isAlert text={t('notes.draft', { reference })}>
           <Button
             label={t('notes.openDraft')}
             onPress={() => navigation.navigate('NoteEditor', { id })}

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useToast } from '../../component/Toast';
 import type { Language, Span } from '../../store/law/types';
 import type { Article } from '../../store/library/articles';
 import type { LawDocument } from '../../store/library/documents';
-import { newRecord, newRecordId } from '../../store/notes/record';
+import { newRecord } from '../../store/notes/record';
 import { useStrings } from '../../theme/i18n';
 import { useRecordWrites } from '../shared/useRecordWrites';
 import { writeClipboard } from './selection/clipboard';
@@ -20,8 +19,7 @@ export interface ArticleActions {
 export function useArticleActions(source: LawDocument): ArticleActions {
   const { t } = useStrings();
   const toast = useToast();
-  const navigation = useNavigation();
-  const { addFavourite, remove } = useRecordWrites();
+  const { addFavourite, beginNote, remove } = useRecordWrites();
 
   return useMemo(
     () => ({
@@ -32,15 +30,9 @@ export function useArticleActions(source: LawDocument): ArticleActions {
         ),
       favourite: (article, lang, span) =>
         addFavourite(newRecord('favourite', source, article, lang, span)),
-      addNote: (article, lang, span) =>
-        navigation.navigate('NoteEditor', {
-          id: newRecordId(),
-          article: article.id,
-          lang,
-          ...span,
-        }),
+      addNote: (article, lang, span) => beginNote(newRecord('note', source, article, lang, span)),
       unfavourite: (recordId) => remove(recordId, t('reader.unfavourited')),
     }),
-    [addFavourite, navigation, remove, source, t, toast],
+    [addFavourite, beginNote, remove, source, t, toast],
   );
 }

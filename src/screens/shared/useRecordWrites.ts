@@ -1,13 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useToast } from '../../component/Toast';
 import { problemOf } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
+import { noteBegun } from '../../store/notes/editorSlice';
 import { notesApi } from '../../store/notes/notesApi';
 import type { UserRecord } from '../../store/notes/record';
 import { useStrings } from '../../theme/i18n';
 
 interface RecordWrites {
   addFavourite: (favourite: UserRecord) => void;
+  /** Opens the editor on a note that is not stored yet. */
+  beginNote: (note: UserRecord) => void;
   /** Deletes a record, says `message`, and offers Undo. */
   remove: (id: string, message: string) => void;
 }
@@ -17,6 +21,7 @@ export function useRecordWrites(): RecordWrites {
   const { t } = useStrings();
   const toast = useToast();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
 
   return useMemo(() => {
     const { addFavourite, setDeleted } = notesApi.endpoints;
@@ -34,6 +39,17 @@ export function useRecordWrites(): RecordWrites {
         report(dispatch(addFavourite.initiate(favourite, { track: false })), () =>
           toast({ message: t('reader.favourited') }),
         ),
+      beginNote(note) {
+        const { id, articleId: article, lang, start, end } = note;
+        dispatch(noteBegun(note));
+        navigation.navigate('NoteEditor', {
+          id,
+          article,
+          lang,
+          start: start ?? undefined,
+          end: end ?? undefined,
+        });
+      },
       remove: (id, message) =>
         mark(id, true, () =>
           // A second deletion must not take away the chance to undo the first.
@@ -51,5 +67,5 @@ export function useRecordWrites(): RecordWrites {
           }),
         ),
     };
-  }, [dispatch, t, toast]);
+  }, [dispatch, navigation, t, toast]);
 }

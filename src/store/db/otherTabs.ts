@@ -3,8 +3,8 @@ export function tellOtherTabs(): void {}
 
 export const onChangeInOtherTab: (listener: () => void) => void = () => undefined;
 
-/** Marks a record as open in an editor, until the function returned is called or the tab goes. */
-export const markEditing: (recordId: string) => () => void = () => () => undefined;
+/** Marks a draft as an open editor's, until the function returned is called or the tab goes. */
+export const markEditing: (draftKey: string) => () => void = () => () => undefined;
 
 export async function idsBeingEdited(): Promise<string[]> {
   return [];

@@ -10,12 +10,12 @@ export function onChangeInOtherTab(listener: () => void): void {
 
 const EDITING = 'editing:';
 
-export function markEditing(recordId: string): () => void {
+export function markEditing(draftKey: string): () => void {
   let release = (): void => undefined;
   const closed = new Promise<void>((resolve) => (release = resolve));
   // Where the browser refuses locks it refuses the database too, which the editor reports.
   navigator.locks
-    ?.request(EDITING + recordId, { mode: 'shared' }, () => closed)
+    ?.request(EDITING + draftKey, { mode: 'shared' }, () => closed)
     .catch(() => undefined);
   return release;
 }

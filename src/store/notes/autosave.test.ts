@@ -5,7 +5,7 @@ import { openUserData, storageProblemOf } from '../db/user/userData';
 import { Autosave, SAVE_DELAY_MS } from './autosave';
 import { listDrafts, recoverDrafts } from './drafts';
 import { newRecord } from './record';
-import { saveEdit } from './records';
+import { readStored, saveEdit, setDeleted, writeRecord } from './records';
 
 let db, record;
 
@@ -25,7 +25,7 @@ const save = ({ record, knownVersions }) =>
       (saved) => ({ record: saved }),
       (error) => ({ problem: storageProblemOf(error) }),
     );
-const editor = (saving = save) => new Autosave({ record, isStored: false }, saving);
+const editor = (saving = save) => new Autosave({ record, status: 'new' }, saving);
 const stored = async () => (await db.all('SELECT body FROM record')).map(({ body }) => body);
 
 test('saves while typing goes on without a pause', async () => {
@@ -87,9 +87,77 @@ test('past the limit, the last text within it is saved and the rest waits as a d
 test('a change from elsewhere is taken up only when nothing here is unsaved', async () => {
   const autosave = editor();
   const theirs = { ...record, body: 'theirs', updatedAt: record.updatedAt + 5 };
-  autosave.follow(theirs);
+  autosave.follow({ record: theirs, isDeleted: false });
   expect(autosave.getState().typed.body).toBe('theirs');
   autosave.change({ body: 'mine' });
-  autosave.follow({ ...theirs, updatedAt: theirs.updatedAt + 5 });
+  autosave.follow({ record: { ...theirs, updatedAt: theirs.updatedAt + 5 }, isDeleted: false });
   expect(autosave.getState().typed.body).toBe('mine');
+});
+
+describe('a stored note', () => {
+  let autosave;
+  const type = async (...bodies) => {
+    for (const body of bodies) {
+      autosave.change({ body });
+      await autosave.flush();
+    }
+  };
+  beforeEach(async () => {
+    record = { ...record, body: '原文' };
+    await db.transaction((sql) => writeRecord(sql, record));
+    autosave = new Autosave({ record, status: 'saved' }, save);
+  });
+
+  test.each([
+    ['at once', ['']],
+    ['key by key', ['原文补', '原文', '原', '']],
+    ['but for a space', [' ']],
+  ])('that is emptied %s keeps the text from before the erasing', async (_, steps) => {
+    await type('原文补充', ...steps);
+    expect([autosave.getState().status, await stored()]).toEqual(['emptied', ['原文补充']]);
+    expect(await listDrafts()).toEqual([]);
+  });
+
+  test('is not left with the pinyin that a character replaced', async () => {
+    await type('原文zhuang', '原文庄', '');
+    expect(await stored()).toEqual(['原文庄']);
+  });
+
+  test('is as it was opened after Discard, which hands back what had been saved since', async () => {
+    await type('改过', '', '长'.repeat(10_500));
+    expect(await autosave.discard()).toMatchObject({ body: '改过' });
+    expect([await stored(), await listDrafts()]).toEqual([['原文'], []]);
+  });
+
+  test('that is deleted elsewhere says so, and can be kept', async () => {
+    await db.transaction((sql) => setDeleted(sql, record.id, true));
+    const deleted = await readStored(db, record.id);
+    autosave.follow(deleted);
+    expect(autosave.getState().status).toBe('deleted');
+    await autosave.keep(record);
+    autosave.follow(deleted);
+    expect(autosave.getState().status).toBe('saved');
+    expect(await readStored(db, record.id)).toMatchObject({ isDeleted: false });
+  });
+
+  test('has a draft for each editor that is open on it', async () => {
+    autosave.change({ body: '甲' });
+    new Autosave({ record, status: 'saved' }, save).change({ body: '乙' });
+    await recoverDrafts(db);
+    expect((await stored()).sort()).toEqual(['乙', '甲']);
+  });
+});
+
+test('a slow write of a draft cannot land after its removal', async () => {
+  const { setItem } = AsyncStorage;
+  AsyncStorage.setItem = async (...args) => {
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    return setItem.apply(AsyncStorage, args);
+  };
+  const autosave = editor();
+  autosave.change({ body: '一' });
+  await autosave.flush();
+  await jest.advanceTimersByTimeAsync(200);
+  AsyncStorage.setItem = setItem;
+  expect([await stored(), await listDrafts()]).toEqual([['一'], []]);
 });

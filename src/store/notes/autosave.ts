@@ -1,17 +1,32 @@
 import type { StorageProblem } from '../db/user/userData';
-import { bodyProblem, sameContent, tagsProblem, type Content } from './content';
-import { dropDraft, keepDraft, type Draft } from './drafts';
-import type { UserRecord } from './record';
+import {
+  bodyProblem,
+  formatTags,
+  isBlank,
+  isErasure,
+  sameContent,
+  tagsProblem,
+  type Content,
+} from './content';
+import { dropDraft, keepDraft, type Draft, type Edit } from './drafts';
+import { newRecordId, type UserRecord } from './record';
+import type { StoredRecord } from './records';
 
 /** Counted from the first unsaved keystroke, so that steady typing never puts a save off. */
 export const SAVE_DELAY_MS = 400;
+
+const BLANK: Content = { body: '', tags: [] };
 
 export interface AutosaveState {
   /** The record as last stored, or as it will first be stored. */
   record: UserRecord;
   /** What is in the fields, which may be past a limit. */
   typed: Content;
-  status: 'new' | 'unsaved' | 'saved';
+  /**
+   * `emptied`: the note keeps its text until the editor closes, so that Undo can bring it back.
+   * `deleted`: that was done elsewhere, and an edit or `keep` reverses it.
+   */
+  status: 'new' | 'unsaved' | 'saved' | 'emptied' | 'deleted';
   failure: StorageProblem | null;
   /** Another tab changed the note meanwhile, so this text went into a new one. */
   forked: boolean;
@@ -21,7 +36,7 @@ export interface AutosaveState {
 
 export interface AutosaveStart {
   record: UserRecord;
-  isStored: boolean;
+  status: 'new' | 'saved' | 'deleted';
   /** What an earlier run left unsaved. */
   draft?: Draft;
 }
@@ -30,30 +45,37 @@ export type SaveResult = { record: UserRecord } | { problem: StorageProblem };
 
 /** Saves one record as the user types. */
 export class Autosave {
+  readonly draftKey: string;
   private state: AutosaveState;
+  /** What `discard` returns to. */
+  private opened: Content;
   /** Each field's latest value that was within its limit. */
-  private savable: Content;
+  private withinLimits: Content;
+  /** Each field before the user began to erase it. */
+  private unerased: Content;
+  private isDeleted: boolean;
   private knownVersions: number[];
   private timer: ReturnType<typeof setTimeout> | undefined;
   private queue = Promise.resolve();
   private readonly listeners = new Set<() => void>();
 
   constructor(
-    start: AutosaveStart,
-    private readonly save: (edit: Draft) => Promise<SaveResult>,
+    { record, status, draft }: AutosaveStart,
+    private readonly save: (edit: Edit) => Promise<SaveResult>,
   ) {
-    const { record, isStored, draft } = start;
-    this.savable = record;
+    this.draftKey = draft?.key ?? newRecordId();
+    this.opened = this.withinLimits = this.unerased = record;
+    this.isDeleted = status === 'deleted';
     this.knownVersions = draft?.knownVersions ?? [record.updatedAt];
     this.state = {
       record,
       typed: draft?.record ?? record,
-      status: draft ? 'unsaved' : isStored ? 'saved' : 'new',
+      status: draft ? 'unsaved' : status,
       failure: null,
       forked: false,
       generation: 0,
     };
-    this.takeSavable();
+    this.takeTyped();
   }
 
   getState = (): AutosaveState => this.state;
@@ -65,7 +87,7 @@ export class Autosave {
 
   change(fields: Partial<Content>): void {
     this.update({ typed: { ...this.state.typed, ...fields }, status: 'unsaved' });
-    this.takeSavable();
+    this.takeTyped();
     this.syncDraft();
     this.timer ??= setTimeout(() => void this.flush(), SAVE_DELAY_MS);
   }
@@ -76,36 +98,66 @@ export class Autosave {
     return (this.queue = this.queue.then(() => this.write()));
   };
 
-  /** Gives up what could not be saved. */
-  discard(): void {
-    this.show(this.state.record);
+  /** Stores `content`, whatever the fields hold, and though the record was deleted. */
+  keep({ body, tags }: Content): Promise<void> {
+    this.change({ body, tags });
+    return this.flush();
+  }
+
+  /** Returns to the record as it was when the editor opened. Gives what was saved since, if any. */
+  async discard(): Promise<Content | undefined> {
+    await this.queue;
+    const { record } = this.state;
+    await this.keep(this.opened);
+    // What is stored cannot be changed, so only what is not can be given up.
+    if (this.state.failure) this.show(record, this.isDeleted);
     this.syncDraft();
+    return sameContent(record, this.state.record) ? undefined : record;
   }
 
   /** Takes up a change made in another tab, unless there is text here that it would replace. */
-  follow(stored: UserRecord): void {
+  follow({ record: stored, isDeleted }: StoredRecord): void {
     const { record, status } = this.state;
-    if (status !== 'unsaved' && stored.id === record.id && stored.updatedAt > record.updatedAt) {
-      this.show(stored);
+    if (status === 'unsaved' || stored.id !== record.id) return;
+    if (stored.updatedAt > record.updatedAt) {
+      this.opened = stored;
+      this.show(stored, isDeleted);
+    } else if (stored.updatedAt === record.updatedAt && isDeleted !== this.isDeleted) {
+      this.show(record, isDeleted);
     }
   }
 
-  private show(record: UserRecord): void {
-    this.savable = record;
+  private show(record: UserRecord, isDeleted: boolean): void {
+    this.withinLimits = this.unerased = record;
+    this.isDeleted = isDeleted;
     this.knownVersions = [record.updatedAt];
+    const status = isDeleted ? 'deleted' : 'saved';
     const generation = this.state.generation + 1;
-    this.update({ record, typed: record, status: 'saved', failure: null, generation });
+    this.update({ record, typed: record, status, failure: null, generation });
   }
 
-  private takeSavable(): void {
-    const { body, tags } = this.state.typed;
-    this.savable = {
-      body: bodyProblem(body) ? this.savable.body : body,
-      tags: tagsProblem(tags) ? this.savable.tags : tags,
+  private takeTyped(): void {
+    const { typed } = this.state;
+    const before = this.withinLimits;
+    const body = bodyProblem(typed.body) ? before.body : typed.body;
+    const tags = tagsProblem(typed.tags) ? before.tags : typed.tags;
+    this.withinLimits = { body, tags };
+    this.unerased = {
+      body: !body.trim() || isErasure(before.body, body) ? this.unerased.body : body,
+      tags: isErasure(formatTags(before.tags), formatTags(tags)) ? this.unerased.tags : tags,
     };
   }
 
-  private edit({ body, tags }: Content): Draft {
+  private isBlankNote(content: Content): boolean {
+    return this.state.record.kind === 'note' && isBlank(content);
+  }
+
+  /** A blank note is never stored: it would be a blank row, and a tombstone with no text. */
+  private savable(): Content {
+    return this.isBlankNote(this.withinLimits) ? this.unerased : this.withinLimits;
+  }
+
+  private edit({ body, tags }: Content): Edit {
     const updatedAt = Math.max(Date.now(), this.state.record.updatedAt + 1);
     const record = { ...this.state.record, body, tags, updatedAt };
     return { record, knownVersions: this.knownVersions };
@@ -114,8 +166,9 @@ export class Autosave {
   private async write(): Promise<void> {
     if (this.state.status !== 'unsaved') return;
 
-    if (!sameContent(this.savable, this.state.record)) {
-      const edit = this.edit(this.savable);
+    const savable = this.savable();
+    if (this.isDeleted || !sameContent(savable, this.state.record)) {
+      const edit = this.edit(savable);
       // If the tab closes during this write, the draft must know the version as its own.
       this.knownVersions = [...this.knownVersions, edit.record.updatedAt];
       this.syncDraft();
@@ -127,31 +180,37 @@ export class Autosave {
 
       const { record } = result;
       const forked = record.id !== edit.record.id;
-      if (forked) ignoreFailure(dropDraft(edit.record.id));
+      if (forked) this.opened = BLANK;
+      this.isDeleted = false;
       this.knownVersions = [record.updatedAt];
       this.update({ record, forked: forked || this.state.forked });
       // Tags added in another tab were merged in.
       if (!sameContent(record, edit.record) && sameContent(this.state.typed, edit.record)) {
-        this.show(record);
+        this.show(record, false);
       }
     }
-    const isSaved = sameContent(this.state.typed, this.state.record);
-    this.update({ status: isSaved ? 'saved' : 'unsaved', failure: null });
+    this.update({ status: this.statusAfterWrite(), failure: null });
     this.syncDraft();
   }
 
+  private statusAfterWrite(): AutosaveState['status'] {
+    const { typed, record } = this.state;
+    if (!this.isBlankNote(typed)) return sameContent(typed, record) ? 'saved' : 'unsaved';
+    if (!sameContent(this.unerased, record)) return 'unsaved';
+    return isBlank(record) ? 'new' : 'emptied';
+  }
+
   private syncDraft(): void {
-    const { status, typed, record } = this.state;
-    ignoreFailure(status === 'unsaved' ? keepDraft(this.edit(typed)) : dropDraft(record.id));
+    const { status, typed } = this.state;
+    const content = this.isBlankNote(typed) ? this.unerased : typed;
+    const key = this.draftKey;
+    const isKept = status === 'unsaved' && !this.isBlankNote(content);
+    // The draft is only a second net. It is the database's failure that the user must hear of.
+    (isKept ? keepDraft({ ...this.edit(content), key }) : dropDraft(key)).catch(() => undefined);
   }
 
   private update(changes: Partial<AutosaveState>): void {
     this.state = { ...this.state, ...changes };
     this.listeners.forEach((listener) => listener());
   }
-}
-
-/** The draft is only a second net. It is the database's failure that the user must hear of. */
-function ignoreFailure(attempt: Promise<void>): void {
-  attempt.catch(() => undefined);
 }

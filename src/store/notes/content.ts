@@ -39,3 +39,14 @@ export function tagsProblem(tags: string[]): 'tooManyTags' | 'tagTooLong' | null
 export function sameContent(a: Content, b: Content): boolean {
   return a.body === b.body && formatTags(a.tags) === formatTags(b.tags);
 }
+
+export function isBlank({ body, tags }: Content): boolean {
+  return !body.trim() && !tags.length;
+}
+
+/** Whether `after` is `before` with one stretch taken out, as Backspace or Cut leaves it. */
+export function isErasure(before: string, after: string): boolean {
+  let kept = 0;
+  while (kept < after.length && before[kept] === after[kept]) kept++;
+  return after.length <= before.length && before.endsWith(after.slice(kept));
+}

@@ -2,19 +2,22 @@ import { api, type Services } from '../api';
 import { tellOtherTabs } from '../db/otherTabs';
 import { askToKeepStorage } from '../db/user/persistence';
 import type { Sql } from '../db/sql';
+import type { QuotedDocument } from '../law/quotation';
 import { readArticles } from '../library/articles';
-import { listDrafts, type Draft } from './drafts';
+import type { AutosaveStart } from './autosave';
+import { listDrafts, type Draft, type Edit } from './drafts';
+import { readEditorStart, type EditorAddress } from './opening';
 import { locateRecord, type RecordKind, type UserRecord, type Whereabouts } from './record';
 import {
   addFavourite,
-  deleteIfEmpty,
   listArticleRecords,
   listRecords,
   listTags,
-  readRecord,
+  readStored,
   saveEdit,
   setDeleted,
   type RecordFilter,
+  type StoredRecord,
   type TagCount,
 } from './records';
 
@@ -74,29 +77,35 @@ export const notesApi = api.injectEndpoints({
           locateAll(pack, await listArticleRecords(userData, articleIds)),
       providesTags: ['Records'],
     }),
-    record: build.query<UserRecord | null, string>({
+    editorStart: build.query<
+      AutosaveStart | null,
+      { address: EditorAddress; source: QuotedDocument | undefined }
+    >({
+      query:
+        ({ address, source }) =>
+        (services: Services) =>
+          readEditorStart(services, address, source),
+      // An editor must never start from a stale copy.
+      keepUnusedDataFor: 0,
+    }),
+    record: build.query<StoredRecord | null, string>({
       query:
         (id) =>
         ({ userData }: Services) =>
-          readRecord(userData, id),
+          readStored(userData, id),
       providesTags: ['Records'],
-      // An editor must never start from a stale copy.
       keepUnusedDataFor: 0,
     }),
     drafts: build.query<Draft[], undefined>({
       query: () => listDrafts,
       providesTags: ['Drafts'],
     }),
-    saveEdit: build.mutation<UserRecord, Draft>({
+    saveEdit: build.mutation<UserRecord, Edit>({
       query: ({ record, knownVersions }) => write((sql) => saveEdit(sql, record, knownVersions)),
       invalidatesTags: ['Records'],
     }),
     addFavourite: build.mutation<null, UserRecord>({
       query: (favourite) => write((sql) => addFavourite(sql, favourite)),
-      invalidatesTags: ['Records'],
-    }),
-    deleteIfEmpty: build.mutation<null, string>({
-      query: (id) => write((sql) => deleteIfEmpty(sql, id)),
       invalidatesTags: ['Records'],
     }),
     setDeleted: build.mutation<null, { id: string; deleted: boolean }>({
@@ -110,6 +119,7 @@ export const {
   useRecordsInfiniteQuery,
   useTagsQuery,
   useArticleRecordsQuery,
+  useEditorStartQuery,
   useRecordQuery,
   useDraftsQuery,
 } = notesApi;

@@ -44,6 +44,21 @@ export async function readRecord(sql: Sql, id: string): Promise<UserRecord | und
   return (await selectLive(sql, 'body', 'id = ?', [id]))[0];
 }
 
+export interface StoredRecord {
+  record: UserRecord;
+  isDeleted: boolean;
+}
+
+/** A record as an editor needs it: one that was deleted lately can still be shown and kept. */
+export async function readStored(sql: Sql, id: string): Promise<StoredRecord | undefined> {
+  const columns = { ...COLUMNS, tags: 'json(tags)', deletedAt: 'deleted_at' };
+  type Row = UserRecord & { deletedAt: number | null };
+  const [row] = await selectAsJson<Row>(sql, columns, 'record WHERE id = ?', [id]);
+  if (!row) return undefined;
+  const { deletedAt, ...record } = row;
+  return { record, isDeleted: deletedAt !== null };
+}
+
 export interface RecordFilter {
   kind: RecordKind;
   tag: string | null;
@@ -150,13 +165,6 @@ export async function addFavourite(sql: Sql, favourite: UserRecord): Promise<voi
 export async function setDeleted(sql: Sql, id: string, deleted: boolean): Promise<void> {
   await sql.all('UPDATE record SET deleted_at = ? WHERE id = ?', [deleted ? Date.now() : null, id]);
   await indexTags(sql, id);
-}
-
-/** A note that the user has emptied would be a blank row. */
-export async function deleteIfEmpty(sql: Sql, id: string): Promise<void> {
-  const stored = await readRecord(sql, id);
-  if (stored?.kind === 'note' && !stored.body && !stored.tags.length)
-    await setDeleted(sql, id, true);
 }
 
 export async function purgeTombstones(userData: Database): Promise<void> {
