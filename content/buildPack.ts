@@ -1,13 +1,14 @@
 import { DatabaseSync } from 'node:sqlite';
+import { readNames } from './editorial/names';
 import { writeLinks } from './links/writeLinks';
 import { createTables } from './pack/createTables';
-import { insertDocument } from './pack/insertDocument';
+import { insert, insertDocument } from './pack/insertDocument';
 import type { ParsedDocument } from './pack/types';
 import { readLibrary, type LibraryOptions } from './readLibrary';
 import { writeSearchIndex } from './search/writeSearchIndex';
 import { writeAtomically } from './writeAtomically';
 
-const META = { content_version: '1', law_as_of: '2026-05-16' };
+const META = { content_version: '2', law_as_of: '2026-05-16' };
 
 export interface BuildOptions extends LibraryOptions {
   output: string;
@@ -17,6 +18,9 @@ function writeTexts(db: DatabaseSync, library: ParsedDocument[]): void {
   createTables(db);
   const insertMeta = db.prepare('INSERT INTO meta (key, value) VALUES (?, ?)');
   for (const [key, value] of Object.entries(META)) insertMeta.run(key, value);
+  for (const [id, { zh, en }] of Object.entries(readNames().subjects)) {
+    insert(db, 'subject', { id, label_zh: zh, label_en: en });
+  }
   for (const parsed of library) insertDocument(db, parsed);
 }
 

@@ -38,24 +38,31 @@ const nonEmptyLines = (text) =>
     .map((line) => line.trim())
     .filter(Boolean);
 
+const HEADING = /^(第[^条]{1,4}[编章节]\s|[总分附]\s*则$)/;
+
 function markdownLines(markdown) {
   const body = markdown
     .slice(markdown.indexOf('\n---\n') + 5)
-    .replace(/^## 目\s*录$.*?^---$/ms, '');
+    // One file has its preamble as the last entry of its 目录.
+    .replace(/^## 目\s*录$.*?(^- [^\n]*。\n)?\n---$/ms, '$1')
+    .replace(/<details.*<\/details>/s, '')
+    .replace(/^---$/gm, '');
   return nonEmptyLines(body).map((line) => {
     const text = line.replace(/^(#+|>|-) /, '').replaceAll('**', '');
-    return line.startsWith('#') ? unpadded(text) : text.replace(/^(第[^条]{1,8}条)\s+/, '$1');
+    if (line.startsWith('#') || HEADING.test(text)) return unpadded(text);
+    return text.replace(/^(第[^条]{1,8}条)\s+/, '$1').replace(/^(\d+[.．]) ?(【.+?】)\s+/, '$1$2');
   });
 }
 
 function caseLines(json) {
-  return nonEmptyLines(JSON.parse(json).全文.replace(/关键词[: ]/, '关键词\n'));
+  return nonEmptyLines(JSON.parse(json).全文.replace(/关键词[:：\s]*/, '关键词\n'));
 }
 
 function packLines(documentId) {
   return readingOrder(documentId).flatMap((row) => {
     if (row.label_zh) return unpadded(row.label_zh);
-    if (row.number) return (row.number_label + row.text_zh).split('\n');
+    const heading = row.has_official_heading ? `【${row.heading}】` : '';
+    if (row.number) return (row.number_label + heading + row.text_zh).split('\n');
     return [row.number_label, ...row.text_zh.split('\n')].filter(Boolean);
   });
 }
@@ -65,13 +72,20 @@ describe.each(sources.map((source) => [source.id, source]))('%s', (id, source) =
     const text = textOf(source.zh);
     const original = source.type === 'case' ? caseLines(text) : markdownLines(text);
     const [first, ...rest] = packLines(id);
+    if (source.type === 'minutes') {
+      // Its title stands after the covering notice.
+      expect(original.filter((line) => line !== source.title)).toEqual([first, ...rest]);
+      return;
+    }
 
     // Only the title and the adoption note are centred over several lines in the source.
     const head = original.slice(0, -rest.length).join('');
     expect(original.slice(-rest.length)).toEqual(rest);
     expect(head.slice(-first.length)).toBe(first);
-    const title = source.type === 'case' ? source.title.replace(/[:：]/, '') : source.title;
-    expect([title, title + source.doc_number]).toContain(head.slice(0, -first.length));
+    const bare = (title) => unpadded(source.type === 'case' ? title.replace(/[:：]/, '') : title);
+    expect([bare(source.title), bare(source.title + source.doc_number)]).toContain(
+      bare(head.slice(0, -first.length)),
+    );
     if (!/^（.*）$/.test(first)) expect(original.at(-rest.length - 1)).toBe(first);
   });
 });

@@ -1,6 +1,8 @@
 import { checkDocument } from './checkDocument';
+import { readAdoptionNote } from './chinese/adoptionNote';
 import { bodyLines } from './chinese/bodyLines';
 import { parseCase } from './chinese/parseCase';
+import { parseMinutes } from './chinese/parseMinutes';
 import { parseReply } from './chinese/parseReply';
 import { parseStatute } from './chinese/parseStatute';
 import { ContentError } from './ContentError';
@@ -11,17 +13,20 @@ import { withTranslation } from './english/withTranslation';
 import type { DocumentBody, DocumentRow, ParsedDocument } from './pack/types';
 import type { Source, SourceFile } from './sources/catalogue';
 
-function documentRow(source: Source): DocumentRow {
+function documentRow(source: Source, { articles }: DocumentBody): DocumentRow {
+  const stated = readAdoptionNote(articles[0]?.textZh ?? '');
   return {
     id: source.id,
     type: source.type,
     titleZh: source.title,
     shortTitle: source.short_title,
     issuer: source.issuer,
-    docNumber: source.doc_number,
-    amendedBy: source.amended_by,
+    docNumber: source.doc_number ?? stated.number,
+    amendedBy: source.amended_by ?? stated.amendedBy,
+    edition: stated.edition,
     publishedDate: source.published_date,
     effectiveDate: source.effective_date,
+    repealedDate: source.repealed_date,
     version: 1,
     officialUrl: source.official_url,
     sourceRepo: source.zh.repo,
@@ -30,6 +35,7 @@ function documentRow(source: Source): DocumentRow {
 
 function parseChinese(source: Source, text: string): DocumentBody {
   if (source.type === 'case') return parseCase(source, text);
+  if (source.type === 'minutes') return parseMinutes(source, text);
   const parse = source.articles > 0 ? parseStatute : parseReply;
   return parse(source.id, bodyLines(source, text));
 }
@@ -37,7 +43,8 @@ function parseChinese(source: Source, text: string): DocumentBody {
 /** Turns a catalogue entry and its files into checked rows of official text. */
 export function parseSource(source: Source, textOf: (file: SourceFile) => string): ParsedDocument {
   try {
-    let parsed = { document: documentRow(source), ...parseChinese(source, textOf(source.zh)) };
+    const body = parseChinese(source, textOf(source.zh));
+    let parsed = { document: documentRow(source, body), ...body };
     if (source.en) {
       const translation = parseTranslation(textOf(source.en), readRepairs());
       parsed = withTranslation(parsed, translation, readNotices().omissions);

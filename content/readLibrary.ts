@@ -1,5 +1,6 @@
 import { CODE_ID } from '../src/store/law/ids';
 import { readHeadings, withHeadings } from './editorial/headings';
+import { readNames, withNames } from './editorial/names';
 import { readNotices, withNotices } from './editorial/notices';
 import type { ParsedDocument } from './pack/types';
 import { parseSource } from './parseSource';
@@ -25,5 +26,5 @@ export async function readLibrary(options: LibraryOptions): Promise<ParsedDocume
     const parsed = parseSource(source, textOf);
     return headings && source.id === CODE_ID ? withHeadings(parsed, readHeadings()) : parsed;
   });
-  return withNotices(library, readNotices());
+  return withNotices(withNames(library, readNames()), readNotices());
 }

@@ -14,8 +14,16 @@ const LEVELS: { kind: TocKind; letter: string; prefix: RegExp; gap: string }[] =
   { kind: 'group', letter: 'g', prefix: new RegExp(`^（${ORDINAL}）`), gap: '' },
 ];
 
-/** Many headings are plain text. What tells them from paragraphs and items is that those end so. */
-const SENTENCE_END = /[。；：][”）]?$/;
+/** Headings without a number, which stand outermost, and the ids that they take. */
+const UNNUMBERED = new Map([
+  ['引言', 'introduction'],
+  ['总则', 'general'],
+  ['分则', 'specific'],
+  ['附则', 'supplementary'],
+]);
+
+/** Many headings are plain text. What tells them from paragraphs and items is this punctuation. */
+const SENTENCE_END = /[。；]|：[”）]?$/;
 
 /** Builds a document's tree of divisions from its headings, taken in reading order. */
 export class Outline {
@@ -25,6 +33,11 @@ export class Outline {
 
   constructor(private readonly documentId: string) {}
 
+  /** Closes every division, so that the next heading stands outermost. */
+  close(): void {
+    this.open = [];
+  }
+
   get innermostId(): string | undefined {
     return this.open.at(-1)?.id;
   }
@@ -33,8 +46,9 @@ export class Outline {
   accept(line: string): boolean {
     if (SENTENCE_END.test(line)) return false;
     const text = line.replace(/\s/g, '');
-    if (text === '附则') {
-      this.openDivision(0, 'supplementary', 'group', text);
+    const step = UNNUMBERED.get(text);
+    if (step) {
+      this.openDivision(0, step, 'group', text);
       return true;
     }
 

@@ -2,16 +2,14 @@ import { markdownBlocks } from '../markdownBlocks';
 import type { Source } from '../sources/catalogue';
 import { dropTitle } from './dropTitle';
 
-/** The 目录 is a heading and a list, which run to the next heading. */
-const CONTENTS_HEADING = /^目\s*录$/;
+/** The 目录 is a heading and a list, which run to a rule. */
+const CONTENTS = /^## 目\s*录$.*?^---$/ms;
+/** A preamble may have been swept into that list. No heading ends as a sentence does. */
+const SENTENCE_IN_LIST = /^- .*。$/gm;
 
 function paragraphsWithoutContents(markdown: string): string[] {
-  let inContents = false;
-  return markdownBlocks(markdown).flatMap(({ isHeading, lines }) => {
-    const text = lines.join('');
-    if (isHeading) inContents = CONTENTS_HEADING.test(text);
-    return inContents ? [] : text;
-  });
+  const body = markdown.replace(CONTENTS, (list) => list.match(SENTENCE_IN_LIST)?.join('\n') ?? '');
+  return markdownBlocks(body).map(({ lines }) => lines.join(''));
 }
 
 /** The adoption note is one bracketed sentence, which some files centre over several paragraphs. */

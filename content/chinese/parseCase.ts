@@ -10,7 +10,7 @@ const caseFile = z.object({ 全文: z.string() });
 
 /** A section's name has a line to itself, except that the keywords may follow theirs. */
 const SECTION_START =
-  /^(?:(关键词)(?:[\s:：]+(.*))?|(?:裁判|执行|执行实施)(?:要点|结果|理由)|基本案情|相关法条)$/;
+  /^(?:(关键词)[\s:：]*(.*)|(?:裁判|执行|执行实施)(?:要点|结果|理由)|基本案情|相关法条)$/;
 
 /** Parses a guiding case into its adoption line and a row for each section. */
 export function parseCase(source: Pick<Source, 'id' | 'title'>, json: string): DocumentBody {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { linesAt } from '../../src/store/law/structure';
 import { ContentError } from '../ContentError';
 import type { ParsedDocument } from '../pack/types';
 import { readDataFile } from '../readDataFile';
@@ -6,6 +7,13 @@ import { readDataFile } from '../readDataFile';
 const notice = z.strictObject({ zh: z.string().min(1), en: z.string().min(1) });
 const noticesFile = z.strictObject({
   documents: z.record(z.string(), notice),
+  provisions: z.array(
+    notice.extend({
+      on: z.array(z.string()).nonempty(),
+      paragraph: z.int().positive().optional(),
+      repealed: z.boolean().optional(),
+    }),
+  ),
   omissions: z.record(z.string(), notice.extend({ lines: z.int().nonnegative() })),
   departures: z.record(z.string(), notice),
 });
@@ -35,8 +43,11 @@ export function withNotices(library: ParsedDocument[], notices: Notices): Parsed
     library.map(({ document }) => document.id),
   );
   const onTranslation = { ...notices.omissions, ...notices.departures };
+  const onProvision = Object.fromEntries(
+    notices.provisions.flatMap(({ on, ...wording }) => on.map((id) => [id, wording])),
+  );
   checkTargets(
-    onTranslation,
+    { ...onTranslation, ...onProvision },
     library.flatMap(({ articles }) => articles.map(({ id }) => id)),
   );
 
@@ -50,7 +61,16 @@ export function withNotices(library: ParsedDocument[], notices: Notices): Parsed
     articles: articles.map((article) => {
       const found = onTranslation[article.id];
       if (found) checkQuotations(article, found.zh + found.en);
-      return { ...article, translationNoticeZh: found?.zh, translationNoticeEn: found?.en };
+      const own = onProvision[article.id];
+      if (own?.paragraph && !linesAt(article.textZh, own).length) {
+        throw new ContentError(`notices.yaml: ${article.id} has no paragraph ${own.paragraph}`);
+      }
+      return {
+        ...article,
+        notice: own,
+        translationNoticeZh: found?.zh,
+        translationNoticeEn: found?.en,
+      };
     }),
   }));
 }

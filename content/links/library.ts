@@ -6,6 +6,8 @@ export interface Document {
   type: DocumentType;
   title: string;
   shortTitle: string;
+  shortTitleEn: string | null;
+  edition: string | null;
   docNumber: string | null;
   amendedBy: string | null;
   publishedDate: string | null;
@@ -39,7 +41,8 @@ export function readTextTables(db: DatabaseSync): Library {
   const select = <T>(sql: string, ...values: string[]): T[] =>
     db.prepare(sql).all(...values) as T[];
   const documents = select<Omit<Document, 'rows' | 'divisions'>>(
-    `SELECT id, type, title_zh AS title, short_title AS shortTitle, doc_number AS docNumber,
+    `SELECT id, type, title_zh AS title, short_title AS shortTitle,
+            short_title_en AS shortTitleEn, edition, doc_number AS docNumber,
             amended_by AS amendedBy, published_date AS publishedDate, effective_date AS effectiveDate
      FROM document ORDER BY position`,
   );

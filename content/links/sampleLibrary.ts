@@ -18,6 +18,8 @@ export function sampleDocument(id: string, fields: Partial<Document>): Document 
     type: 'interpretation',
     title: id,
     shortTitle: id,
+    shortTitleEn: null,
+    edition: null,
     docNumber: null,
     amendedBy: null,
     publishedDate: '2025-01-01',
@@ -32,6 +34,7 @@ export const SAMPLE_CODE = sampleDocument('code', {
   type: 'code',
   title: '中华人民共和国民法典',
   shortTitle: '民法典',
+  shortTitleEn: 'Civil Code',
   publishedDate: '2020-05-28',
   effectiveDate: '2021-01-01',
   divisions: [

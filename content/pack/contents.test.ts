@@ -21,23 +21,25 @@ describe('the Library', () => {
     );
     expect(counts(`SELECT type, count(*) ${official} GROUP BY type`)).toEqual({
       code: 1,
-      interpretation: 36,
-      regulation: 8,
-      case: 33,
+      interpretation: 56,
+      regulation: 35,
+      minutes: 1,
+      case: 76,
+      repealed: 9,
     });
-    expect(column(`SELECT id ${official} AND title_en IS NOT NULL`)).toEqual(['cc-2020']);
+    expect(column(`SELECT id ${official} AND has_english`)).toEqual(['cc-2020']);
   });
 
   test('holds every numbered article', () => {
     expect(
       counts(`SELECT type, count(*) FROM article JOIN document ON document.id = document_id
               WHERE number IS NOT NULL GROUP BY type`),
-    ).toEqual({ code: 1260, interpretation: 950, regulation: 392 });
+    ).toEqual({ code: 1260, interpretation: 2020, regulation: 3129, minutes: 130, repealed: 1347 });
   });
 
   test('states its version and the date of its law', () => {
     expect(counts('SELECT key, value FROM meta')).toMatchObject({
-      content_version: '1',
+      content_version: '2',
       law_as_of: '2026-05-16',
     });
   });
@@ -156,7 +158,7 @@ describe('the other texts', () => {
 
   test('no heading has joined the article before it', () => {
     const lines = column('SELECT text_zh FROM article WHERE number IS NOT NULL').join('\n');
-    expect(lines.match(/^.*[^。；：\n]$/gm)).toBeNull();
+    expect(lines.match(/^.*[^。；：;\n]$/gm)).toEqual([expect.stringMatching(/日删除）$/)]);
   });
 
   test('a case has its adoption line, then a row for each section', () => {
@@ -167,7 +169,7 @@ describe('the other texts', () => {
     );
     for (const id of column("SELECT id FROM document WHERE type = 'case'")) {
       const [opening, ...sections] = rowsOf(id);
-      expect(opening.text_zh).toMatch(/^（最高人民法院审判委员会讨论通过.*发布）$/);
+      expect(opening.text_zh).toMatch(/^[（(]最高人民法院审判委员会讨论通过.*发布[）)]$/);
       expect(new Set(sections.map((row) => row.number_label)).size).toBe(6);
     }
   });

@@ -3,7 +3,7 @@ import type { ParsedDocument } from './types';
 
 type Columns = Record<string, string | number | undefined>;
 
-function insert(db: DatabaseSync, table: string, row: Columns): void {
+export function insert(db: DatabaseSync, table: string, row: Columns): void {
   const names = Object.keys(row);
   db.prepare(`INSERT INTO ${table} (${names.join()}) VALUES (${names.map(() => '?').join()})`).run(
     ...Object.values(row).map((value) => value ?? null),
@@ -19,17 +19,26 @@ export function insertDocument(db: DatabaseSync, parsed: ParsedDocument): void {
     title_zh: document.titleZh,
     title_en: document.titleEn,
     short_title: document.shortTitle,
+    short_title_en: document.shortTitleEn,
+    has_english: Number(articles.some(({ textEn }) => textEn)),
+    subject: document.subject,
+    last_number: articles.findLast(({ number }) => number)?.number,
+    edition: document.edition,
     issuer: document.issuer,
     doc_number: document.docNumber,
     amended_by: document.amendedBy,
     published_date: document.publishedDate,
     effective_date: document.effectiveDate,
+    repealed_date: document.repealedDate,
     version: document.version,
     official_url: document.officialUrl,
     source_repo: document.sourceRepo,
     notice_zh: document.noticeZh,
     notice_en: document.noticeEn,
   });
+  for (const name of document.otherNames ?? []) {
+    insert(db, 'document_name', { document_id: document.id, name });
+  }
   for (const node of toc) {
     insert(db, 'toc_node', {
       id: node.id,
@@ -50,6 +59,8 @@ export function insertDocument(db: DatabaseSync, parsed: ParsedDocument): void {
       label_en: article.labelEn,
       heading: article.heading,
       heading_en: article.headingEn,
+      has_official_heading: Number(article.hasOfficialHeading ?? false),
+      notice: JSON.stringify(article.notice),
       aliases: article.aliases?.join('\n'),
       text_zh: article.textZh,
       text_en: article.textEn,

@@ -1,4 +1,4 @@
-import type { DocumentType } from '../../src/store/law/types';
+import type { DocumentType, ProvisionNotice } from '../../src/store/law/types';
 
 // These mirror texts.sql. A field that is left out is stored as null.
 
@@ -8,11 +8,16 @@ export interface DocumentRow {
   titleZh: string;
   titleEn?: string;
   shortTitle: string;
+  shortTitleEn?: string;
+  otherNames?: string[];
+  subject?: string;
+  edition?: string;
   issuer?: string;
   docNumber?: string;
   amendedBy?: string;
   publishedDate?: string;
   effectiveDate?: string;
+  repealedDate?: string;
   version: number;
   officialUrl?: string;
   sourceRepo?: string;
@@ -39,6 +44,8 @@ export interface ArticleRow {
   labelEn?: string;
   heading?: string;
   headingEn?: string;
+  hasOfficialHeading?: boolean;
+  notice?: ProvisionNotice;
   aliases?: string[];
   /** One paragraph or item a line, without the label. */
   textZh: string;

@@ -19,6 +19,7 @@ const source = z.strictObject({
   amended_by: z.string().optional(),
   published_date: z.iso.date(),
   effective_date: z.iso.date().optional(),
+  repealed_date: z.iso.date().optional(),
   articles: z.int().nonnegative().default(0),
   official_url: z.url(),
   zh: sourceFile,

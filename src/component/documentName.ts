@@ -4,11 +4,12 @@ import { STRINGS, worded, type Worded } from '../theme/i18n';
 interface Titled {
   type: DocumentType;
   shortTitle: string;
-  titleEn: string | null;
+  shortTitleEn: string | null;
 }
 
-/** A short name for headers and banners. The Code's English title is too long for one. */
-export function documentName(language: Language, { type, shortTitle, titleEn }: Titled): Worded {
-  if (type === 'code') return { lang: language, text: STRINGS[language].t('types.code') };
-  return worded(language, shortTitle, titleEn);
+/** A short name for headers, banners and lists. A repealed law's says that it is repealed. */
+export function documentName(language: Language, source: Titled): Worded {
+  const { lang, text } = worded(language, source.shortTitle, source.shortTitleEn);
+  if (source.type !== 'repealed') return { lang, text };
+  return { lang, text: STRINGS[lang].t('common.repealedName', { name: text }) };
 }

@@ -19,8 +19,7 @@ const PUNCTUATION = {
 function citationText(lang: Language, { document, article, pinpoint }: Provision): string {
   const provision = formatProvision(lang, article, pinpoint);
   if (lang === 'zh') return document.shortTitle + provision;
-  // Only the Code has an official English name.
-  return `${document.type === 'code' ? 'Civil Code' : document.shortTitle} ${provision}`;
+  return `${document.shortTitleEn ?? document.shortTitle} ${provision}`;
 }
 
 /** One statement a line, each followed by its citations in brackets. */
@@ -47,7 +46,7 @@ function composeText(
 }
 
 /** A knowledge point as the pack holds it: a document, its citations and its links. */
-export function composeKnowledgePoint({ id, title, sections }: KnowledgePoint): {
+export function composeKnowledgePoint({ id, title, subject, sections }: KnowledgePoint): {
   parsed: ParsedDocument;
   citations: CitationRow[];
   links: Link[];
@@ -84,6 +83,8 @@ export function composeKnowledgePoint({ id, title, sections }: KnowledgePoint): 
     titleZh: title.zh,
     titleEn: title.en,
     shortTitle: title.zh,
+    shortTitleEn: title.en,
+    subject,
     version: 1,
   } as const;
   return { parsed: { document, toc: [], articles }, citations, links };

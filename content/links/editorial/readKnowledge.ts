@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { ContentError } from '../../ContentError';
+import { readNames, subjectOfArticle } from '../../editorial/names';
 import { CONTENT_DIRECTORY } from '../../paths';
 import { readDataFile } from '../../readDataFile';
 import type { Library } from '../library';
@@ -18,6 +19,7 @@ export interface Statement {
 export interface KnowledgePoint {
   id: string;
   title: { zh: string; en: string };
+  subject?: string;
   sections: { name: (typeof SECTIONS)[number]; statements: Statement[] }[];
 }
 
@@ -60,11 +62,12 @@ function firstCodeArticle({ id, sections }: KnowledgePoint): number {
 
 /** Every knowledge point, checked against the pack, in the order of the Code. */
 export function readKnowledgePoints(library: Library, directory = 'knowledge'): KnowledgePoint[] {
+  const names = readNames();
   return readdirSync(path.resolve(CONTENT_DIRECTORY, directory))
     .filter((name) => !name.startsWith('.'))
     .sort()
     .map((name) => readPoint(library, path.join(directory, name)))
     .map((point) => ({ point, place: firstCodeArticle(point) }))
     .sort((a, b) => a.place - b.place)
-    .map(({ point }) => point);
+    .map(({ point, place }) => ({ ...point, subject: subjectOfArticle(names, place) }));
 }

@@ -20,8 +20,14 @@ function decisionDate(document: Document): string | undefined {
 
 /** Whether a case was decided before our edition of a law came into force. */
 export function decidedBefore(document: Document, law: Document): boolean {
-  const decided = decisionDate(document);
-  return decided !== undefined && decided < (law.effectiveDate ?? '');
+  const decided = decisionDate(document) ?? document.publishedDate;
+  return decided !== null && decided < (law.effectiveDate ?? '');
+}
+
+/** A case may apply an amended law as it stood at the facts: 签订合同时的《民法通则》. */
+export function appliedAsItThenStood(document: Document, law: Document): boolean {
+  const says = (row: Row): boolean => row.textZh.includes(`时的《${law.title}》`);
+  return law.edition !== null && document.rows.some(says);
 }
 
 /** The Court marks today's equivalent of a repealed provision in one of two set phrases. */

@@ -1,4 +1,4 @@
-import { decidedBefore, isTodaysEquivalent } from './caseFacts';
+import { appliedAsItThenStood, decidedBefore, isTodaysEquivalent } from './caseFacts';
 import type { Context, Reason } from './context';
 import { namesOurEdition } from './edition';
 import type { Document } from '../library';
@@ -15,7 +15,9 @@ const NUMBERED_CLAUSE = /\d条/;
 function isCalled(document: Document, word: string | undefined): boolean {
   if (word === undefined) return true;
   if (document.type === 'interpretation') return ['解释', '规定', '批复'].includes(word);
-  return document.title.endsWith(word) || (word === '法' && document.type === 'code');
+  return (
+    document.title.endsWith(word) || (word === '法' && ['code', 'repealed'].includes(document.type))
+  );
 }
 
 function isQuoted(line: string, index: number): boolean {
@@ -33,11 +35,12 @@ function resolveNamed(
 
   const ours = namesOurEdition(edition, cited) ?? namesOurEdition(named.edition, cited);
   if (ours !== undefined) return ours ? cited : 'another edition';
-  // The Code has had one edition, so a case decided before it can only mean that one.
-  if (cited.type === 'code' || isTodaysEquivalent(line, reference)) return cited;
+  // The Code has had one edition, as had most laws that it repealed: no other can be meant.
+  if (cited.type === 'code' || (cited.type === 'repealed' && !cited.edition)) return cited;
+
   const isOlder =
-    document.type === 'case'
-      ? decidedBefore(document, cited)
+    document.type === 'case' && !isTodaysEquivalent(line, reference)
+      ? decidedBefore(document, cited) || appliedAsItThenStood(document, cited)
       : (document.publishedDate ?? '') < (cited.publishedDate ?? '');
   return isOlder ? 'another edition' : cited;
 }

@@ -1,12 +1,14 @@
+import { toChineseNumeral } from './numerals';
 import { formatProvision } from './provisionLabel';
 import { lineUnits, splitLines } from './structure';
-import type { DocumentType, Language, Pinpoint, Span } from './types';
+import type { DocumentType, Language, Pinpoint, ProvisionNotice, Span } from './types';
 
 export interface QuotedDocument {
   type: DocumentType;
   titleZh: string;
   titleEn: string | null;
   shortTitle: string;
+  edition: string | null;
 }
 
 export interface QuotedArticle {
@@ -14,6 +16,7 @@ export interface QuotedArticle {
   numberLabel: string;
   textZh: string;
   textEn: string | null;
+  notice: ProvisionNotice | null;
   translationNoticeEn: string | null;
 }
 
@@ -30,6 +33,23 @@ function smallestUnit(article: QuotedArticle, lang: Language, span: Span): Pinpo
   });
   if (!first || rest.some((unit) => unit.paragraph !== first.paragraph)) return {};
   return rest.every((unit) => unit.item === first.item) ? first : { paragraph: first.paragraph };
+}
+
+/** What a citation must say beside the title: the edition, and whatever of it is repealed. */
+function standing(
+  source: QuotedDocument,
+  { notice }: QuotedArticle,
+  { paragraph }: Pinpoint = {},
+): string {
+  const isHit =
+    notice?.repealed && (paragraph ?? notice.paragraph) === (notice.paragraph ?? paragraph);
+  const part = notice?.paragraph ? `第${toChineseNumeral(notice.paragraph)}款` : '';
+  const notes = [
+    source.edition,
+    source.type === 'repealed' && '已废止',
+    isHit && `本条${part}已废止`,
+  ].filter(Boolean);
+  return notes.length ? `（${notes.join('，')}）` : '';
 }
 
 /** Cites an article, or the part of it that holds `span`, in the language quoted. */
@@ -52,7 +72,8 @@ export function referenceLine(
   const pinpoint = span && smallestUnit(article, lang, span);
   const provision = number === null ? '' : formatProvision(lang, { number, textZh }, pinpoint);
   if (lang === 'zh') {
-    return `《${source.titleZh.replace(/《/g, '〈').replace(/》/g, '〉')}》${provision}`;
+    const title = source.titleZh.replace(/《/g, '〈').replace(/》/g, '〉');
+    return `《${title}》${standing(source, article, pinpoint)}${provision}`;
   }
   const title = source.titleEn?.replace('’', "'");
   return `${[title, provision].filter(Boolean).join(', ')} (translation for reference only)`;

@@ -11,6 +11,8 @@ export interface Unit extends Pinpoint {
 }
 
 const ITEM_MARKER = new RegExp(`^[（(]([${NUMERAL_CHARACTERS}]+)[）)]`);
+/** The minutes number their items with figures. */
+const FIGURE_MARKER = /^（(\d+)）/;
 const SUB_ITEM_MARKER = /^\d+[.．、]/;
 
 /** The pack keeps one paragraph or item a line. */
@@ -30,7 +32,7 @@ export function splitLines(text: string): Line[] {
 export function lineUnits(textZh: string): Unit[] {
   let unit: Unit = { paragraph: 0 };
   return textZh.split('\n').map((line) => {
-    const item = parseNumeral(ITEM_MARKER.exec(line)?.[1] ?? '');
+    const item = parseNumeral((ITEM_MARKER.exec(line) ?? FIGURE_MARKER.exec(line))?.[1] ?? '');
     if (item !== null) unit = { paragraph: Math.max(unit.paragraph, 1), item };
     else if (!(unit.item && SUB_ITEM_MARKER.test(line))) unit = { paragraph: unit.paragraph + 1 };
     return unit;

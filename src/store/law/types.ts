@@ -3,7 +3,9 @@ export const DOCUMENT_TYPES = [
   'code',
   'interpretation',
   'regulation',
+  'minutes',
   'case',
+  'repealed',
   'knowledge',
 ] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
@@ -22,6 +24,15 @@ export interface Span {
 export interface Passage extends Span {
   articleId: string;
   lang: Language;
+}
+
+/** Our caution about one article, or about one of its paragraphs. */
+export interface ProvisionNotice {
+  zh: string;
+  en: string;
+  paragraph?: number;
+  /** What it stands on is no longer in force. */
+  repealed?: boolean;
 }
 
 /** A paragraph (款) of an article, or one of its items (项). Both count from 1. */

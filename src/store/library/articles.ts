@@ -1,5 +1,6 @@
 import { selectAsJson } from '../db/json';
 import type { Sql } from '../db/sql';
+import type { ProvisionNotice } from '../law/types';
 
 /** An article, or a section of a text that has no articles. */
 export interface Article {
@@ -10,6 +11,9 @@ export interface Article {
   labelEn: string | null;
   heading: string | null;
   headingEn: string | null;
+  /** Whether the Chinese heading is the source's own, and not model-written. */
+  hasOfficialHeading: 0 | 1;
+  notice: ProvisionNotice | null;
   aliases: string | null;
   textZh: string;
   textEn: string | null;
@@ -25,6 +29,8 @@ const ARTICLE_COLUMNS: Record<keyof Article, string> = {
   labelEn: 'label_en',
   heading: 'heading',
   headingEn: 'heading_en',
+  hasOfficialHeading: 'has_official_heading',
+  notice: 'json(notice)',
   aliases: 'aliases',
   textZh: 'text_zh',
   textEn: 'text_en',

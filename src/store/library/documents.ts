@@ -6,13 +6,21 @@ export interface LawDocument {
   id: string;
   type: DocumentType;
   titleZh: string;
+  /** Model-written, as is `shortTitleEn`, unless the document has an official translation. */
   titleEn: string | null;
   shortTitle: string;
+  shortTitleEn: string | null;
+  /** Whether its text has an English version. */
+  hasEnglish: boolean;
+  subject: string;
+  /** Such as 2020年第二次修正. Null in a text that was never amended. */
+  edition: string | null;
   issuer: string | null;
   docNumber: string | null;
   amendedBy: string | null;
   publishedDate: string | null;
   effectiveDate: string | null;
+  repealedDate: string | null;
   officialUrl: string | null;
   sourceRepo: string | null;
   noticeZh: string | null;
@@ -33,17 +41,21 @@ const DOCUMENT_COLUMNS: Record<keyof LawDocument, string> = {
   titleZh: 'title_zh',
   titleEn: 'title_en',
   shortTitle: 'short_title',
+  shortTitleEn: 'short_title_en',
+  hasEnglish: "json(iif(has_english, 'true', 'false'))",
+  subject: 'subject',
+  edition: 'edition',
   issuer: 'issuer',
   docNumber: 'doc_number',
   amendedBy: 'amended_by',
   publishedDate: 'published_date',
   effectiveDate: 'effective_date',
+  repealedDate: 'repealed_date',
   officialUrl: 'official_url',
   sourceRepo: 'source_repo',
   noticeZh: 'notice_zh',
   noticeEn: 'notice_en',
-  lastNumber: `(SELECT number FROM article WHERE document_id = document.id AND number IS NOT NULL
-                ORDER BY position DESC LIMIT 1)`,
+  lastNumber: 'last_number',
 };
 
 export function readDocuments(pack: Sql): Promise<LawDocument[]> {

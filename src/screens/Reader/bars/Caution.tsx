@@ -15,7 +15,7 @@ export function Caution(): ReactElement | null {
   const editorial =
     (source.type === 'code' && t('editorial.headings')) ||
     (source.type === 'knowledge' && t('editorial.knowledge'));
-  const lacksEnglish = reading !== 'zh' && source.titleEn === null;
+  const lacksEnglish = reading !== 'zh' && !source.hasEnglish;
   if (!editorial && !lacksEnglish && !source.noticeZh) return null;
 
   return (

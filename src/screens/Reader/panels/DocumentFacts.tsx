@@ -35,7 +35,7 @@ export function DocumentFacts({ source }: { source: LawDocument }): ReactElement
         </Fragment>
       ),
     ],
-    [t('facts.translation'), source.titleEn && t('facts.translationNote')],
+    [t('facts.translation'), source.hasEnglish && t('facts.translationNote')],
   ];
 
   return (

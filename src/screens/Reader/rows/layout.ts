@@ -11,7 +11,7 @@ const TWO_COLUMNS = 64;
 /** The style that keeps a row to a readable width at the current font size. */
 export function useMeasure(): ViewStyle {
   const { source, language, hasColumns } = useReader();
-  const isParallel = hasColumns && language === 'both' && source.titleEn !== null;
+  const isParallel = hasColumns && language === 'both' && source.hasEnglish;
   return {
     width: '100%',
     alignSelf: 'center',
