@@ -3,7 +3,6 @@ import packUrl from 'pack?url';
 import { App } from '../src/navigation/App';
 import { webHost } from '../src/store/db/web/host.web';
 import type { Host } from '../src/store/db/sql';
-import { ignoreStrayClicks } from './ignoreStrayClicks';
 
 declare const PACK_BYTES: number;
 
@@ -21,8 +20,6 @@ const host: Host = {
 
 // A reload also replaces a worker that failed to load, and a page from an older build.
 const restart = (): void => location.reload();
-
-ignoreStrayClicks();
 
 const root = document.getElementById('root');
 if (root) createRoot(root).render(<App host={host} restart={restart} />);

@@ -32,13 +32,17 @@ body {
   flex-direction: column;
 }
 
-/*
- * A covered screen keeps its layout, or its list would measure every row as empty and lose its
- * place. It is hidden, so that the keyboard cannot reach it.
- */
-div[aria-hidden='true']:has([data-testid='screen']) {
-  display: flex !important;
-  visibility: hidden;
+/* A screen of the stack. A covered one keeps its layout and its scroll, and costs nothing. */
+.screen {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  background: var(--paper);
+  contain: strict;
+}
+.screen[inert] {
+  content-visibility: hidden;
 }
 
 :focus-visible {

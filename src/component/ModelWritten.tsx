@@ -1,13 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStrings } from '../theme/i18n';
 import { SPACE } from '../theme/metrics';
-import { Text } from './Text';
+import { Text, type Props as TextProps } from './Text';
+import { useToast } from './Toast';
 
 /** The mark that follows model-written words. A `ModelLegend` nearby explains it. */
 export function ModelMark(): ReactElement {
   return (
     <Text variant="caption" tone="muted" aria-hidden style={styles.mark}>
       ✦
+    </Text>
+  );
+}
+
+/** Model-written words with their mark, where no legend is in view: a tap on them gives it. */
+export function ModelWords({ children, ...props }: TextProps): ReactElement {
+  const { t } = useStrings();
+  const toast = useToast();
+  const explain = (): void => toast({ message: `✦ ${t('editorial.short')}` });
+  return (
+    // Text that can be pressed is otherwise announced as a link.
+    <Text tone="muted" accessibilityRole="text" suppressHighlighting onPress={explain} {...props}>
+      {children}
+      {'\u00A0'}
+      <ModelMark />
     </Text>
   );
 }

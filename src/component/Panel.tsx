@@ -5,14 +5,17 @@ import { useStrings } from '../theme/i18n';
 import { GUTTER, PANEL_WIDTH, SPACE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
 import { IconButton } from './IconButton';
-import { useFocusWhile, useShortcut } from './keyboard';
+import { useFocusWhile, useDismiss } from './keyboard';
 import { Text } from './Text';
 
 interface Props {
   title: string;
   subtitle?: ReactNode;
-  /** Beside the page, which stays in use; otherwise a bottom sheet over it. */
-  isBeside?: boolean;
+  /**
+   * A sheet over the whole app, unless it is `beside` the page or a sheet `over` the page alone.
+   * Those two are part of their screen, and stay as they are while another screen covers it.
+   */
+  placement?: 'beside' | 'over';
   /** False while another screen covers this one. */
   isActive?: boolean;
   /** A sheet whose content changes keeps one height, so that its controls stay under the thumb. */
@@ -22,13 +25,14 @@ interface Props {
 }
 
 export function Panel(props: Props): ReactElement {
-  const { title, subtitle, isBeside = false, isActive = true, isTall, onClose, children } = props;
+  const { title, subtitle, placement, isActive = true, isTall, onClose, children } = props;
   const { t } = useStrings();
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   // A modal takes focus and answers Escape by itself.
-  const side = useFocusWhile(isBeside && isActive);
-  useShortcut('Escape', isBeside && isActive ? onClose : null);
+  const isOwnFocus = placement !== undefined && isActive;
+  const view = useFocusWhile(isOwnFocus);
+  useDismiss(isOwnFocus ? onClose : null);
 
   const content = (
     <>
@@ -45,10 +49,10 @@ export function Panel(props: Props): ReactElement {
     </>
   );
 
-  if (isBeside) {
+  if (placement === 'beside') {
     return (
       <View
-        ref={side}
+        ref={view}
         role="region"
         aria-label={title}
         testID="panel"
@@ -58,6 +62,20 @@ export function Panel(props: Props): ReactElement {
       </View>
     );
   }
+  const sheet = (
+    <View style={[styles.scrim, { paddingLeft: left, paddingRight: right }]}>
+      <View
+        {...(placement && { ref: view, role: 'dialog', 'aria-label': title })}
+        testID="panel"
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, isTall && styles.tall, { paddingBottom: bottom }]}
+      >
+        {content}
+      </View>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+    </View>
+  );
+  if (placement) return sheet;
   return (
     <Modal
       transparent
@@ -69,15 +87,7 @@ export function Panel(props: Props): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <View style={[styles.scrim, { paddingLeft: left, paddingRight: right }]}>
-        <View
-          testID="panel"
-          style={[styles.sheet, isTall && styles.tall, { paddingBottom: bottom }]}
-        >
-          {content}
-        </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </View>
+      {sheet}
     </Modal>
   );
 }
@@ -90,7 +100,12 @@ const useStyles = themedStyles((colors) => ({
     borderLeftWidth: StyleSheet.hairlineWidth,
   },
   // Reversed, so that the sheet comes first for the keyboard and screen readers.
-  scrim: { flex: 1, flexDirection: 'column-reverse', backgroundColor: colors.scrim },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'column-reverse',
+    backgroundColor: colors.scrim,
+  },
   outside: { flex: 1 },
   sheet: {
     alignSelf: 'center',
@@ -101,7 +116,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: SPACE.lg,
     borderTopRightRadius: SPACE.lg,
   },
-  tall: { height: '78%' },
+  tall: { height: '85%' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,6 +17,35 @@ export function useShortcut(key: '/' | 'Escape', action: (() => void) | null): v
   }, []);
 }
 
+export function useDismiss(close: (() => void) | null): void {
+  useShortcut('Escape', close);
+}
+
+const SCROLL_KEY = /^(Page(Up|Down)|Arrow(Up|Down)|Home|End)$/;
+
+function isInScroller(element: Element | null): boolean {
+  if (!element) return false;
+  return (
+    /auto|scroll/.test(getComputedStyle(element).overflowY) || isInScroller(element.parentElement)
+  );
+}
+
+export function useScrollKeys(view: RefObject<HTMLElement | null>, isActive: boolean): void {
+  useEffect(() => {
+    if (!isActive) return;
+    // The browser then scrolls what has the focus, as it would have.
+    const listener = (event: KeyboardEvent): void => {
+      if (!SCROLL_KEY.test(event.key) || isTyping(event) || isInScroller(document.activeElement))
+        return;
+      view.current
+        ?.querySelector<HTMLElement>(':scope > [tabindex]')
+        ?.focus({ preventScroll: true });
+    };
+    window.addEventListener('keydown', listener, true);
+    return () => window.removeEventListener('keydown', listener, true);
+  }, [isActive, view]);
+}
+
 /** In a list of articles, Tab enters at the one on screen, and Escape steps back out of them all. */
 function steerInList(this: HTMLElement, event: KeyboardEvent): void {
   const onScreen = [...this.querySelectorAll('article')].find(

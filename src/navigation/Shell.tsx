@@ -6,6 +6,7 @@ import { IconButton } from '../component/IconButton';
 import { Notice } from '../component/Notice';
 import { ToastProvider } from '../component/Toast';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { stackChanged } from '../store/reader/readerSlice';
 import { problemDismissed, selectUndismissedProblem } from '../store/settings/storageSlice';
 import { DARK } from '../theme/colors';
 import { useStrings } from '../theme/i18n';
@@ -46,6 +47,7 @@ function StorageBanner(): ReactElement | null {
 /** The running app: its screens, and what shows over all of them. */
 export const Shell = memo(function Shell(): ReactElement {
   const { t } = useStrings();
+  const dispatch = useAppDispatch();
   const colors = useColors();
   const theme = useMemo(
     (): Theme => ({
@@ -69,6 +71,9 @@ export const Shell = memo(function Shell(): ReactElement {
         <NavigationContainer
           theme={theme}
           linking={LINKING}
+          onStateChange={(stack) =>
+            dispatch(stackChanged(stack?.routes.map(({ key }) => key) ?? []))
+          }
           documentTitle={{
             formatter: (options, route) =>
               route?.name === 'Reader'

@@ -2,7 +2,10 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../component/Icon';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { NotesScreen } from '../screens/Notes/NotesScreen';
@@ -10,8 +13,10 @@ import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { useStrings } from '../theme/i18n';
 import { useColors, useIsWide } from '../theme/theme';
+import { BackButton } from './BackButton';
 import { useHeaderOptions } from './header';
-import type { TabParams } from './routes';
+import { useStaysMounted } from './mounted';
+import type { StackParams, TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -24,22 +29,50 @@ function tab(title: string, active: IconName, idle: IconName): BottomTabNavigati
   };
 }
 
-export function Tabs(): ReactElement {
+/** The platform's 49 points leave a label no margin below it. */
+const BAR_HEIGHT = 56;
+
+/** The bar or the scene's padding has taken the bottom inset, and a sidebar the left one. */
+function RemainingInsets({ children }: { children: ReactElement }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const left = useIsWide() ? 0 : insets.left;
+  const remaining = useMemo(() => ({ ...insets, left, bottom: 0 }), [insets, left]);
+  return <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>;
+}
+
+const screenLayout = ({ children }: { children: ReactElement }): ReactElement => (
+  <RemainingInsets>{children}</RemainingInsets>
+);
+const emptyLayout = (): ReactElement => <></>;
+
+export function Tabs({
+  route,
+  navigation,
+}: NativeStackScreenProps<StackParams, 'Tabs'>): ReactElement {
   const { t } = useStrings();
   const colors = useColors();
   const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  const isOverReader = useNavigationState(({ routes }) => routes[0]?.key !== route.key);
   return (
     <Tab.Navigator
+      layout={useStaysMounted(route.key) ? undefined : emptyLayout}
+      screenLayout={screenLayout}
       backBehavior="history"
       screenOptions={{
         ...useHeaderOptions(),
+        headerLeft: isOverReader ? () => <BackButton onPress={navigation.goBack} /> : undefined,
+        sceneStyle: isWide && { paddingBottom: bottom },
         headerTitleAlign: isWide ? 'center' : undefined,
         tabBarPosition: isWide ? 'left' : 'bottom',
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarActiveBackgroundColor: isWide ? colors.tint : undefined,
         tabBarLabelStyle: isWide ? undefined : { fontSize: 11 },
-        tabBarStyle: [{ backgroundColor: colors.surface }, isWide && { minWidth: 200 }],
+        tabBarStyle: [
+          { backgroundColor: colors.surface },
+          isWide ? { minWidth: 200 } : { height: BAR_HEIGHT + bottom },
+        ],
       }}
     >
       <Tab.Screen

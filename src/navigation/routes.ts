@@ -1,6 +1,8 @@
 import {
   findFocusedRoute,
+  getActionFromState,
   getStateFromPath,
+  StackActions,
   type LinkingOptions,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
@@ -43,6 +45,13 @@ const checkedStateFromPath: typeof getStateFromPath = (path, config) => {
 export const LINKING: LinkingOptions<StackParams> = {
   prefixes: [],
   getStateFromPath: checkedStateFromPath,
+  // A link from outside opens over what is being read, and never changes a Reader's own address.
+  getActionFromState: (state, config) => {
+    const route = findFocusedRoute(state);
+    return route?.name === 'Reader'
+      ? (StackActions.push('Reader', route.params) as never)
+      : getActionFromState(state, config);
+  },
   config: {
     // So that a page opened by its address has a way back.
     initialRouteName: 'Tabs',

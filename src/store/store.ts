@@ -9,6 +9,7 @@ import {
 import { api, type Services } from './api';
 import { librarySlice } from './library/librarySlice';
 import { editorSlice } from './notes/editorSlice';
+import { readerSlice } from './reader/readerSlice';
 import { searchSlice } from './search/searchSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { storageSlice } from './settings/storageSlice';
@@ -17,6 +18,7 @@ const reducer = combineSlices(
   api,
   editorSlice,
   librarySlice,
+  readerSlice,
   searchSlice,
   settingsSlice,
   storageSlice,

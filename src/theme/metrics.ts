@@ -8,3 +8,4 @@ export const COLUMN_WIDTH = 760;
 /** From this width: a sidebar, two text columns, and Related as a side panel. */
 export const WIDE_WIDTH = 900;
 export const PANEL_WIDTH = 380;
+export const CONTENTS_WIDTH = 280;

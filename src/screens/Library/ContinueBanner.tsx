@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { articleName } from '../../component/articleName';
@@ -8,24 +9,27 @@ import { Text } from '../../component/Text';
 import { Touchable } from '../../component/Touchable';
 import { useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';
-import { useDocumentTextQuery } from '../../store/library/libraryApi';
+import { useArticlesQuery, useOutlineQuery } from '../../store/library/libraryApi';
 import { selectDocumentsById, selectPosition } from '../../store/library/librarySlice';
+import { articleAt } from '../../store/library/outline';
 import { useStrings, worded } from '../../theme/i18n';
 import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import { placeParams, useOpenReader } from '../shared/routes';
+import { placeParams, useOpenReader, usePrepareReading } from '../shared/routes';
 
 export function ContinueBanner(): ReactElement | null {
   const { t, language } = useStrings();
   const styles = useStyles();
   const openReader = useOpenReader();
+  const prepare = usePrepareReading();
   const position = useAppSelector(selectPosition);
   const documentId = documentIdOf(position?.articleId ?? '');
   const source = useAppSelector(selectDocumentsById).get(documentId);
-  // The whole text, so that it is at hand when the banner is pressed.
-  const { currentData: text } = useDocumentTextQuery(documentId, { skip: !source });
-  const article = text?.articles.find(({ id }) => id === position?.articleId);
-  if (!position || !source || !article) return null;
+  const { currentData: outline } = useOutlineQuery(documentId, { skip: !source });
+  const id = position && outline && articleAt(outline, position.articleId)?.id;
+  const { data: articles = {} } = useArticlesQuery(id ? [id] : skipToken);
+  const [article] = Object.values(articles);
+  if (!position || !source || !id || !article) return null;
 
   const title = documentName(language, source).text;
   const opening = worded(language, article.textZh, article.textEn);
@@ -35,6 +39,7 @@ export function ContinueBanner(): ReactElement | null {
         role="link"
         testID="continue-reading"
         style={styles.banner}
+        onPressIn={() => prepare(id)}
         onPress={() => openReader(placeParams(position))}
       >
         <View style={styles.words}>

@@ -6,7 +6,7 @@ import { Column, Page } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { useAppSelector } from '../../store/hooks';
 import { CODE_ID, documentIdOf } from '../../store/law/ids';
-import { useDocumentTexts } from '../../store/library/libraryApi';
+import { useOutlines } from '../../store/library/libraryApi';
 import { selectCatalogue, selectDocumentsById } from '../../store/library/librarySlice';
 import { formatDate } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
@@ -35,7 +35,7 @@ export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): Re
   const list = useRef<ListHandle>(null);
   const [open, setOpen] = useState<ReadonlySet<string>>(new Set([CODE_ID]));
   const shownSource = useAppSelector(selectDocumentsById).get(documentIdOf(params?.show ?? ''));
-  const texts = useDocumentTexts(
+  const outlines = useOutlines(
     useMemo(
       () =>
         documents
@@ -44,13 +44,15 @@ export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): Re
       [documents, open, shownSource],
     ),
   );
-  const rows = useMemo(() => treeRows(documents, texts, open), [documents, open, texts]);
+  const rows = useMemo(() => treeRows(documents, outlines, open), [documents, open, outlines]);
 
-  const shownText = shownSource && texts[shownSource.id];
+  const shownOutline = shownSource && outlines[shownSource.id];
   const shown = useMemo(
     () =>
-      params?.show && shownSource && shownText ? pathTo(params.show, shownSource, shownText) : null,
-    [params, shownSource, shownText],
+      params?.show && shownSource && shownOutline
+        ? pathTo(params.show, shownSource, shownOutline)
+        : null,
+    [params, shownSource, shownOutline],
   );
   const [unfolded, setUnfolded] = useState<typeof shown>(null);
   if (shown && shown !== unfolded) {

@@ -5,22 +5,22 @@ import { ModelMark } from '../../component/ModelWritten';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/Touchable';
-import type { Article } from '../../store/library/articles';
 import type { LawDocument } from '../../store/library/documents';
+import type { OutlineArticle, Range } from '../../store/library/outline';
 import { useStrings, worded } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import type { Range, TreeRow } from './tree';
+import { usePrepareReading } from '../shared/routes';
+import type { TreeRow } from './tree';
 
 const INDENT = 14;
-const OPENING_WORDS = 80;
 
 function formatRange(range: Range | null): string {
   if (!range) return '';
   return range.first === range.last ? String(range.first) : `${range.first}–${range.last}`;
 }
 
-function ArticleLabel({ article }: { article: Article }): ReactElement {
+function ArticleLabel({ article }: { article: OutlineArticle }): ReactElement {
   const { t, language } = useStrings();
   const styles = useStyles();
   const heading = article.heading && worded(language, article.heading, article.headingEn);
@@ -44,7 +44,7 @@ function ArticleLabel({ article }: { article: Article }): ReactElement {
         </Text>
       ) : (
         <Text lang="zh" lawSize={14} numberOfLines={1} style={styles.grows}>
-          {article.textZh.slice(0, OPENING_WORDS).replace(/\n/g, ' ')}
+          {article.opening}
         </Text>
       )}
     </View>
@@ -89,6 +89,7 @@ export const TreeRowView = memo(function TreeRowView({
 }: Props): ReactElement {
   const { t, language } = useStrings();
   const styles = useStyles();
+  const prepare = usePrepareReading();
 
   let label: ReactNode;
   let aside = '';
@@ -120,6 +121,7 @@ export const TreeRowView = memo(function TreeRowView({
         testID={`tree-${row.id}`}
         role={row.isOpen === undefined ? 'link' : 'button'}
         aria-expanded={row.isOpen}
+        onPressIn={row.isOpen === undefined ? () => prepare(row.id) : undefined}
         onPress={() => onPress(row)}
         style={[
           styles.row,

@@ -1,66 +1,33 @@
 import { DOCUMENT_TYPES, type DocumentType } from '../../store/law/types';
-import type { Article } from '../../store/library/articles';
 import type { LawDocument } from '../../store/library/documents';
-import { divisionPath, type Division, type DocumentText } from '../../store/library/documentText';
-
-export interface Range {
-  first: number;
-  last: number;
-}
+import {
+  divisionPath,
+  outlineRows,
+  type Outline,
+  type OutlineRow,
+} from '../../store/library/outline';
 
 /** A visible row of the tree. `isOpen` is absent on a row that opens the Reader. */
-export type TreeRow = { id: string; depth: number; isOpen?: boolean } & (
-  | { kind: 'shelf'; type: DocumentType; total: number }
-  | { kind: 'document'; source: LawDocument }
-  | { kind: 'division'; division: Division; range: Range | null }
-  | { kind: 'article'; article: Article }
-);
-
-type Texts = Record<string, DocumentText | undefined>;
-
-function documentRows(text: DocumentText, depth: number, open: ReadonlySet<string>): TreeRow[] {
-  const rows: TreeRow[] = [];
-  const branches = new Map<string, TreeRow & { kind: 'division' }>();
-  for (const article of text.articles) {
-    const path = divisionPath(text, article.divisionId);
-    const isVisible = path.every((division, level) => {
-      const { id } = division;
-      let branch = branches.get(id);
-      if (!branch) {
-        branch = {
-          kind: 'division',
-          id,
-          depth: depth + level,
-          isOpen: open.has(id),
-          division,
-          range: null,
-        };
-        branches.set(id, branch);
-        rows.push(branch);
-      }
-      const { number } = article;
-      if (number !== null) branch.range = { first: branch.range?.first ?? number, last: number };
-      return branch.isOpen;
-    });
-    if (isVisible)
-      rows.push({ kind: 'article', id: article.id, depth: depth + path.length, article });
-  }
-  return rows;
-}
+export type TreeRow =
+  | OutlineRow
+  | ({ id: string; depth: number; isOpen?: boolean } & (
+      | { kind: 'shelf'; type: DocumentType; total: number }
+      | { kind: 'document'; source: LawDocument }
+    ));
 
 /** The Code stands alone at the top; every other type of document is on a shelf. */
 export function treeRows(
   documents: LawDocument[],
-  texts: Texts,
+  outlines: Record<string, Outline | undefined>,
   open: ReadonlySet<string>,
 ): TreeRow[] {
   const withContents = (source: LawDocument, depth: number): TreeRow[] => {
     const { id } = source;
     const isOpen = source.lastNumber === null ? undefined : open.has(id);
-    const text = isOpen ? texts[id] : undefined;
+    const outline = isOpen ? outlines[id] : undefined;
     return [
       { kind: 'document', id, depth, isOpen, source },
-      ...(text ? documentRows(text, depth + 1, open) : []),
+      ...(outline ? outlineRows(outline, open, depth + 1) : []),
     ];
   };
   return DOCUMENT_TYPES.flatMap((type) => {
@@ -83,10 +50,12 @@ export function treeRows(
 export function pathTo(
   articleId: string,
   source: LawDocument,
-  text: DocumentText,
+  outline: Outline,
 ): { branches: string[]; rowId: string } {
-  const article = text.articles.find(({ id }) => id === articleId);
-  const divisions = divisionPath(text, article?.divisionId ?? null).map(({ id }) => id);
+  const article = outline.articles.find(({ id }) => id === articleId);
+  const divisions = divisionPath(outline.divisions, article?.divisionId ?? null).map(
+    ({ id }) => id,
+  );
   return {
     branches: [source.type, source.id, ...divisions],
     rowId: source.lastNumber === null ? source.id : articleId,

@@ -1,20 +1,27 @@
-import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
+import { memo, useContext, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useFocusWhile } from '../../component/keyboard';
+import { useAfterPaint } from '../../component/afterPaint';
+import { useFocusWhile, useScrollKeys } from '../../component/keyboard';
 import { List } from '../../component/List';
 import { Text } from '../../component/Text';
-import type { ReadingLanguage } from '../../store/law/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectReadingLanguage } from '../../store/settings/settingsSlice';
 import { useStrings } from '../../theme/i18n';
 import { SPACE } from '../../theme/metrics';
 import { useReadingSize } from '../../theme/theme';
 import { ArticleRow } from './rows/ArticleRow';
 import { DivisionRow } from './rows/DivisionRow';
 import { FrontRow } from './rows/FrontRow';
-import type { PlaceKeeper } from './place/placeKeeper';
-import type { Row } from './rows/rows';
+import { TextWidthContext } from './rows/layout';
+import { RowData } from './rows/rowData';
+import { indexOfRow, rowsOf, type Row } from './rows/rows';
+import { useSelection } from './selection/selection';
+import { useReader } from './visit';
 
 /** The header, the toolbar and the shortest row: what need not be blank under the last article. */
 const NEVER_BLANK = 200;
+/** More than the tallest window shows. */
+const FIRST_ROWS = 16;
 
 function renderRow({ item: row }: { item: Row }): ReactElement {
   if (row.kind === 'front') return <FrontRow />;
@@ -37,49 +44,56 @@ function End(): ReactElement {
   );
 }
 
-interface Props {
-  rows: Row[];
-  keeper: PlaceKeeper;
-  language: ReadingLanguage;
-  hasColumns: boolean;
-  isFocused: boolean;
-}
-
-/** The whole document as one list, which opens at the keeper's place and holds it. */
-export const ReaderList = memo(function ReaderList(props: Props): ReactElement {
-  const { rows, keeper, language, hasColumns, isFocused } = props;
+/** The whole document as one list, which opens at the Reader's place and holds it. */
+export const ReaderList = memo(function ReaderList({ isFocused }: { isFocused: boolean }) {
+  const { text, opening, keeper } = useReader();
   const size = useReadingSize();
-  // Left to itself, the list would put its last row at the bottom of the page.
-  const [initialIndex] = useState(() => ({ index: keeper.rowIndex, viewPosition: 0 }));
-  const [isReady, setReady] = useState(false);
-  const page = useFocusWhile(isFocused && isReady);
+  const language = useAppSelector(selectReadingLanguage);
+  const width = useContext(TextWidthContext);
+  const { height } = useWindowDimensions();
+  const rows = rowsOf(text);
 
-  useLayoutEffect(() => {
-    keeper.page = page.current;
-    if (!isFocused) keeper.stop();
-    else if (isReady) keeper.start();
-  }, [hasColumns, isFocused, isReady, keeper, language, page, size]);
+  // A list that starts at its first row can paint at once. The other rows join it afterwards.
+  const [aim] = useState(opening.aim);
+  const isWhole = useAfterPaint(true) ?? false;
+  const data = useMemo(() => {
+    if (isWhole) return rows;
+    const first = Math.max(0, indexOfRow(rows, aim.rowKey) - (Number(aim.y) > 0 ? 1 : 0));
+    return rows.slice(first, first + FIRST_ROWS);
+  }, [aim, isWhole, rows]);
+
+  const page = useFocusWhile(isFocused && isWhole);
+  useScrollKeys(page, isFocused);
+  const heldKeys = useSelection(isFocused);
+  const held = useMemo(() => ({ keys: heldKeys }), [heldKeys]);
+
+  useLayoutEffect(() => keeper.open(aim, page.current), [aim, keeper, page]);
+  useLayoutEffect(() => keeper.reflow(data), [data, keeper, language, size, width]);
+  useLayoutEffect(() => (isFocused ? keeper.start() : keeper.stop()), [isFocused, keeper]);
 
   return (
-    <View ref={page} testID="reader-page" style={styles.page} onLayout={keeper.onLayout}>
-      <List
-        ref={(list) => {
-          keeper.list = list;
-        }}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        estimatedItemSize={size * (language === 'both' ? 20 : 11)}
-        initialScrollIndex={initialIndex}
-        maintainVisibleContentPosition
-        ListFooterComponent={End}
-        tabIndex={0}
-        onReady={() => setReady(true)}
-        onScroll={keeper.onScroll}
-        onUserScroll={keeper.onUserScroll}
-      />
-    </View>
+    <>
+      <View ref={page} testID="reader-page" style={styles.page}>
+        <List
+          ref={keeper.setList}
+          data={data}
+          renderItem={renderRow}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          estimatedItemSize={size * (language === 'both' ? 24 : 15)}
+          estimatedListSize={{ width, height: height - NEVER_BLANK }}
+          showImmediately
+          drawDistance={isWhole ? undefined : 0}
+          maintainVisibleContentPosition
+          alwaysRender={held}
+          ListFooterComponent={End}
+          tabIndex={0}
+          onScroll={keeper.onScroll}
+          onUserScroll={keeper.onUserScroll}
+        />
+      </View>
+      {isWhole && <RowData />}
+    </>
   );
 });
 

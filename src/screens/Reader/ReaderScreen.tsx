@@ -1,38 +1,56 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ReadFailure } from '../../component/EmptyState';
 import { Page } from '../../component/Page';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useAppStore } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';
 import { useDocumentTextQuery } from '../../store/library/libraryApi';
 import { selectDocumentsById } from '../../store/library/librarySlice';
+import { selectVisit } from '../../store/reader/readerSlice';
+import { useMatchingQuery } from '../../store/search/searchApi';
+import { selectReadingLanguage } from '../../store/settings/settingsSlice';
 import { NotFound } from '../shared/NotFound';
+import type { ScreenProps } from '../shared/routes';
 import { DocumentReader } from './DocumentReader';
-import type { ReaderParams } from '../shared/routes';
-import { findRow, rowsOf } from './rows/rows';
-import type { ReaderNavigation } from './place/usePlace';
+import { openingAt } from './place/opening';
+import { usePlace } from './place/usePlace';
+import { ReaderContext } from './visit';
 
 /** Reads any document: the Code, an interpretation, a regulation, a case or a knowledge point. */
-export function ReaderScreen({
-  route: { params },
-}: {
-  route: { params: ReaderParams };
-}): ReactElement {
-  const navigation = useNavigation<ReaderNavigation>();
-  const documentId = documentIdOf(params.id);
-  const source = useAppSelector(selectDocumentsById).get(documentId);
-  const {
-    currentData: text,
-    isError,
-    refetch,
-  } = useDocumentTextQuery(documentId, { skip: !source });
-  const openElsewhere = useCallback(
-    (next: ReaderParams) => navigation.replaceParams(next),
-    [navigation],
+export function ReaderScreen({ route: { key, params } }: ScreenProps<'Reader'>): ReactElement {
+  const store = useAppStore();
+  // The address follows the reading, so it counts only at first, or when it names another document.
+  const [start, setStart] = useState(
+    () => selectVisit(store.getState(), key).left ?? { opened: params, aim: undefined },
   );
+  const { opened } = start;
+  const documentId = documentIdOf(opened.id);
+  if (documentIdOf(params.id) !== documentId) setStart({ opened: params, aim: undefined });
 
-  if (source && !text) return <Page>{isError && <ReadFailure onRetry={refetch} />}</Page>;
-  const row = text && findRow(rowsOf(text), documentId, params.id);
-  if (!source || !text || !row) return <NotFound articleId={params.id} />;
-  return <DocumentReader key={documentId} {...{ source, text, row, params, openElsewhere }} />;
+  const source = useAppSelector(selectDocumentsById).get(documentId);
+  const read = useDocumentTextQuery(source ? documentId : skipToken);
+  const text = read.currentData;
+  const { q, type = 'all' } = opened;
+  const search = useMatchingQuery(q ? { query: q, filter: type } : skipToken);
+  const matching = search.currentData;
+  const isReady = !q || matching !== undefined || search.isError;
+  const keeper = usePlace(key, opened);
+
+  const reader = useMemo(() => {
+    if (!source || !text || !isReady) return null;
+    const language = selectReadingLanguage(store.getState());
+    const opening = openingAt({ source, text, matching, language }, opened);
+    const aim = start.aim ?? opening?.aim;
+    return opening && aim && { key, source, text, keeper, opening: { ...opening, aim } };
+  }, [isReady, keeper, key, matching, opened, source, start.aim, store, text]);
+
+  if (reader) {
+    return (
+      <ReaderContext value={reader}>
+        <DocumentReader />
+      </ReaderContext>
+    );
+  }
+  if (!source || (text && isReady)) return <NotFound articleId={opened.id} />;
+  return <Page>{read.isError && <ReadFailure onRetry={read.refetch} />}</Page>;
 }

@@ -1,7 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { isSecondClick } from '../../component/secondClick';
+import { useAppDispatch } from '../../store/hooks';
 import type { Place } from '../../store/library/readingPosition';
 import type { ListedRecord } from '../../store/notes/notesApi';
+import { prepareReading } from '../../store/reader/prepareReading';
 
 /** A screen's parameters, as `navigation/params.ts` declares them. None is trusted to exist. */
 export type Params<Screen extends keyof ReactNavigation.ScreenParams> =
@@ -15,30 +18,59 @@ export interface ScreenProps<Screen extends keyof ReactNavigation.ScreenParams> 
 
 export type ReaderParams = Params<'Reader'>;
 
-/** Params that drop everything but the place, for `setParams`, which merges. */
-export function placeParams({ articleId, lang, offset }: Place): ReaderParams {
-  return {
-    id: articleId,
-    lang: offset ? lang : undefined,
-    start: offset || undefined,
-    end: undefined,
-    paragraph: undefined,
-    item: undefined,
-    q: undefined,
-    type: undefined,
-    hit: undefined,
-  };
+export function placeParams({ articleId: id, lang, offset }: Place): ReaderParams {
+  return offset ? { id, lang, start: offset } : { id };
 }
 
 export function recordParams({ articleId, lang, whereabouts }: ListedRecord): ReaderParams {
   return whereabouts.span ? { id: articleId, lang, ...whereabouts.span } : { id: articleId };
 }
 
-/** Always pushes, so that Back returns to the text that was left. */
-export function useOpenReader(): (params: ReaderParams) => void {
+type Push = <Screen extends keyof ReactNavigation.RootParamList>(
+  screen: Screen,
+  params: Params<Screen>,
+) => void;
+
+/** Opens a screen over this one, so that Back returns here. A double press opens one screen. */
+export function usePush(): Push {
   const navigation = useNavigation();
   return useCallback(
-    (params) => navigation.dispatch(StackActions.push('Reader', params)),
+    (screen, params) => {
+      if (!navigation.isFocused() || isSecondClick()) return;
+      navigation.dispatch(StackActions.push(screen, params));
+    },
     [navigation],
+  );
+}
+
+/** For a press that is about to open the Reader at an id. */
+export function usePrepareReading(): (id: string) => void {
+  const dispatch = useAppDispatch();
+  return useCallback((id) => dispatch(prepareReading(id)), [dispatch]);
+}
+
+export function useOpenReader(): (params: ReaderParams) => void {
+  const push = usePush();
+  const prepare = usePrepareReading();
+  return useCallback(
+    (params) => {
+      prepare(params.id);
+      push('Reader', params);
+    },
+    [prepare, push],
+  );
+}
+
+/** Goes to a tab. From any other screen the tabs open over it, so that Back returns there. */
+export function useOpenTab(): (tab: Params<'Tabs'>) => void {
+  const navigation = useNavigation();
+  const push = usePush();
+  return useCallback(
+    (tab) => {
+      const stack = (navigation.getParent() ?? navigation).getState();
+      if (stack?.routes.at(-1)?.name === 'Tabs') navigation.navigate('Tabs', tab);
+      else push('Tabs', tab);
+    },
+    [navigation, push],
   );
 }

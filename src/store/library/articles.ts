@@ -2,8 +2,8 @@ import { selectAsJson } from '../db/json';
 import type { Sql } from '../db/sql';
 import type { ProvisionNotice } from '../law/types';
 
-/** An article, or a section of a text that has no articles. */
-export interface Article {
+/** What an article is called, and where it stands. */
+export interface ArticleNames {
   id: string;
   divisionId: string | null;
   number: number | null;
@@ -13,6 +13,10 @@ export interface Article {
   headingEn: string | null;
   /** Whether the Chinese heading is the source's own, and not model-written. */
   hasOfficialHeading: 0 | 1;
+}
+
+/** An article, or a section of a text that has no articles. */
+export interface Article extends ArticleNames {
   notice: ProvisionNotice | null;
   aliases: string | null;
   textZh: string;
@@ -21,7 +25,7 @@ export interface Article {
   translationNoticeEn: string | null;
 }
 
-const ARTICLE_COLUMNS: Record<keyof Article, string> = {
+export const NAME_COLUMNS: Record<keyof ArticleNames, string> = {
   id: 'id',
   divisionId: 'toc_node_id',
   number: 'number',
@@ -30,6 +34,10 @@ const ARTICLE_COLUMNS: Record<keyof Article, string> = {
   heading: 'heading',
   headingEn: 'heading_en',
   hasOfficialHeading: 'has_official_heading',
+};
+
+const ARTICLE_COLUMNS: Record<keyof Article, string> = {
+  ...NAME_COLUMNS,
   notice: 'json(notice)',
   aliases: 'aliases',
   textZh: 'text_zh',

@@ -4,10 +4,11 @@ import { api, type Services } from '../api';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { readArticles, type Article } from './articles';
 import { readDocumentText, type DocumentText } from './documentText';
+import { readOutline, type Outline } from './outline';
 
 const KEEP_TEXT_SECONDS = 600;
 
-const libraryApi = api.injectEndpoints({
+export const libraryApi = api.injectEndpoints({
   endpoints: (build) => ({
     documentText: build.query<DocumentText, string>({
       query:
@@ -16,6 +17,12 @@ const libraryApi = api.injectEndpoints({
         async ({ pack }: Services) =>
           Object.freeze(await readDocumentText(pack, documentId)),
       keepUnusedDataFor: KEEP_TEXT_SECONDS,
+    }),
+    outline: build.query<Outline, string>({
+      query:
+        (documentId) =>
+        async ({ pack }: Services) =>
+          Object.freeze(await readOutline(pack, documentId)),
     }),
     articles: build.query<Record<string, Article>, string[]>({
       query:
@@ -26,12 +33,12 @@ const libraryApi = api.injectEndpoints({
   }),
 });
 
-export const { useDocumentTextQuery, useArticlesQuery } = libraryApi;
+export const { useDocumentTextQuery, useOutlineQuery, useArticlesQuery } = libraryApi;
 
-/** The texts of several documents, by id. One that is still being read is undefined. */
-export function useDocumentTexts(ids: string[]): Record<string, DocumentText | undefined> {
+/** The outlines of several documents, by id. One that is still being read is undefined. */
+export function useOutlines(ids: string[]): Record<string, Outline | undefined> {
   const dispatch = useAppDispatch();
-  const { initiate, select } = libraryApi.endpoints.documentText;
+  const { initiate, select } = libraryApi.endpoints.outline;
   useEffect(() => {
     const subscriptions = ids.map((id) => dispatch(initiate(id)));
     return () => subscriptions.forEach((subscription) => subscription.unsubscribe());

@@ -1,7 +1,7 @@
 import { selectAsJson } from '../db/json';
 import type { Sql } from '../db/sql';
 import { readArticles, type Article } from '../library/articles';
-import type { Link, LinkGroup } from './links';
+import type { LinkGroup } from './links';
 
 export const LINK_PAGE_SIZE = 12;
 
@@ -16,7 +16,10 @@ export interface LinkPage {
 }
 
 /** A row of a list. */
-export interface ListedLink extends Pick<Link, 'otherId' | 'origin' | 'earlierLaw'> {
+export interface ListedLink {
+  otherId: string;
+  origin: 'text' | 'editorial';
+  earlierLaw: 0 | 1;
   /** Where the reference stands in the other article's Chinese text, if it stands there. */
   start: number | null;
   end: number | null;

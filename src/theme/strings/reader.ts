@@ -1,6 +1,9 @@
 export const en = {
   reader: {
     contents: 'Show in the Library',
+    outline: 'Contents',
+    showOutline: 'Show the contents',
+    hideOutline: 'Hide the contents',
     about: 'About this document',
     noEnglish: 'This text has no English translation. The Chinese is shown.',
     end: 'End of text',
@@ -30,6 +33,9 @@ export const en = {
 export const zh: typeof en = {
   reader: {
     contents: '在目录中显示',
+    outline: '本文目录',
+    showOutline: '展开侧栏',
+    hideOutline: '收起侧栏',
     about: '文件信息',
     noEnglish: '本文件没有英译本，现显示中文。',
     end: '全文完',

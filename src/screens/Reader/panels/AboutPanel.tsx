@@ -5,16 +5,11 @@ import { Text } from '../../../component/Text';
 import { useStrings } from '../../../theme/i18n';
 import { GUTTER, SPACE } from '../../../theme/metrics';
 import { DocumentFacts } from './DocumentFacts';
-import { useReader } from '../ReaderContext';
-
-interface Props {
-  isBeside: boolean;
-  isActive: boolean;
-  onClose: () => void;
-}
+import { useReader } from '../visit';
+import type { PanelFrame } from './OpenPanel';
 
 /** The title page's facts, without leaving the place. */
-export function AboutPanel(props: Props): ReactElement {
+export function AboutPanel(props: PanelFrame): ReactElement {
   const { t } = useStrings();
   const { source } = useReader();
   return (

@@ -5,45 +5,41 @@ import { Highlighted } from '../../../component/Highlighted';
 import { ModelLegend } from '../../../component/ModelWritten';
 import { Text } from '../../../component/Text';
 import { Touchable } from '../../../component/Touchable';
-import { documentIdOf } from '../../../store/law/ids';
 import { sentenceAt } from '../../../store/law/sentences';
 import type { LawDocument } from '../../../store/library/documents';
-import type { Link, LinkGroup } from '../../../store/links/links';
-import type { LinkedTexts } from '../../../store/links/linksApi';
+import type { LinkGroup } from '../../../store/links/links';
+import type { ListedLink } from '../../../store/links/lists';
+import { useAppSelector } from '../../../store/hooks';
+import { selectReadingLanguage } from '../../../store/settings/settingsSlice';
 import { formatDate } from '../../../theme/format';
 import { useStrings, worded } from '../../../theme/i18n';
 import { GUTTER, SPACE } from '../../../theme/metrics';
 import { themedStyles, useReadingSize } from '../../../theme/theme';
-import { useOpenReader } from '../../shared/routes';
-import { useReader } from '../ReaderContext';
+import { useOpenReader, usePrepareReading } from '../../shared/routes';
 
 const PREVIEW_LINES = 8;
 
 interface Props {
-  link: Link;
+  link: ListedLink;
   group: LinkGroup;
   other: LawDocument;
-  texts: LinkedTexts;
 }
 
 /** One linked text, with enough of its words to judge it without opening it. */
-export function LinkRow({ link, group, other, texts }: Props): ReactElement | null {
+export function LinkRow({ link, group, other }: Props): ReactElement {
   const { t, language } = useStrings();
-  const reading = useReader().language;
+  const reading = useAppSelector(selectReadingLanguage);
   const styles = useStyles();
   const size = Math.max(12, useReadingSize() - 3);
   const openReader = useOpenReader();
-  const article = texts.articles[link.otherId];
-  if (!article) return null;
+  const prepare = usePrepareReading();
 
   // A case or knowledge point is listed as a whole, by its key points.
   const isWhole = group === 'cases' || group === 'knowledge';
-  const shown = (isWhole && texts.gists[documentIdOf(link.otherId)]) || article;
-  const { start, end } = link;
-  const citation =
-    link.direction === 'in' && !isWhole && start !== null && end !== null ? { start, end } : null;
+  const { start, end, shown } = link;
+  const citation = !isWhole && start !== null && end !== null ? { start, end } : null;
   const sentence =
-    citation && group === 'referencedBy' ? sentenceAt(article.textZh, citation.start) : undefined;
+    citation && group === 'referencedBy' ? sentenceAt(shown.textZh, citation.start) : undefined;
   const preview = worded(
     citation ? 'zh' : group === 'knowledge' ? language : reading,
     shown.textZh,
@@ -52,7 +48,7 @@ export function LinkRow({ link, group, other, texts }: Props): ReactElement | nu
   const title = isWhole
     ? worded(language, other.titleZh, other.titleEn)
     : worded('zh', other.shortTitle, null);
-  const name = isWhole ? null : articleName(language, article);
+  const name = isWhole ? null : articleName(language, shown);
   const date = other.effectiveDate ?? other.publishedDate;
   const facts = [
     other.type !== 'case' && other.docNumber,
@@ -65,6 +61,7 @@ export function LinkRow({ link, group, other, texts }: Props): ReactElement | nu
       role="link"
       testID={`link-${link.otherId}`}
       style={[styles.row, link.origin === 'editorial' && styles.editorial]}
+      onPressIn={() => prepare(other.id)}
       onPress={() =>
         openReader(
           isWhole

@@ -1,63 +1,64 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { articleName } from '../../../component/articleName';
 import { ChipGroup } from '../../../component/ChipGroup';
 import { EmptyState, ReadFailure } from '../../../component/EmptyState';
-import { ModelMark } from '../../../component/ModelWritten';
+import { ModelWords } from '../../../component/ModelWritten';
 import { Panel } from '../../../component/Panel';
 import { RecordSummary } from '../../../component/RecordSummary';
-import { Text } from '../../../component/Text';
 import { Touchable } from '../../../component/Touchable';
 import { useAppSelector } from '../../../store/hooks';
 import { documentIdOf } from '../../../store/law/ids';
 import type { Article } from '../../../store/library/articles';
 import { selectCatalogue, selectDocumentsById } from '../../../store/library/librarySlice';
-import { groupLinks, LINK_GROUPS, type Link, type LinkGroup } from '../../../store/links/links';
-import { useLinkedTextsQuery } from '../../../store/links/linksApi';
+import { LINK_GROUPS, type LinkGroup } from '../../../store/links/links';
+import { useLinkPageQuery } from '../../../store/links/linksApi';
+import { LINK_PAGE_SIZE } from '../../../store/links/lists';
 import { useArticleRecordsQuery, type ListedRecord } from '../../../store/notes/notesApi';
+import type { RelatedTab } from '../../../store/reader/readerSlice';
 import { formatDate } from '../../../theme/format';
 import { useStrings, worded } from '../../../theme/i18n';
 import { GUTTER, SPACE } from '../../../theme/metrics';
 import { themedStyles } from '../../../theme/theme';
+import { usePush } from '../../shared/routes';
+import { useLinkCounts } from '../rows/rowData';
+import { useReader } from '../visit';
 import { LinkRow } from './LinkRow';
-import { useReader, type RelatedTab } from '../ReaderContext';
+import type { PanelFrame } from './OpenPanel';
+import { PANEL_ROW_HEIGHT, PanelList } from './PanelList';
+import { usePanel } from './usePanel';
 
-function LinkList({
-  article,
-  group,
-  links,
-}: {
-  article: Article;
+interface ListProps {
+  articleId: string;
   group: LinkGroup;
-  links: Link[];
-}): ReactElement {
-  const { t, language } = useStrings();
-  const documents = useAppSelector(selectDocumentsById);
-  const { lawAsOf } = useAppSelector(selectCatalogue);
-  // One query for all five lists, so that a change of tab reads nothing.
-  const ids = useReader().text.links[article.id]?.map((link) => link.otherId) ?? [];
-  const { currentData: texts, isError, refetch } = useLinkedTextsQuery(ids);
+}
 
-  if (!links.length) {
+/** A row reads the page that holds it, so only the pages in view are read. */
+function PagedRow({ index, ...list }: ListProps & { index: number }): ReactElement {
+  const documents = useAppSelector(selectDocumentsById);
+  const page = Math.floor(index / LINK_PAGE_SIZE);
+  const { currentData, isError, refetch } = useLinkPageQuery({ ...list, page });
+  const link = currentData?.[index % LINK_PAGE_SIZE];
+  const other = link && documents.get(documentIdOf(link.otherId));
+  if (link && other) return <LinkRow link={link} group={list.group} other={other} />;
+  if (isError && index % LINK_PAGE_SIZE === 0) return <ReadFailure onRetry={refetch} />;
+  return <View style={{ height: PANEL_ROW_HEIGHT }} />;
+}
+
+function LinkList({ total, ...list }: ListProps & { total: number }): ReactElement {
+  const { t, language } = useStrings();
+  const { lawAsOf } = useAppSelector(selectCatalogue);
+  if (!total) {
     const advice = t('related.noneAdvice', { date: formatDate(language, lawAsOf) });
     return <EmptyState icon="link-outline" title={t('related.none')} advice={advice} />;
   }
-  if (isError) return <ReadFailure onRetry={refetch} />;
-  return (
-    <>
-      {links.map((link) => {
-        const other = documents.get(documentIdOf(link.otherId));
-        return texts && other && <LinkRow key={link.otherId} {...{ link, group, other, texts }} />;
-      })}
-    </>
-  );
+  return <PanelList total={total} renderRow={(index) => <PagedRow index={index} {...list} />} />;
 }
 
 function NoteList({ notes }: { notes: ListedRecord[] }): ReactElement {
   const { t } = useStrings();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const push = usePush();
   if (!notes.length) {
     return (
       <EmptyState
@@ -67,34 +68,29 @@ function NoteList({ notes }: { notes: ListedRecord[] }): ReactElement {
       />
     );
   }
-  return (
-    <>
-      {notes.map((note) => (
-        <Touchable
-          key={note.id}
-          style={styles.note}
-          onPress={() => navigation.navigate('NoteEditor', { id: note.id })}
-        >
-          <RecordSummary record={note} />
-        </Touchable>
-      ))}
-    </>
-  );
+  const renderRow = (index: number): ReactElement | null => {
+    const note = notes[index];
+    if (!note) return null;
+    return (
+      <Touchable style={styles.note} onPress={() => push('NoteEditor', { id: note.id })}>
+        <RecordSummary record={note} />
+      </Touchable>
+    );
+  };
+  return <PanelList total={notes.length} renderRow={renderRow} />;
 }
 
-interface Props {
+interface Props extends PanelFrame {
   article: Article;
   tab: RelatedTab;
-  isBeside: boolean;
-  isActive: boolean;
-  onClose: () => void;
 }
 
 /** What is linked to one article. It stays on that article, however the text is scrolled. */
-export function RelatedPanel({ article, tab, ...panel }: Props): ReactElement {
-  const { source, text, openRelated } = useReader();
+export function RelatedPanel({ article, tab, ...frame }: Props): ReactElement {
+  const { source } = useReader();
+  const panel = usePanel();
   const { t, language } = useStrings();
-  const groups = groupLinks(text.links[article.id] ?? []);
+  const counts = useLinkCounts(article.id);
   const { currentData: records = [] } = useArticleRecordsQuery([article.id]);
   const notes = records.filter((record) => record.kind === 'note');
   const heading =
@@ -103,7 +99,7 @@ export function RelatedPanel({ article, tab, ...panel }: Props): ReactElement {
     worded(language, article.heading, article.headingEn);
 
   const chips = [
-    ...LINK_GROUPS.map((group) => ({ value: group, total: groups[group].length })),
+    ...LINK_GROUPS.map((group) => ({ value: group, total: counts?.[group] ?? 0 })),
     { value: 'notes' as const, total: notes.length },
   ]
     .filter(
@@ -113,14 +109,14 @@ export function RelatedPanel({ article, tab, ...panel }: Props): ReactElement {
 
   return (
     <Panel
-      {...panel}
+      {...frame}
       isTall
       title={`${t('related.title')} · ${articleName(language, article).text || source.shortTitle}`}
       subtitle={
         heading && (
-          <Text variant="caption" tone="muted" lang={heading.lang}>
-            {heading.text} <ModelMark />
-          </Text>
+          <ModelWords variant="caption" lang={heading.lang}>
+            {heading.text}
+          </ModelWords>
         )
       }
     >
@@ -128,21 +124,21 @@ export function RelatedPanel({ article, tab, ...panel }: Props): ReactElement {
         label={t('related.title')}
         chips={chips}
         chosen={tab}
-        onChoose={(next) => openRelated(article, next)}
+        onChoose={(next) => panel.show({ articleId: article.id, tab: next })}
       />
-      <ScrollView key={`${article.id} ${tab}`} tabIndex={0} style={useStyles().list}>
+      <View key={`${article.id} ${tab}`} style={useStyles().list}>
         {tab === 'notes' ? (
           <NoteList notes={notes} />
         ) : (
-          <LinkList article={article} group={tab} links={groups[tab]} />
+          counts && <LinkList articleId={article.id} group={tab} total={counts[tab] ?? 0} />
         )}
-      </ScrollView>
+      </View>
     </Panel>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { marginTop: SPACE.sm },
+  list: { flex: 1, marginTop: SPACE.sm },
   note: {
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.md,

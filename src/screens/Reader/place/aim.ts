@@ -1,25 +1,12 @@
 import type { ViewInstance } from 'react-native';
+import { documentIdOf } from '../../../store/law/ids';
 import { textIn } from '../../../store/law/quotation';
 import { splitLines } from '../../../store/law/structure';
 import type { Language } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';
 import type { Place } from '../../../store/library/readingPosition';
+import type { Aim, LinePoint } from '../../../store/reader/readerSlice';
 import type { Row } from '../rows/rows';
-
-/** A point part of the way through a line (a paragraph or item). It survives any reflow. */
-export interface LinePoint {
-  lang: Language;
-  index: number;
-  fraction: number;
-}
-
-/** A row's top, or a point in its text, and where on screen that should stand. */
-export interface Aim {
-  rowKey: string;
-  point?: LinePoint;
-  /** Distance below the top of the page. `in-view` also shows the row's top, if there is room. */
-  y: number | 'in-view';
-}
 
 /** A point further down the page than this is not in view, and is brought up to `REVEALED_AT`. */
 const IN_VIEW_WITHIN = 0.65;
@@ -32,15 +19,20 @@ export function pointAt(article: Article, lang: Language, offset: number): LineP
   return line && { lang, index, fraction: Math.max(0, offset - line.start) / line.text.length };
 }
 
-export function placeOf(article: Article, point: LinePoint | undefined): Place {
+export function placeOf({ kind, key, article }: Row, point: LinePoint | undefined): Place {
+  if (kind !== 'article') {
+    return { articleId: kind === 'front' ? documentIdOf(article.id) : key, lang: 'zh', offset: 0 };
+  }
   const line = point && splitLines(textIn(point.lang, article))[point.index];
   if (!point || !line) return { articleId: article.id, lang: 'zh', offset: 0 };
   const within = Math.min(Math.round(point.fraction * line.text.length), line.text.length - 1);
   return { articleId: article.id, lang: point.lang, offset: line.start + within };
 }
 
-interface Box {
+export interface Box {
   top: number;
+  left: number;
+  width: number;
   height: number;
 }
 
@@ -64,16 +56,22 @@ export class Landmarks {
     return this.views.get(keyOf(rowKey, line))?.getBoundingClientRect();
   }
 
+  /** Where a point is in the window, and the middle of its column. */
+  locate(rowKey: string, point: LinePoint): { y: number; centre: number } | undefined {
+    // After a change of language, the same paragraph of the other text takes its place.
+    const line =
+      this.box(rowKey, point) ??
+      this.box(rowKey, { ...point, lang: point.lang === 'zh' ? 'en' : 'zh' });
+    return (
+      line && { y: line.top + point.fraction * line.height, centre: line.left + line.width / 2 }
+    );
+  }
+
   /** Where the aim wants its row's top, and where it is, below the page's top. Null if not drawn. */
   rowTop({ rowKey, point, y }: Aim, page: Box): { wanted: number; actual: number } | null {
     const row = this.box(rowKey);
     if (!row) return null;
-    // After a change of language, the same paragraph of the other text takes its place.
-    const line =
-      point &&
-      (this.box(rowKey, point) ??
-        this.box(rowKey, { ...point, lang: point.lang === 'zh' ? 'en' : 'zh' }));
-    const depth = point && line ? line.top + point.fraction * line.height - row.top : 0;
+    const depth = ((point && this.locate(rowKey, point)?.y) ?? row.top) - row.top;
     const actual = row.top - page.top;
     if (y !== 'in-view') return { wanted: y - depth, actual };
     const fits = depth < page.height * IN_VIEW_WITHIN;

@@ -1,147 +1,201 @@
 import type { ViewInstance } from 'react-native';
 import type { ListHandle } from '../../../component/List';
-import { Landmarks, placeOf, type Aim } from './aim';
 import type { Place } from '../../../store/library/readingPosition';
-import type { Row } from '../rows/rows';
+import type { Aim } from '../../../store/reader/readerSlice';
+import { indexOfRow, type Row } from '../rows/rows';
+import { Landmarks, placeOf, type Box } from './aim';
 
 /** The list measures rows over several frames, so an aim counts as met once it has held this long. */
 const CALM_FRAMES = 3;
 const MOST_FRAMES = 40;
 const TOLERANCE = 1;
-const REST_MS = 250;
+const REST_MS = 120;
+const MOVE_MS = 40;
 
 const nextFrame = (): Promise<unknown> => new Promise((resolve) => requestAnimationFrame(resolve));
 
 interface Listeners {
-  /** The row at the top of the page. */
-  onRow: (row: Row) => void;
-  /** The page has stopped at this place. */
+  /** Another row is at the top of the page. */
+  onRow: (rowKey: string) => void;
+  /** The user is scrolling past this place. */
+  onMove: (place: Place) => void;
+  /** The user has come to this place. A change of size, language or width is no such movement. */
   onRest: (place: Place, hasScrolled: boolean) => void;
 }
+
+type Timer = ReturnType<typeof setTimeout> | undefined;
 
 /** Knows which words are at the top of the page, and keeps them there when the layout changes. */
 export class PlaceKeeper {
   readonly landmarks = new Landmarks();
-  list: ListHandle | null = null;
   page: ViewInstance | null = null;
+  aim: Aim | null = null;
+  private list: ListHandle | null = null;
+  private rows: Row[] = [];
   /** The run of `settle` that is moving the list, if any. Its scroll events are not the user's. */
-  private settling: object | null = {};
-  /** Another screen covers the page, or it has not been drawn yet. */
+  private settling: object | null = null;
+  /** Another screen covers the page. */
   private isStopped = true;
   private width = 0;
-  private hasScrolled = false;
-  private restTimer: ReturnType<typeof setTimeout> | undefined;
+  private topKey: string | undefined;
+  /** A movement of the user's that has not been reported. */
+  private moved: 'arrived' | 'scrolled' | null = null;
+  private restTimer: Timer;
+  private moveTimer: Timer;
+  private readonly watchers = new Set<() => void>();
 
-  constructor(
-    private readonly rows: Row[],
-    private aim: Aim,
-    private readonly listeners: Listeners,
-  ) {}
+  constructor(private readonly listeners: Listeners) {}
 
-  get rowIndex(): number {
-    return this.rows.findIndex((row) => row.key === this.aim.rowKey);
+  setList = (list: ListHandle | null): void => {
+    this.list = list;
+  };
+
+  /** A document has been laid on the page, to be shown from this aim. */
+  open(aim: Aim, page: ViewInstance | null): void {
+    this.aim = aim;
+    this.page = page;
+    this.moved = null;
   }
 
-  goTo = (aim: Aim): void => {
-    this.aim = aim;
-    this.restore();
-  };
+  /** The rows, or their sizes, have changed. */
+  reflow(rows: Row[]): void {
+    const lost = indexOfRow(this.rows, this.aim?.rowKey);
+    if (indexOfRow(rows, this.aim?.rowKey) < 0) {
+      // An update has removed the row: its neighbour takes its place.
+      const kept = [...this.rows.slice(lost), ...rows.slice(-1)];
+      const next = kept.find(({ key }) => indexOfRow(rows, key) >= 0);
+      if (next) this.aim = { rowKey: next.key, y: 0 };
+    }
+    this.rows = rows;
+    void this.settle();
+  }
 
   /** Puts the place back on screen, and follows the user from there. */
   start(): void {
     this.isStopped = false;
-    this.restore();
+    this.moved ??= 'arrived';
+    void this.settle();
   }
 
-  onLayout = (): void => {
-    const width = this.page?.getBoundingClientRect().width;
-    if (width !== this.width) this.restore();
-  };
+  /** Stops following, and reports a movement that had not yet come to rest. */
+  stop(): void {
+    this.settling = null;
+    this.rest();
+    this.isStopped = true;
+  }
+
+  /** Moves to a place that the user has asked for. `scrolled` puts it in the address as well. */
+  goTo(aim: Aim, as: 'arrived' | 'scrolled' = 'arrived'): void {
+    clearTimeout(this.restTimer);
+    this.aim = aim;
+    this.moved = as;
+    void this.settle();
+  }
+
+  /** Keeps a row where it stands through the next reflow, if its top is on the page. */
+  hold(rowKey: string): void {
+    this.rest();
+    const page = this.page?.getBoundingClientRect();
+    const y = page && this.landmarks.rowTop({ rowKey, y: 0 }, page)?.actual;
+    if (y !== undefined && y > 0) this.aim = { rowKey, y };
+  }
+
+  /** Calls the watcher whenever the page moves, and returns the way to stop. */
+  watch(watcher: () => void): () => void {
+    this.watchers.add(watcher);
+    return () => void this.watchers.delete(watcher);
+  }
 
   onUserScroll = (): void => {
     this.settling = null;
   };
 
   onScroll = (): void => {
-    if (this.settling) return;
+    this.watchers.forEach((watcher) => watcher());
+    if (this.settling || this.isStopped) return;
     this.follow();
+    this.moveTimer ??= setTimeout(() => {
+      this.moveTimer = undefined;
+      // After a long jump the rows were not yet drawn when the event came.
+      this.follow();
+      const place = this.moved === 'scrolled' && this.place();
+      if (place) this.listeners.onMove(place);
+    }, MOVE_MS);
     clearTimeout(this.restTimer);
     this.restTimer = setTimeout(() => {
-      // After a long jump the rows were not yet drawn when the event came.
-      if (!this.settling) this.follow();
-      this.rest();
+      this.follow();
+      if (!this.settling) this.rest();
     }, REST_MS);
   };
 
-  /** Stops moving the list, and reports a scroll that had not yet come to rest. */
-  stop = (): void => {
-    this.isStopped = true;
-    this.settling = {};
-    clearTimeout(this.restTimer);
-    if (this.hasScrolled) this.rest(false);
-  };
-
-  private restore(): void {
-    if (!this.isStopped) void this.settle();
+  /** The row's distance from where the aim wants it, or null if it is not drawn. */
+  private miss(page: Box): { wanted: number; isMet: boolean } | null {
+    const top = this.aim && this.landmarks.rowTop(this.aim, page);
+    return top && { wanted: top.wanted, isMet: Math.abs(top.wanted - top.actual) <= TOLERANCE };
   }
 
   private follow(): void {
     const page = this.page?.getBoundingClientRect();
-    if (!page) return;
+    if (!page || this.settling || this.isStopped) return;
     // The text has reflowed, and this scroll is the list's own correction.
-    if (page.width !== this.width) return this.restore();
-    const top = this.landmarks.rowTop(this.aim, page);
-    if (top && Math.abs(top.wanted - top.actual) <= TOLERANCE) return;
-    this.hasScrolled = true;
-    this.aimAtTop();
-  }
-
-  private aimAtTop(): void {
-    const page = this.page?.getBoundingClientRect();
-    const range = this.list?.getState();
-    if (!page || !range) return;
-    const drawn = this.rows.slice(range.startBuffered, range.endBuffered + 1);
-    this.aim = this.landmarks.aimAtTop(drawn, page) ?? this.aim;
+    if (page.width !== this.width) return void this.settle();
+    if (this.miss(page)?.isMet) return;
+    this.moved = 'scrolled';
+    this.aim = this.aimAtTop() ?? this.aim;
     this.announceRow();
   }
 
-  private announceRow(): void {
-    const row = this.rows[this.rowIndex];
-    if (row) this.listeners.onRow(row);
+  private aimAtTop(): Aim | null {
+    const page = this.page?.getBoundingClientRect();
+    const range = this.list?.getState();
+    if (!page || !range) return null;
+    return this.landmarks.aimAtTop(
+      this.rows.slice(range.startBuffered, range.endBuffered + 1),
+      page,
+    );
   }
 
-  private rest(hasScrolled = this.hasScrolled): void {
-    this.hasScrolled = false;
-    const row = this.rows[this.rowIndex];
-    if (row) this.listeners.onRest(placeOf(row.article, this.aim.point), hasScrolled);
+  private announceRow(): void {
+    const rowKey = this.aim?.rowKey;
+    if (rowKey === undefined || rowKey === this.topKey) return;
+    this.topKey = rowKey;
+    this.listeners.onRow(rowKey);
+  }
+
+  private place(): Place | undefined {
+    const row = this.rows[indexOfRow(this.rows, this.aim?.rowKey)];
+    return row && placeOf(row, this.aim?.point);
+  }
+
+  private rest(): void {
+    clearTimeout(this.restTimer);
+    const { moved } = this;
+    const place = this.place();
+    this.moved = null;
+    if (moved && place) this.listeners.onRest(place, moved === 'scrolled');
   }
 
   private async settle(): Promise<void> {
     const run = (this.settling = {});
-    this.announceRow();
     for (let frame = 0, calm = 0; frame < MOST_FRAMES && calm < CALM_FRAMES; frame++) {
       const page = this.page?.getBoundingClientRect();
-      if (!page || !this.list) return;
+      if (!page || !this.aim) break;
       this.width = page.width;
 
-      const top = this.landmarks.rowTop(this.aim, page);
-      if (top && Math.abs(top.wanted - top.actual) <= TOLERANCE) {
-        calm++;
-      } else {
-        calm = 0;
-        const viewOffset = top?.wanted ?? 0;
-        await this.list.scrollToIndex({
-          index: this.rowIndex,
-          viewOffset,
-          viewPosition: 0,
-          animated: false,
-        });
+      const miss = this.miss(page);
+      calm = miss?.isMet ? calm + 1 : 0;
+      if (!calm) {
+        const viewOffset = miss?.wanted ?? 0;
+        const key = this.aim.rowKey;
+        await this.list?.scrollToKey({ key, viewOffset, viewPosition: 0, animated: false });
       }
       await nextFrame();
       if (this.settling !== run) return;
+      if (frame > 0) this.announceRow();
     }
     this.settling = null;
-    if (this.aim.y === 'in-view') this.aimAtTop();
+    if (this.aim?.y === 'in-view') this.aim = this.aimAtTop() ?? this.aim;
+    this.announceRow();
     this.rest();
   }
 }

@@ -1,49 +1,33 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppDispatch } from '../../../store/hooks';
-import type { LawDocument } from '../../../store/library/documents';
-import { divisionPath, type DocumentText } from '../../../store/library/documentText';
+import { readerLeft, rowReached } from '../../../store/reader/readerSlice';
+import { setAside } from '../../../store/settings/pendingPreferences';
 import { changePreferences } from '../../../store/settings/preferences';
-import type { Aim } from './aim';
-import { placeParams, type ReaderParams } from '../../shared/routes';
+import type { ReaderParams } from '../../shared/routes';
+import { useAddress } from './address';
 import { PlaceKeeper } from './placeKeeper';
-import { rowsOf } from '../rows/rows';
-import { useReaderHeader } from '../bars/useReaderHeader';
 
-export type ReaderNavigation = NativeStackNavigationProp<{ Reader: ReaderParams }, 'Reader'>;
-
-/** Follows the place being read into the header, the saved position and the address. */
-export function usePlace(source: LawDocument, text: DocumentText, aim: Aim): PlaceKeeper {
+/** Follows the place being read into the store, the saved position and the address. */
+export function usePlace(key: string, opened: ReaderParams): PlaceKeeper {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation<ReaderNavigation>();
-  const rows = rowsOf(text);
-  const top = useRef(rows.find((row) => row.key === aim.rowKey));
-  const divisionOf = (): string | null =>
-    top.current?.kind === 'front' ? null : (top.current?.article.divisionId ?? null);
-  const [divisionId, setDivisionId] = useState(divisionOf);
-
+  const address = useAddress();
   const [keeper] = useState(
     () =>
-      new PlaceKeeper(rows, aim, {
-        onRow(row) {
-          top.current = row;
-          setDivisionId(divisionOf());
-        },
-        onRest(place, hasScrolled) {
-          void dispatch(changePreferences({ position: place }));
-          // So that reloading the page comes back here, and not to where it was opened.
-          if (hasScrolled) navigation.setParams(placeParams(place));
+      new PlaceKeeper({
+        onRow: (rowKey) => dispatch(rowReached({ key, rowKey })),
+        // In case the app is closed before the page comes to rest.
+        onMove: (position) => void setAside({ position }).catch(() => undefined),
+        onRest(position, hasScrolled) {
+          void dispatch(changePreferences({ position }));
+          if (hasScrolled) address.showPlace(position);
         },
       }),
   );
-  useEffect(() => keeper.stop, [keeper]);
 
-  const path = useMemo(() => divisionPath(text, divisionId), [divisionId, text]);
-  useReaderHeader(
-    source,
-    path,
-    useCallback(() => top.current?.article.id ?? source.id, [source]),
-  );
+  const leave = useEffectEvent(() => {
+    keeper.stop();
+    if (keeper.aim) dispatch(readerLeft({ key, opened, aim: keeper.aim }));
+  });
+  useEffect(() => () => leave(), []);
   return keeper;
 }

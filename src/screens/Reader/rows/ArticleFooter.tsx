@@ -1,17 +1,23 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { articleName } from '../../../component/articleName';
 import { IconButton } from '../../../component/IconButton';
-import { Text } from '../../../component/Text';
-import { Touchable } from '../../../component/Touchable';
+import { isSecondClick } from '../../../component/secondClick';
 import { quotation } from '../../../store/law/quotation';
 import type { Language } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';
-import { groupLinks, LINK_GROUPS } from '../../../store/links/links';
 import { articleFavouriteId, type UserRecord } from '../../../store/notes/record';
 import { useStrings } from '../../../theme/i18n';
-import { RADIUS, SPACE } from '../../../theme/metrics';
-import { useReader, type RelatedTab } from '../ReaderContext';
+import { GUTTER, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
+import { useArticleActions } from '../useArticleActions';
+import { useReader } from '../visit';
+import { TextWidthContext, useMeasure } from './layout';
+import { LinkCounts } from './LinkCounts';
+
+/** The buttons at the end of the line. */
+const ACTIONS = 3;
+/** The footer reaches this far into the margins, so that its words and icons line up with the text. */
+const OUTSET = { left: SPACE.sm, right: SPACE.md };
 
 interface Props {
   article: Article;
@@ -21,44 +27,20 @@ interface Props {
 
 /** How much is linked to an article, and what can be done with it. */
 export function ArticleFooter({ article, languages, records }: Props): ReactElement {
-  const { source, text, actions, openRelated } = useReader();
+  const { source } = useReader();
+  const actions = useArticleActions(source);
   const { t, language } = useStrings();
   const name = { article: articleName(language, article).text || source.shortTitle };
   const [lang = 'zh'] = languages;
   const favouriteId = articleFavouriteId(article.id);
   const isFavourite = records.some((record) => record.id === favouriteId);
-
-  const groups = groupLinks(text.links[article.id] ?? []);
-  const totals: [RelatedTab, number][] = LINK_GROUPS.map((group) => [group, groups[group].length]);
-  totals.push(['notes', records.filter((record) => record.kind === 'note').length]);
-  // What the article cites needs no count while each of them is a link in its text.
-  const linked = text.citations[article.id]?.map((citation) => citation.toId) ?? [];
-  const citesMore = groups.cites.some((link) => !linked.includes(link.otherId));
-  const counted = totals.filter(([tab, total]) => (tab === 'cites' ? citesMore : total > 0));
-
-  const opener = (tab: RelatedTab, label: string, total: number): ReactElement => (
-    <Touchable
-      key={tab}
-      testID={`related-${tab}`}
-      aria-label={t('related.open', { ...name, group: label, total })}
-      onPress={() => openRelated(article, tab)}
-      style={styles.count}
-    >
-      <Text variant="caption" tone="muted">
-        {label}{' '}
-        <Text variant="caption" tone={total ? 'accent' : 'muted'} style={total > 0 && styles.total}>
-          {total}
-        </Text>
-      </Text>
-    </Touchable>
-  );
+  const notes = records.filter((record) => record.kind === 'note').length;
+  const width = Math.min(useContext(TextWidthContext), useMeasure().maxWidth);
+  const room = width - 2 * GUTTER + OUTSET.left + OUTSET.right - ACTIONS * TOUCH_TARGET;
 
   return (
     <View style={styles.footer}>
-      {counted.map(([tab, total]) => opener(tab, t(`related.${tab}`), total))}
-      {counted.length === 0 &&
-        article.number !== null &&
-        opener('interpretations', t('related.title'), 0)}
+      <LinkCounts article={article} name={name.article} notes={notes} room={room} />
       <View style={styles.actions}>
         <IconButton
           testID="favourite"
@@ -66,9 +48,11 @@ export function ArticleFooter({ article, languages, records }: Props): ReactElem
           tone={isFavourite ? 'accent' : 'muted'}
           size={18}
           label={t(isFavourite ? 'reader.unfavourite' : 'reader.favourite', name)}
-          onPress={() =>
-            isFavourite ? actions.unfavourite(favouriteId) : actions.favourite(article, lang)
-          }
+          onPress={() => {
+            if (isSecondClick()) return;
+            if (isFavourite) actions.unfavourite(favouriteId);
+            else actions.favourite(article, lang);
+          }}
         />
         <IconButton
           testID="add-note"
@@ -94,8 +78,6 @@ export function ArticleFooter({ article, languages, records }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SPACE.sm, marginRight: -SPACE.md },
-  count: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS },
-  total: { fontWeight: '700' },
+  footer: { flexDirection: 'row', marginLeft: -OUTSET.left, marginRight: -OUTSET.right },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Highlighted } from '../../../component/Highlighted';
-import { ModelMark } from '../../../component/ModelWritten';
+import { ModelWords } from '../../../component/ModelWritten';
 import { Text } from '../../../component/Text';
 import { findHits, type HitPattern } from '../../../store/law/hits';
 import type { Language } from '../../../store/law/types';
@@ -9,8 +9,7 @@ import type { Article } from '../../../store/library/articles';
 import { useStrings, worded } from '../../../theme/i18n';
 import { SPACE } from '../../../theme/metrics';
 import { useReadingSize } from '../../../theme/theme';
-import { useParallel } from './layout';
-import { useReader } from '../ReaderContext';
+import { useHasColumns, useParallel } from './layout';
 
 interface Props {
   article: Article;
@@ -24,7 +23,7 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
   const { t } = useStrings();
   const size = useReadingSize();
   const parallel = useParallel(languages);
-  const { hasColumns } = useReader();
+  const hasColumns = useHasColumns();
   if (!article.numberLabel) return null;
 
   const editorial = { fontSize: Math.max(12, size * 0.78), lineHeight: Math.max(18, size * 1.2) };
@@ -53,24 +52,22 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
               </Text>
             ))}
             {headings?.zh && (
-              <Text tone="muted" style={[styles.heading, editorial]}>
+              <ModelWords style={[styles.heading, editorial]}>
                 {cell.map((lang, index) => (
                   <Text key={lang} tone="muted" lang={lang} style={editorial}>
                     {index > 0 && ' · '}
                     {marked(headings[lang] ?? '')}
                   </Text>
                 ))}
-                {'\u00A0'}
-                <ModelMark />
-              </Text>
+              </ModelWords>
             )}
           </View>
         ))}
       </View>
       {otherNames.length > 0 && (
-        <Text tone="muted" style={editorial}>
-          {t('editorial.alias')} {marked(otherNames.join(' · '))} <ModelMark />
-        </Text>
+        <ModelWords style={editorial}>
+          {t('editorial.alias')} {marked(otherNames.join(' · '))}
+        </ModelWords>
       )}
     </View>
   );

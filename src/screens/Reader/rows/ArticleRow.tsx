@@ -1,17 +1,20 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Highlight } from '../../../component/Highlighted';
+import { useAppSelector } from '../../../store/hooks';
 import type { Language, Passage } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';
-import { useArticleRecordsQuery } from '../../../store/notes/notesApi';
+import { selectReadingLanguage } from '../../../store/settings/settingsSlice';
 import { SPACE } from '../../../theme/metrics';
 import { themedStyles } from '../../../theme/theme';
+import { articleHits, hitAt, shownLanguages, useRowSearch } from '../hits/hits';
+import { selectableRow, useDrawnSelection } from '../selection/selection';
+import { useReader } from '../visit';
 import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeading } from './ArticleHeading';
 import { ArticleText } from './ArticleText';
-import { articleHits, shownLanguages } from '../hits/hits';
 import { useMeasure } from './layout';
-import { useReader } from '../ReaderContext';
+import { useRecords } from './rowData';
 
 interface Props {
   article: Article;
@@ -19,13 +22,14 @@ interface Props {
   batch: string[];
 }
 
-export function ArticleRow({ article, batch }: Props): ReactElement {
-  const { language, landmarks, opening, hits, bySentence } = useReader();
+export const ArticleRow = memo(function ArticleRow({ article, batch }: Props): ReactElement {
+  const { keeper, opening } = useReader();
   const styles = useStyles();
-  const { data } = useArticleRecordsQuery(batch, { selectFromResult: ({ data }) => ({ data }) });
-  const records = data?.filter((record) => record.articleId === article.id) ?? [];
+  const language = useAppSelector(selectReadingLanguage);
+  const records = useRecords(article.id, batch);
+  const selected = useDrawnSelection(article.id);
+  const { pattern, index } = useRowSearch(article.id);
 
-  const pattern = hits?.matchingIds.has(article.id) ? hits.pattern : undefined;
   const found = pattern ? articleHits(article, language, pattern) : [];
   const own = (
     passage: Passage | null | undefined,
@@ -35,24 +39,25 @@ export function ArticleRow({ article, batch }: Props): ReactElement {
   const sought = [
     ...found,
     ...own(opening.passage, 'currentHit'),
-    ...own(hits?.current, 'currentHit'),
+    ...own(index === undefined ? null : found[hitAt(index, found)], 'currentHit'),
   ];
   const highlights = [
     ...records.flatMap(({ lang, whereabouts: { span } }) =>
       span ? [{ ...span, lang, kind: 'excerpt' as const }] : [],
     ),
     ...sought,
-    ...own(bySentence?.selected, 'selection'),
+    ...own(selected, 'selection'),
   ];
   // What the reader came for shows even if it is in the language not chosen.
   const languages = shownLanguages(article, language, sought.at(-1)?.lang);
 
   return (
     <View
-      ref={landmarks.ref(article.id)}
+      ref={keeper.landmarks.ref(article.id)}
       testID={`article-${article.id}`}
       role="article"
       style={[useMeasure(), styles.row]}
+      {...selectableRow(article.id)}
     >
       <ArticleHeading article={article} languages={languages} pattern={pattern} />
       <ArticleText article={article} languages={languages} highlights={highlights} />
@@ -60,7 +65,7 @@ export function ArticleRow({ article, batch }: Props): ReactElement {
       <View style={styles.rule} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   row: { paddingTop: SPACE.lg },

@@ -11,7 +11,7 @@ import { useStrings, worded } from '../../../theme/i18n';
 import { SPACE } from '../../../theme/metrics';
 import { themedStyles, useReadingSize } from '../../../theme/theme';
 import { useParallel } from './layout';
-import { useReader } from '../ReaderContext';
+import { useReader } from '../visit';
 import { TextLine } from './TextLine';
 
 interface Props {

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../component/Text';
-import type { Division } from '../../../store/library/documentText';
+import type { Division } from '../../../store/library/outline';
+import { useAppSelector } from '../../../store/hooks';
+import { selectReadingLanguage } from '../../../store/settings/settingsSlice';
 import { worded } from '../../../theme/i18n';
 import { SPACE } from '../../../theme/metrics';
 import { useReadingSize } from '../../../theme/theme';
 import { shownLanguages } from '../hits/hits';
 import { useMeasure } from './layout';
-import { useReader } from '../ReaderContext';
+import { useReader } from '../visit';
 
 const SCALES: Record<Division['kind'], number> = {
   book: 1.45,
@@ -19,7 +21,8 @@ const SCALES: Record<Division['kind'], number> = {
 
 /** The title of a Book, chapter or other division, in the flow of the text. */
 export function DivisionRow({ division }: { division: Division }): ReactElement {
-  const { language, landmarks } = useReader();
+  const { landmarks } = useReader().keeper;
+  const language = useAppSelector(selectReadingLanguage);
   const size = useReadingSize() * SCALES[division.kind];
   const languages = shownLanguages({ textEn: division.labelEn }, language);
   return (

@@ -1,7 +1,8 @@
-import { StackActions, useLinkProps } from '@react-navigation/native';
+import { useLinkBuilder } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Highlighted, type Highlight } from '../../../component/Highlighted';
+import { inlineLink } from '../../../component/inlineLink';
 import { Text } from '../../../component/Text';
 import { textIn } from '../../../store/law/quotation';
 import { splitSentences } from '../../../store/law/sentences';
@@ -11,8 +12,9 @@ import type { Language, Span } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';
 import type { Citation } from '../../../store/links/links';
 import { themedStyles, useReadingSize } from '../../../theme/theme';
-import { useReader } from '../ReaderContext';
-import { selectableLine } from '../selection/selection';
+import { useOpenReader, usePrepareReading } from '../../shared/routes';
+import { useReader } from '../visit';
+import { selectableLine, useSentenceSelection } from '../selection/selection';
 
 const ITEM_MARKER = /^[（(][^）)]{1,4}[）)] ?/;
 
@@ -25,13 +27,16 @@ interface LinkProps {
 function CitationLink({ citation, onLongPress, children }: LinkProps): ReactElement {
   const { toId: id, paragraph, item } = citation;
   const params = { id, ...(paragraph && { paragraph }), ...(item && { item }) };
-  const link = useLinkProps({
-    screen: 'Reader',
-    params,
-    action: StackActions.push('Reader', params),
-  });
+  const openReader = useOpenReader();
+  const prepare = usePrepareReading();
+  const link = inlineLink(useLinkBuilder().buildHref('Reader', params), () => openReader(params));
   return (
-    <NativeText {...link} onLongPress={onLongPress} style={useStyles().link}>
+    <NativeText
+      {...link}
+      onPointerDown={() => prepare(id)}
+      onLongPress={onLongPress}
+      style={useStyles().link}
+    >
       {children}
     </NativeText>
   );
@@ -57,7 +62,8 @@ export function TextLine({
   highlights,
   style,
 }: Props): ReactElement {
-  const { text: documentText, landmarks, bySentence } = useReader();
+  const { text: documentText, keeper } = useReader();
+  const bySentence = useSentenceSelection(article.id);
   const styles = useStyles();
   const size = useReadingSize();
   const text = textIn(lang, article);
@@ -96,7 +102,7 @@ export function TextLine({
           accessibilityRole="text"
           suppressHighlighting
           onLongPress={select}
-          onPress={bySentence.selected && (() => bySentence.extend(sentence))}
+          onPress={bySentence.extend && (() => bySentence.extend?.(sentence))}
         >
           {linked(piece, select)}
         </NativeText>
@@ -107,7 +113,7 @@ export function TextLine({
   const bodyStart = line.start + ((isItem && ITEM_MARKER.exec(line.text)?.[0].length) || 0);
   return (
     <View
-      ref={landmarks.ref(article.id, { lang, index })}
+      ref={keeper.landmarks.ref(article.id, { lang, index })}
       collapsable={false}
       style={[styles.line, style]}
       {...selectableLine({ articleId: article.id, lang, ...line })}

@@ -1,17 +1,29 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import type { Language } from '../../../store/law/types';
-import { GUTTER, SPACE } from '../../../theme/metrics';
+import { useAppSelector } from '../../../store/hooks';
+import { selectReadingLanguage } from '../../../store/settings/settingsSlice';
+import { GUTTER, SPACE, WIDE_WIDTH } from '../../../theme/metrics';
 import { useReadingSize } from '../../../theme/theme';
-import { useReader } from '../ReaderContext';
+import { useReader } from '../visit';
 
 /** The measure of a line, in Chinese characters. */
 const ONE_COLUMN = 38;
 const TWO_COLUMNS = 64;
 
+/** The width that the panels leave for the text. */
+export const TextWidthContext = createContext(0);
+
+/** There is room for the two languages side by side. */
+export function useHasColumns(): boolean {
+  return useContext(TextWidthContext) >= WIDE_WIDTH;
+}
+
 /** The style that keeps a row to a readable width at the current font size. */
-export function useMeasure(): ViewStyle {
-  const { source, language, hasColumns } = useReader();
-  const isParallel = hasColumns && language === 'both' && source.hasEnglish;
+export function useMeasure(): ViewStyle & { maxWidth: number } {
+  const { hasEnglish } = useReader().source;
+  const language = useAppSelector(selectReadingLanguage);
+  const isParallel = useHasColumns() && language === 'both' && hasEnglish;
   return {
     width: '100%',
     alignSelf: 'center',
@@ -24,7 +36,7 @@ type Parallel = Record<'pair' | Language, ViewStyle>;
 
 /** The styles for a pair of texts: in two columns where both are shown and there is room. */
 export function useParallel(languages: Language[]): Parallel {
-  return useReader().hasColumns && languages.length > 1 ? columns : stacked;
+  return useHasColumns() && languages.length > 1 ? columns : stacked;
 }
 
 const stacked = StyleSheet.create({ pair: { gap: SPACE.xs }, zh: {}, en: {} });

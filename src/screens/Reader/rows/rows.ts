@@ -1,9 +1,6 @@
 import type { Article } from '../../../store/library/articles';
-import {
-  divisionPath,
-  type Division,
-  type DocumentText,
-} from '../../../store/library/documentText';
+import type { DocumentText } from '../../../store/library/documentText';
+import { divisionPath, type Division } from '../../../store/library/outline';
 
 /** Users' records are read for this many articles at once, so that scrolling seldom asks. */
 const BATCH_SIZE = 25;
@@ -23,7 +20,7 @@ function buildRows(text: DocumentText): Row[] {
   let batch: string[] = [];
   text.articles.forEach((article, index) => {
     if (index === 0) rows.push({ kind: 'front', key: FRONT_KEY, article });
-    for (const division of divisionPath(text, article.divisionId)) {
+    for (const division of divisionPath(text.divisions, article.divisionId)) {
       if (started.has(division.id)) continue;
       started.add(division.id);
       rows.push({ kind: 'division', key: division.id, article, division });
@@ -45,9 +42,24 @@ export function rowsOf(text: DocumentText): Row[] {
   return rows;
 }
 
+const indexes = new WeakMap<Row[], Map<string | undefined, number>>();
+
+/** -1 if there is no such row. */
+export function indexOfRow(rows: Row[], key: string | undefined): number {
+  const index = indexes.get(rows) ?? new Map(rows.map((row, at) => [row.key, at]));
+  indexes.set(rows, index);
+  return index.get(key) ?? -1;
+}
+
+/** The article of a row, or the one that follows a title. */
+export function articleOf(text: DocumentText, key: string): Article | undefined {
+  const rows = rowsOf(text);
+  return rows[indexOfRow(rows, key)]?.article;
+}
+
 /** The row that an id opens at. A document, or its unnumbered opening, opens at the title. */
 export function findRow(rows: Row[], documentId: string, id: string): Row | undefined {
   const [front] = rows;
   const isOpening = front?.article.id === id && front.article.number === null;
-  return id === documentId || isOpening ? front : rows.find((row) => row.key === id);
+  return id === documentId || isOpening ? front : rows[indexOfRow(rows, id)];
 }

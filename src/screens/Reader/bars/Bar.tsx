@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLUMN_WIDTH, SPACE } from '../../../theme/metrics';
+
+/** One line of controls under the text. */
+export function Bar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    paddingLeft: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+});

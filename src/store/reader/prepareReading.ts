@@ -1,0 +1,13 @@
+import { documentIdOf } from '../law/ids';
+import { libraryApi } from '../library/libraryApi';
+import { linksApi } from '../links/linksApi';
+import type { AppThunk } from '../store';
+
+/** Starts to read what a Reader needs to open at this id, so that it need not wait. */
+export function prepareReading(id: string): AppThunk<void> {
+  return (dispatch) => {
+    const documentId = documentIdOf(id);
+    dispatch(libraryApi.util.prefetch('documentText', documentId));
+    dispatch(linksApi.util.prefetch('linkCounts', documentId));
+  };
+}
