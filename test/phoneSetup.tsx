@@ -5,13 +5,26 @@ jest.mock(
 
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 
-// The real list lays out no rows without a screen. This one draws a few from where it opens.
-jest.mock('@legendapp/list/react-native', () => ({
-  LegendList: ({ data, renderItem, keyExtractor, initialScrollIndex }) => {
-    const { View } = jest.requireActual('react-native');
-    const first = initialScrollIndex?.index ?? 0;
-    return data
-      .slice(first, first + 4)
-      .map((item, index) => <View key={keyExtractor(item, index)}>{renderItem({ item })}</View>);
-  },
-}));
+// The real list lays out no rows without a screen. This one draws a few from the row that it was
+// first given or last sent to. `placeKeeper.test.ts` has one that measures its rows.
+jest.mock('@legendapp/list/react-native', () => {
+  const { useImperativeHandle, useState } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  return {
+    LegendList: function List({ ref, data, renderItem, keyExtractor }) {
+      const keys = data.map(keyExtractor);
+      const [top, setTop] = useState(keys[0]);
+      const first = Math.max(0, keys.indexOf(top));
+      useImperativeHandle(ref, () => ({
+        scrollToKey: async ({ key }) => setTop(key),
+        getState: () => ({ startBuffered: first, endBuffered: first + 3 }),
+      }));
+      return data
+        .slice(first, first + 4)
+        .map((item, at) => <View key={keys[first + at]}>{renderItem({ item })}</View>);
+    },
+  };
+});
+
+// Jest's views have no layout.
+jest.requireActual('react-native').View.prototype.getBoundingClientRect = () => undefined;

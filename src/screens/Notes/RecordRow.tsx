@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../component/IconButton';
@@ -9,7 +8,7 @@ import type { ListedRecord } from '../../store/notes/notesApi';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import { recordParams, useOpenReader } from '../shared/routes';
+import { recordParams, useOpenReader, usePush } from '../shared/routes';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
@@ -20,11 +19,11 @@ interface Props {
 export const RecordRow = memo(function RecordRow({ record, onDelete }: Props): ReactElement {
   const { t } = useStrings();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const push = usePush();
   const openReader = useOpenReader();
   const { id, reference } = record;
 
-  const edit = (): void => navigation.navigate('NoteEditor', { id });
+  const edit = (): void => push('NoteEditor', { id });
   const remove = (): void => onDelete(id);
   // With its article gone, the editor is where the stored text can be read whole.
   const open =

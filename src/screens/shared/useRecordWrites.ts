@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useToast } from '../../component/Toast';
 import { problemOf } from '../../store/api';
@@ -7,6 +6,7 @@ import { noteBegun } from '../../store/notes/editorSlice';
 import { notesApi } from '../../store/notes/notesApi';
 import type { UserRecord } from '../../store/notes/record';
 import { useStrings } from '../../theme/i18n';
+import { usePush } from './routes';
 
 interface RecordWrites {
   addFavourite: (favourite: UserRecord) => void;
@@ -21,7 +21,7 @@ export function useRecordWrites(): RecordWrites {
   const { t } = useStrings();
   const toast = useToast();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const push = usePush();
 
   return useMemo(() => {
     const { addFavourite, setDeleted } = notesApi.endpoints;
@@ -42,7 +42,7 @@ export function useRecordWrites(): RecordWrites {
       beginNote(note) {
         const { id, articleId: article, lang, start, end } = note;
         dispatch(noteBegun(note));
-        navigation.navigate('NoteEditor', {
+        push('NoteEditor', {
           id,
           article,
           lang,
@@ -67,5 +67,5 @@ export function useRecordWrites(): RecordWrites {
           }),
         ),
     };
-  }, [dispatch, navigation, t, toast]);
+  }, [dispatch, push, t, toast]);
 }

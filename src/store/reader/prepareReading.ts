@@ -7,7 +7,7 @@ import type { AppThunk } from '../store';
 export function prepareReading(id: string): AppThunk<void> {
   return (dispatch) => {
     const documentId = documentIdOf(id);
-    dispatch(libraryApi.util.prefetch('documentText', documentId));
-    dispatch(linksApi.util.prefetch('linkCounts', documentId));
+    void dispatch(libraryApi.util.prefetch('documentText', documentId));
+    void dispatch(linksApi.util.prefetch('linkCounts', documentId));
   };
 }

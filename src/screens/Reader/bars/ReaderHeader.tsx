@@ -21,13 +21,13 @@ import type { RootState } from '../../../store/store';
 import { useStrings, worded, type Worded } from '../../../theme/i18n';
 import { TOUCH_TARGET } from '../../../theme/metrics';
 import { useIsWide } from '../../../theme/theme';
-import { useOpenTab } from '../../shared/routes';
+import { useOpenTab, type ReaderParams } from '../../shared/routes';
 import { useOpenSearch } from '../../shared/useOpenSearch';
 import { findRow, rowsOf, type Row } from '../rows/rows';
 
 // The navigator draws the header outside the screen, so it finds the place in the store.
 
-type ReaderRoute = RouteProp<ReactNavigation.RootParamList, 'Reader'>;
+type ReaderRoute = RouteProp<{ Reader: ReaderParams }>;
 
 /** The room that the back button and the actions leave for the title. */
 const BUTTONS_WIDTH = TOUCH_TARGET * 3.5;

@@ -24,7 +24,7 @@ export function usePanel(): PanelActions {
       close: () => dispatch(panelChosen({ key, panel: undefined })),
       prepare({ articleId, tab: group }) {
         if (group === 'notes') return;
-        dispatch(linksApi.util.prefetch('linkPage', { articleId, group, page: 0 }));
+        void dispatch(linksApi.util.prefetch('linkPage', { articleId, group, page: 0 }));
       },
     }),
     [dispatch, keeper, key],

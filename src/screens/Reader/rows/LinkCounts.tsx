@@ -68,6 +68,7 @@ export function LinkCounts({ article, name, notes, room }: Props): ReactElement[
   const rest = isShort && counts.length > slots ? ranked.slice(slots - 1) : [];
 
   const opener = (id: string, { tab, label, total }: Count, short: string): ReactElement => {
+    const said = t('related.open', { article: name, group: label, total });
     const figure = (
       <Text variant="caption" tone={total ? 'accent' : 'muted'} style={total > 0 && styles.total}>
         {id === 'more' ? `+${total}` : total}
@@ -77,7 +78,8 @@ export function LinkCounts({ article, name, notes, room }: Props): ReactElement[
       <Touchable
         key={id}
         testID={`related-${id}`}
-        aria-label={t('related.open', { article: name, group: label, total })}
+        // What is said must hold what is seen, for those who work the app by voice.
+ aria-label={isShort && !label.endsWith(short) ? `${short} ${total}, ${said}` : said}
         onPress={() => panel.show({ articleId: article.id, tab })}
         onPressIn={() => panel.prepare({ articleId: article.id, tab })}
         style={isShort ? styles.short : styles.count}

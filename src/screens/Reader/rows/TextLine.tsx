@@ -33,7 +33,7 @@ function CitationLink({ citation, onLongPress, children }: LinkProps): ReactElem
   return (
     <NativeText
       {...link}
-      onPointerDown={() => prepare(id)}
+      onPointerEnter={() => prepare(id)}
       onLongPress={onLongPress}
       style={useStyles().link}
     >
