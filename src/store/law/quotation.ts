@@ -1,4 +1,4 @@
-import { toChineseNumeral } from './numerals';
+import { NUMERAL_CHARACTERS, toChineseNumeral } from './numerals';
 import { formatProvision } from './provisionLabel';
 import { lineUnits, splitLines } from './structure';
 import type { DocumentType, Language, Pinpoint, ProvisionNotice, Span } from './types';
@@ -52,6 +52,14 @@ function standing(
   return notes.length ? `（${notes.join('，')}）` : '';
 }
 
+const POINT = new RegExp(`^([${NUMERAL_CHARACTERS}]+)、`);
+
+/** A reply (批复) has points in place of articles, and its 二、 is cited as 第二条. */
+function pointOf(textZh: string): string {
+  const numeral = POINT.exec(textZh)?.[1];
+  return numeral ? `第${numeral}条` : '';
+}
+
 /** Cites an article, or the part of it that holds `span`, in the language quoted. */
 export function referenceLine(
   source: QuotedDocument,
@@ -70,7 +78,8 @@ export function referenceLine(
 
   const { number, textZh } = article;
   const pinpoint = span && smallestUnit(article, lang, span);
-  const provision = number === null ? '' : formatProvision(lang, { number, textZh }, pinpoint);
+  const provision =
+    number === null ? pointOf(textZh) : formatProvision(lang, { number, textZh }, pinpoint);
   if (lang === 'zh') {
     const title = source.titleZh.replace(/《/g, '〈').replace(/》/g, '〉');
     return `《${title}》${standing(source, article, pinpoint)}${provision}`;

@@ -17,8 +17,7 @@ export const Caution = memo(function Caution({ isWide }: { isWide: boolean }): R
   const { t, language } = useStrings();
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
-  const lacksEnglish =
-    useAppSelector(selectReadingLanguage) !== 'zh' && !source.hasEnglish;
+  const lacksEnglish = useAppSelector(selectReadingLanguage) !== 'zh' && !source.hasEnglish;
   // On a phone, a tap on a heading gives its legend.
   const editorial =
     (source.type === 'code' && isWide && t('editorial.headings')) ||

@@ -42,7 +42,7 @@ function ArticleLabel({ article }: { article: OutlineArticle }): ReactElement {
       )}
       <Text variant="small" tone="muted" lang={words.lang} numberOfLines={2} style={styles.words}>
         {words.text}
-        {hasHeading && (
+        {hasHeading && !(article.hasOfficialHeading && words.lang === 'zh') && (
           <>
             {'\u00A0'}
             <ModelMark />

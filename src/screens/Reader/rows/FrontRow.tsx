@@ -32,16 +32,18 @@ export function FrontRow(): ReactElement {
       style={[useMeasure(), styles.front]}
     >
       <View accessible role="heading" aria-level={2}>
-        {shownLanguages({ textEn: source.hasEnglish ? source.titleEn : null }, language).map((lang, index) => (
-          <Text
-            key={lang}
-            lang={lang}
-            lawSize={size * (index ? 1 : 1.25)}
-            style={[styles.title, !index && styles.first]}
-          >
-            {marked(worded(lang, source.titleZh, source.titleEn).text)}
-          </Text>
-        ))}
+        {shownLanguages({ textEn: source.hasEnglish ? source.titleEn : null }, language).map(
+          (lang, index) => (
+            <Text
+              key={lang}
+              lang={lang}
+              lawSize={size * (index ? 1 : 1.25)}
+              style={[styles.title, !index && styles.first]}
+            >
+              {marked(worded(lang, source.titleZh, source.titleEn).text)}
+            </Text>
+          ),
+        )}
       </View>
       <View style={styles.ornament} />
       {source.type !== 'knowledge' && <DocumentFacts source={source} />}

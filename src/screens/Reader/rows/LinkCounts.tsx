@@ -79,7 +79,7 @@ export function LinkCounts({ article, name, notes, room }: Props): ReactElement[
         key={id}
         testID={`related-${id}`}
         // What is said must hold what is seen, for those who work the app by voice.
- aria-label={isShort && !label.endsWith(short) ? `${short} ${total}, ${said}` : said}
+        aria-label={isShort && !label.endsWith(short) ? `${short} ${total}, ${said}` : said}
         onPress={() => panel.show({ articleId: article.id, tab })}
         onPressIn={() => panel.prepare({ articleId: article.id, tab })}
         style={isShort ? styles.short : styles.count}
