@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { ContentError } from './ContentError';
 import { CONTENT_DIRECTORY } from './paths';
 
+export const oneLine = z.string().regex(/^\S(.*\S)?$/, 'must be one line, without padding');
+
 /** Reads a YAML or JSON file, named relative to `content/`, and checks its shape. */
 export function readDataFile<T>(file: string, schema: z.ZodType<T>): T {
   const yaml = parseDocument(readFileSync(path.resolve(CONTENT_DIRECTORY, file), 'utf8'));

@@ -1,4 +1,5 @@
 import { CODE_ID } from '../src/store/law/ids';
+import { readAuthority, withAuthority } from './editorial/authority';
 import { readHeadings, withHeadings } from './editorial/headings';
 import { readNames, withNames } from './editorial/names';
 import { readNotices, withNotices } from './editorial/notices';
@@ -26,5 +27,7 @@ export async function readLibrary(options: LibraryOptions): Promise<ParsedDocume
     const parsed = parseSource(source, textOf);
     return headings && source.id === CODE_ID ? withHeadings(parsed, readHeadings()) : parsed;
   });
-  return withNotices(withNames(library, readNames()), readNotices());
+  const named = withNames(library, readNames());
+  const read = headings ? withAuthority(named, readAuthority(sources)) : named;
+  return withNotices(read, readNotices());
 }

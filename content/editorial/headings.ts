@@ -4,9 +4,8 @@ import { z } from 'zod';
 import { ContentError } from '../ContentError';
 import type { ParsedDocument } from '../pack/types';
 import { CONTENT_DIRECTORY } from '../paths';
-import { readDataFile } from '../readDataFile';
+import { oneLine, readDataFile } from '../readDataFile';
 
-const oneLine = z.string().regex(/^\S(.*\S)?$/, 'must be one line, without padding');
 const heading = z.strictObject({
   zh: oneLine,
   en: oneLine,

@@ -1,5 +1,6 @@
 import type { DatabaseSync } from 'node:sqlite';
 import type { Passage, Pinpoint, Span } from '../../src/store/law/types';
+import type { Successor } from './editorial/successors';
 
 export interface CitationRow extends Passage {
   toId: string;
@@ -9,10 +10,13 @@ export interface CitationRow extends Passage {
 export interface Link {
   fromId: string;
   toId: string;
-  kind: 'interprets' | 'applies' | 'explains' | 'cites';
+  kind: 'interprets' | 'applies' | 'explains' | 'supplements' | 'cites';
   origin: 'text' | 'editorial';
   earlierLaw: boolean;
   span?: Span;
+  /** Its place among the articles that the text bears on, the most direct being 0. */
+  directness?: number;
+  transitional?: boolean;
 }
 
 export function insertCitations(db: DatabaseSync, citations: CitationRow[]): void {
@@ -33,16 +37,44 @@ export function insertCitations(db: DatabaseSync, citations: CitationRow[]): voi
   }
 }
 
-/** Keeps the first link of each pair of texts, and returns how many it kept. */
-export function insertLinks(db: DatabaseSync, links: Link[]): number {
+/** Keeps the first link of each pair of texts; a later one can only rank it. */
+export function insertLinks(db: DatabaseSync, links: Link[]): void {
   const insert = db.prepare(
-    `INSERT INTO link (from_id, to_id, kind, origin, earlier_law, span_start, span_end)
-     VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (from_id, to_id) DO NOTHING`,
+    `INSERT INTO link (from_id, to_id, kind, origin, earlier_law, span_start, span_end, directness, transitional)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET directness = ifnull(directness, excluded.directness),
+                               transitional = excluded.transitional`,
   );
-  let kept = 0;
-  for (const { fromId, toId, kind, origin, earlierLaw, span } of links) {
+  for (const {
+    fromId,
+    toId,
+    kind,
+    origin,
+    earlierLaw,
+    span,
+    directness = null,
+    transitional = false,
+  } of links) {
     const [start, end] = span ? [span.start, span.end] : [null, null];
-    kept += Number(insert.run(fromId, toId, kind, origin, Number(earlierLaw), start, end).changes);
+    insert.run(
+      fromId,
+      toId,
+      kind,
+      origin,
+      Number(earlierLaw),
+      start,
+      end,
+      directness,
+      Number(transitional),
+    );
   }
-  return kept;
+}
+
+export function insertSuccessors(db: DatabaseSync, successors: Successor[]): void {
+  const insert = db.prepare(
+    'INSERT INTO successor (old_id, new_id, relation, note_zh, note_en) VALUES (?, ?, ?, ?, ?)',
+  );
+  for (const { oldId, newId, relation, note } of successors) {
+    insert.run(oldId, newId, relation, note?.zh ?? null, note?.en ?? null);
+  }
 }

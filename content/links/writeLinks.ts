@@ -1,14 +1,16 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { DatabaseSync } from 'node:sqlite';
+import { readAuthority } from '../editorial/authority';
 import { insertDocument } from '../pack/insertDocument';
 import type { Progress } from '../sources/readSourceFiles';
 import { readCitations } from './citations';
 import { composeKnowledgePoint } from './editorial/composeKnowledge';
-import { readEditorialLinks } from './editorial/editorialLinks';
+import { authorityLinks } from './editorial/authorityLinks';
+import { checkAgainstCase, readSuccessors } from './editorial/successors';
 import { readTextTables } from './library';
 import { readKnowledgePoints } from './editorial/readKnowledge';
-import { insertCitations, insertLinks } from './tables';
+import { insertCitations, insertLinks, insertSuccessors } from './tables';
 import { textLinks } from './textLinks';
 import { unlinkedReport } from './unlinkedReport';
 import { writeLists } from './writeLists';
@@ -16,13 +18,16 @@ import { writeLists } from './writeLists';
 const REPORT_FILE = 'unlinked.txt';
 
 /**
- * Adds citations, links and knowledge points to a pack that holds the official texts, and writes
+ * Adds citations, links, successors and knowledge points to a pack that holds the official texts, and writes
  * the references that it left plain to a file beside the pack.
  */
 export function writeLinks(db: DatabaseSync, onProgress?: Progress): void {
   const library = readTextTables(db);
-  const texts = [...library.values()].map((document) => {
+  const documents = [...library.values()];
+  const successors = readSuccessors(library);
+  const texts = documents.map((document) => {
     const findings = readCitations(document, library);
+    if (document.type === 'case') checkAgainstCase(document, findings.citations, successors);
     return { ...findings, links: textLinks(document, findings.citations) };
   });
   const points = readKnowledgePoints(library).map(composeKnowledgePoint);
@@ -31,11 +36,13 @@ export function writeLinks(db: DatabaseSync, onProgress?: Progress): void {
   const citations = [...texts, ...points].flatMap((text) => text.citations);
   insertCitations(db, citations);
   // Where a text and our data make the same link, the text's comes first and is kept.
-  const linkCount = insertLinks(db, [
-    ...[...texts, ...points].flatMap(({ links }) => links),
-    ...readEditorialLinks(library),
+  const official = texts.flatMap(({ links }) => links);
+  insertLinks(db, [
+    ...official,
+    ...points.flatMap(({ links }) => links),
+    ...authorityLinks(library, readAuthority(documents), official),
   ]);
-
+  insertSuccessors(db, successors);
   writeLists(db);
 
   const unlinked = texts.flatMap((text) => text.unlinked);
@@ -46,8 +53,9 @@ export function writeLinks(db: DatabaseSync, onProgress?: Progress): void {
       unlinkedReport(unlinked, library),
     );
   }
+  const { total } = db.prepare('SELECT count(*) AS total FROM link').get() ?? {};
   onProgress?.(
-    `Made ${linkCount} links from ${citations.length} citations and our data; ` +
+    `Made ${total} links from ${citations.length} citations and our data; ` +
       `left ${unlinked.length} references plain (see ${REPORT_FILE})`,
   );
 }

@@ -20,6 +20,7 @@ export function insertDocument(db: DatabaseSync, parsed: ParsedDocument): void {
     title_en: document.titleEn,
     short_title: document.shortTitle,
     short_title_en: document.shortTitleEn,
+    holding_en: document.holdingEn,
     has_english: Number(articles.some(({ textEn }) => textEn)),
     subject: document.subject,
     last_number: articles.findLast(({ number }) => number)?.number,

@@ -14,14 +14,28 @@ CREATE TABLE citation (
 CREATE TABLE link (
   from_id TEXT NOT NULL REFERENCES article (id),
   to_id TEXT NOT NULL, -- an article or a toc_node
-  kind TEXT NOT NULL CHECK (kind IN ('interprets', 'applies', 'explains', 'cites')),
+  kind TEXT NOT NULL CHECK (kind IN ('interprets', 'applies', 'explains', 'supplements', 'cites')),
   origin TEXT NOT NULL CHECK (origin IN ('text', 'editorial')), -- knowledge points are editorial
-  earlier_law INTEGER NOT NULL, -- 1: a case names it only as today's equivalent of a repealed law
+  earlier_law INTEGER NOT NULL, -- 1: a case was decided under the law that it replaced
   span_start INTEGER, -- the first such reference in the Chinese text; null where there is none
   span_end INTEGER,
+  directness INTEGER, -- 0 for the article that it bears on most; null for a mere mention
+  transitional INTEGER NOT NULL, -- 1: it says whether the article reaches earlier facts
   PRIMARY KEY (from_id, to_id)
 ) WITHOUT ROWID;
 CREATE INDEX link_by_target ON link (to_id);
+
+-- What became of each article of the repealed laws. Model-written.
+CREATE TABLE successor (
+  old_id TEXT NOT NULL REFERENCES article (id),
+  new_id TEXT REFERENCES article (id),
+  relation TEXT NOT NULL CHECK (relation IN ('same', 'changed', 'replaced', 'dropped')),
+  note_zh TEXT, -- one sentence on what changed
+  note_en TEXT,
+  UNIQUE (old_id, new_id),
+  CHECK ((new_id IS NULL) = (relation = 'dropped'))
+);
+CREATE INDEX successor_by_new ON successor (new_id);
 
 -- The lists of an article's Related panel, in the order shown. They follow from the tables above.
 CREATE TABLE link_list (
@@ -36,6 +50,6 @@ CREATE TABLE link_list (
 CREATE TABLE link_count (
   document_id TEXT NOT NULL REFERENCES document (id),
   article_id TEXT NOT NULL REFERENCES article (id),
-  counts TEXT NOT NULL, -- JSON: the length of each list that is not empty
+  counts TEXT NOT NULL, -- JSON: the length of each list that is not empty; 0 successors for a dropped rule
   PRIMARY KEY (document_id, article_id)
 ) WITHOUT ROWID;

@@ -21,6 +21,7 @@ CREATE TABLE document (
   title_en TEXT, -- model-written, but for the Code's
   short_title TEXT NOT NULL,
   short_title_en TEXT, -- model-written
+  holding_en TEXT, -- what a case holds, in two model-written sentences
   has_english INTEGER NOT NULL, -- 1: its rows have text_en
   subject TEXT REFERENCES subject (id),
   last_number INTEGER, -- null in a text without numbered articles

@@ -9,6 +9,7 @@ export interface DocumentRow {
   titleEn?: string;
   shortTitle: string;
   shortTitleEn?: string;
+  holdingEn?: string;
   otherNames?: string[];
   subject?: string;
   edition?: string;

@@ -76,6 +76,8 @@ export function composeKnowledgePoint({ id, title, subject, sections }: Knowledg
       origin: 'editorial',
       earlierLaw: false,
       span: citation,
+      // The Rule comes first, and names the articles that the point is about.
+      directness: articles.findIndex((row) => row.id === citation.articleId),
     }));
   const document = {
     id,

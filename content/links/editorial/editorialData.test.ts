@@ -2,9 +2,11 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { composeKnowledgePoint } from './composeKnowledge';
-import { readEditorialLinks } from './editorialLinks';
+import { authorityLinks } from './authorityLinks';
+import { checkAgainstCase, readSuccessors } from './successors';
+import { readCitations } from '../citations';
 import { readKnowledgePoints } from './readKnowledge';
-import { SAMPLE_LIBRARY } from '../sampleLibrary';
+import { SAMPLE_LIBRARY, sampleCase, sampleDocument, sampleRow } from '../sampleLibrary';
 
 let directory;
 beforeEach(() => {
@@ -18,28 +20,92 @@ function write(name, data) {
   return file;
 }
 
-describe('editorial links', () => {
-  const read = (data) => readEditorialLinks(SAMPLE_LIBRARY, write('links.yaml', data));
+const libraryOf = (...documents) =>
+  new Map([...SAMPLE_LIBRARY, ...documents.map((document) => [document.id, document])]);
+const CODE = sampleDocument('cc-2020', {
+  type: 'code',
+  title: '中华人民共和国民法典',
+  effectiveDate: '2021-01-01',
+});
 
-  test('interpret the Code, and have no span', () => {
-    expect(read({ 'security:1': ['code:2'] })).toEqual([
+describe('our links', () => {
+  const decided = sampleCase('2019年3月1日', '理由');
+  decided.rows.push(sampleRow('case', { id: 'case:s4', label: '裁判要点' }));
+  const read = (data, official = []) =>
+    authorityLinks(
+      libraryOf(CODE, decided),
+      { provisions: {}, cases: {}, handovers: {}, ...data },
+      official,
+    );
+
+  test('rank the Code articles in the order written', () => {
+    expect(
+      read({ provisions: { 'security:1': { code: [5, 2], transitional: true } } }),
+    ).toMatchObject([
       {
-        fromId: 'security:1',
-        toId: 'code:2',
+        toId: 'cc-2020:5',
         kind: 'interprets',
         origin: 'editorial',
-        earlierLaw: false,
+        directness: 0,
+        transitional: true,
       },
+      { toId: 'cc-2020:2', directness: 1 },
+    ]);
+  });
+
+  test('lead from a case’s key points, or from the section that names the article', () => {
+    const official = [{ fromId: 'case:s2', toId: 'cc-2020:2' }];
+    expect(read({ cases: { case: { code: [5, 2] } } }, official)).toMatchObject([
+      { fromId: 'case:s4', toId: 'cc-2020:5', earlierLaw: true },
+      { fromId: 'case:s2', toId: 'cc-2020:2' },
     ]);
   });
 
   test.each([
-    [{ 'security:1': ['code:99'] }, 'code:99 is not in the pack'],
-    [{ 'nothing:1': ['code:1'] }, 'nothing:1 is not in the pack'],
-    [{ 'code:1': ['security:1'] }, 'from an interpretation to the Code'],
-    [{ 'security:1': ['code:1(1)'] }, 'Write an article as'],
+    [{ provisions: { 'security:1': { code: [99] } } }, 'cc-2020:99 is not in the pack'],
+    [{ handovers: { 'security:1': [1] } }, 'not in a law or regulation in force'],
   ])('%j is refused', (data, message) => {
     expect(() => read(data)).toThrow(message);
+  });
+});
+
+describe('successors', () => {
+  const rows = [1, 2].map((number) => sampleRow('old', { number }));
+  const library = libraryOf(CODE, sampleDocument('old', { type: 'repealed', title: '旧法', rows }));
+  const note = { zh: '变', en: 'Changed' };
+  const read = (data) => {
+    write('old.yaml', data);
+    return readSuccessors(library, directory);
+  };
+
+  test('a note stands beside what changed', () => {
+    expect(read({ 1: { same: [3], changed: [4], ...note }, 2: { dropped: true } })).toEqual([
+      { oldId: 'old:1', newId: 'cc-2020:3', relation: 'same' },
+      { oldId: 'old:1', newId: 'cc-2020:4', relation: 'changed', note },
+      { oldId: 'old:2', newId: null, relation: 'dropped', note: {} },
+    ]);
+  });
+
+  test.each([
+    [undefined, 'article 2 is missing'],
+    [{}, 'or dropped alone'],
+    [{ same: [1], dropped: true }, 'or dropped alone'],
+    [{ changed: [1] }, 'Say what changed'],
+    [{ replaced: [1], zh: '变' }, 'Say what changed'],
+    [{ same: [1], changed: [1], ...note }, 'twice'],
+    [{ same: [99] }, 'cc-2020:99 is not in the pack'],
+  ])('%j is refused', (second, message) => {
+    expect(() => read({ 1: { same: [1] }, 2: second })).toThrow(message);
+  });
+
+  test('they must agree with the equivalents that a case states', () => {
+    const stated = '《旧法》第1条、第2条（注：现行有效的法律为《中华人民共和国民法典》第3条）';
+    const document = sampleCase('2019年3月1日', '理由', stated);
+    const { citations } = readCitations(document, library);
+    const check = (second) => () =>
+      checkAgainstCase(document, citations, read({ 1: { same: [3] }, 2: { same: second } }));
+    expect(check([4, 3])).not.toThrow();
+    expect(check([4])).toThrow('case:s2 pairs old:2 otherwise');
   });
 });
 

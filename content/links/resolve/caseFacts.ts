@@ -9,6 +9,11 @@ export function listsProvisions(row: Row): boolean {
   return row.label === '相关法条';
 }
 
+/** The section in which a guiding case states what it holds. */
+export function statesHolding(row: Row): boolean {
+  return row.label.endsWith('要点');
+}
+
 /** The day of a case's last decision, as an ISO date. */
 function decisionDate(document: Document): string | undefined {
   const outcome = document.rows.find((row) => OUTCOME_SECTION.test(row.label))?.textZh ?? '';

@@ -3,6 +3,7 @@ import { quotation, referenceLine, textIn } from './quotation';
 import { splitLines } from './structure';
 
 const CODE = '《中华人民共和国民法典》';
+const LABOUR = '《最高人民法院关于审理劳动争议案件适用法律问题的解释（一）》';
 const english = (provision) =>
   `Civil Code of the People's Republic of China, ${provision} (translation for reference only)`;
 
@@ -23,6 +24,18 @@ test.each([
     undefined,
     '《最高人民法院关于适用〈中华人民共和国民法典〉有关担保制度的解释》第十七条',
   ],
+  [
+    'lending-2020:25',
+    'zh',
+    undefined,
+    '《最高人民法院关于审理民间借贷案件适用法律若干问题的规定》（2020年第二次修正）第二十五条',
+  ],
+  ['contract-law-1999:52', 'zh', [5, 5], '《中华人民共和国合同法》（已废止）第五十二条第五项'],
+  ['marriage-law-2001:1', 'zh', undefined, '《中华人民共和国婚姻法》（2001年修正，已废止）第一条'],
+  ['labour-1-2020:32', 'zh', undefined, `${LABOUR}（本条第一款已废止）第三十二条`],
+  ['labour-1-2020:32', 'zh', [0, 0], `${LABOUR}（本条第一款已废止）第三十二条第一款`],
+  ['labour-1-2020:32', 'zh', [1, 1], `${LABOUR}第三十二条第二款`],
+  ['minutes-2019:48', 'zh', [2, 2], '《全国法院民商事审判工作会议纪要》第四十八条第一款第二项'],
   ['guiding-175:s2', 'zh', [1, 1], '指导性案例175号，裁判要点'],
   ['guiding-175:s0', 'zh', undefined, '指导性案例175号'],
   [

@@ -10,6 +10,8 @@ export interface LawDocument {
   titleEn: string | null;
   shortTitle: string;
   shortTitleEn: string | null;
+  /** What a case holds, in two model-written sentences. */
+  holdingEn: string | null;
   /** Whether its text has an English version. */
   hasEnglish: boolean;
   subject: string;
@@ -42,6 +44,7 @@ const DOCUMENT_COLUMNS: Record<keyof LawDocument, string> = {
   titleEn: 'title_en',
   shortTitle: 'short_title',
   shortTitleEn: 'short_title_en',
+  holdingEn: 'holding_en',
   hasEnglish: "json(iif(has_english, 'true', 'false'))",
   subject: 'subject',
   edition: 'edition',

@@ -20,6 +20,8 @@ export interface ListedLink {
   otherId: string;
   origin: 'text' | 'editorial';
   earlierLaw: 0 | 1;
+  /** 1 for a rule on whether the article reaches facts from before the Code. */
+  transitional: 0 | 1;
   /** Where the reference stands in the other article's Chinese text, if it stands there. */
   start: number | null;
   end: number | null;
@@ -52,6 +54,7 @@ export async function readLinkPage(
       shownId: 'shown_id',
       origin: 'origin',
       earlierLaw: 'earlier_law',
+      transitional: 'transitional',
       start: isOutward ? 'NULL' : 'span_start',
       end: isOutward ? 'NULL' : 'span_end',
     },
