@@ -9,6 +9,7 @@ const shared = {
 const untranspiled = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@noble',
   '@react-navigation',
   '@reduxjs',
   'immer',

@@ -1,16 +1,23 @@
-const { existsSync } = require('node:fs');
+const { existsSync, readFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-const BUNDLED_PACK = join(__dirname, '.cache/phone-pack/bundled-pack.json');
+const STAGED = join(__dirname, '.cache/phone-pack');
+const SETTINGS = join(STAGED, 'build-settings.json');
 
-/** `bundled-pack` gives the JavaScript the hashed name under which the native build ships the pack. */
+/** Every release build passes through here, from Gradle, Xcode or the command line. */
 function resolveRequest(context, moduleName, platform) {
-  if (moduleName !== 'bundled-pack') return context.resolveRequest(context, moduleName, platform);
-  if (!existsSync(BUNDLED_PACK)) {
+  if (moduleName !== 'build-settings') return context.resolveRequest(context, moduleName, platform);
+  if (!existsSync(SETTINGS)) {
     throw new Error('The content pack is not built for phones. Run `npm run build:phone-pack`.');
   }
-  return { type: 'sourceFile', filePath: BUNDLED_PACK };
+  const lacks = readFileSync(join(STAGED, 'release-lacks.txt'), 'utf8');
+  if (lacks && !context.dev) {
+    throw new Error(
+      `A release build needs ${lacks}. Set that in the environment or in .env, and run \`npm run build:phone-pack\`. See docs/operating.md.`,
+    );
+  }
+  return { type: 'sourceFile', filePath: SETTINGS };
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), { resolver: { resolveRequest } });

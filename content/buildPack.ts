@@ -1,4 +1,5 @@
 import { DatabaseSync } from 'node:sqlite';
+import { PACK_FORMAT } from '../src/store/pack/format';
 import { readNames } from './editorial/names';
 import { writeLinks } from './links/writeLinks';
 import { createTables } from './pack/createTables';
@@ -8,7 +9,7 @@ import { readLibrary, type LibraryOptions } from './readLibrary';
 import { writeSearchIndex } from './search/writeSearchIndex';
 import { writeAtomically } from './writeAtomically';
 
-const META = { content_version: '2', law_as_of: '2026-05-16' };
+const META = { format: String(PACK_FORMAT), content_version: '2', law_as_of: '2026-05-16' };
 
 export interface BuildOptions extends LibraryOptions {
   output: string;

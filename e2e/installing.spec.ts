@@ -1,4 +1,4 @@
-import { copyFileSync, readFileSync } from 'node:fs';
+import { copyFileSync, globSync, readFileSync } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
 import { buildSite } from '../scripts/browser/site';
 import {
@@ -19,10 +19,10 @@ test('shows the first download’s progress, and recovers when it is cut off', a
   page,
   site,
 }) => {
-  const pack = readFileSync('dist/pack.sqlite');
+  const pack = readFileSync(globSync('dist/web/packs/*')[0]);
   let cutOff;
   site.intercept = (request, response) => {
-    if (!request.url.endsWith('.sqlite')) return false;
+    if (!request.url.startsWith('/packs/')) return false;
     response
       .writeHead(200, { 'Content-Length': pack.length })
       .write(pack.subarray(0, pack.length * 0.405));
@@ -39,7 +39,7 @@ test('shows the first download’s progress, and recovers when it is cut off', a
   await expect(article(page, 1062)).toBeVisible();
 });
 
-for (const part of [/\.wasm$/, /sqlite\.worker/, /\.sqlite$/]) {
+for (const part of [/\.wasm$/, /sqlite\.worker/, /packs/]) {
   test(`says so if ${part.source} is answered with the fallback page`, async ({ page, site }) => {
     site.intercept = (request, response) =>
       part.test(request.url) &&
@@ -52,7 +52,7 @@ for (const part of [/\.wasm$/, /sqlite\.worker/, /\.sqlite$/]) {
 test('can be installed, and downloads the pack once', async ({ launch, site }) => {
   const sent = [];
   site.intercept = (request, response) => {
-    if (request.url.endsWith('.sqlite'))
+    if (request.url.startsWith('/packs/'))
       response.on('finish', () => sent.push(response.statusCode));
     return false;
   };

@@ -15,9 +15,15 @@ function buildIfStale(script: string, outputs: string[], inputs: string[]): void
   }
 }
 
-buildIfStale('build:pack', ['dist/pack.sqlite'], ['content/**', 'src/store/{law,search}/**']);
 buildIfStale(
-  'build:web',
-  ['dist/web/sw.js', 'dist/bin/serve.mjs'],
-  ['dist/pack.sqlite', 'src/**', 'web/**', 'package-lock.json'],
+  'build:pack',
+  ['dist/pack.sqlite'],
+  ['content/**', 'src/store/{law,search}/**', 'src/store/pack/format.ts'],
 );
+if (process.argv[2] !== 'build:pack') {
+  buildIfStale(
+    'build:web',
+    ['dist/web/sw.js', 'dist/bin/serve.mjs'],
+    ['dist/pack.sqlite', 'src/**', 'web/**', 'package-lock.json', '.env'],
+  );
+}

@@ -1,14 +1,13 @@
 /**
- * A phone's files in a temporary folder, and a stand-in for op-sqlite 19.1.2 that works on them
- * through node:sqlite. It follows op-sqlite's cpp/OPBridge.cpp, cpp/OPDatabase.cpp,
- * ios/OPSQLite.mm and OPSQLiteModule.kt, and cannot show that they behave so on a device.
+ * A phone's files in a temporary folder, and stand-ins for op-sqlite 19.1.2 and react-native-fs
+ * 2.40.3 that work on them. They follow those libraries' native source, and cannot show that the
+ * libraries behave so on a device.
  */
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-
-const SQLITE_FULL = 13;
 
 /** op-sqlite reports SQLite's primary result code as `code`. */
 function withSqliteCodes(action) {
@@ -24,10 +23,12 @@ export class FakePhone {
   assets = join(this.root, 'app');
   data = join(this.root, 'data');
 
-  /** How often a file was taken out of the app. */
-  extractions = 0;
-  /** Stops the next copy halfway through a step, by a full disk or by killing the app. */
-  fault: { step: 'extract' | 'vacuum'; by: 'full disk' | 'kill' } | undefined;
+  /** The folders that iOS was told not to back up. */
+  excludedFromBackup = new Set<string>();
+  /** Each call that has changed a file since the app was launched. */
+  writes: string[] = [];
+  /** Stops the write with this index halfway. A full disk stays full until this is cleared. */
+  fault: { at: number; by: 'full disk' | 'kill' } | undefined;
   onKilled = () => {};
 
   private connections = new Set<DatabaseSync>();
@@ -49,7 +50,17 @@ export class FakePhone {
       .sort();
   }
 
+  /** Quits the app. What is required after this runs in a new launch, on this phone. */
+  launch() {
+    this.quitApp();
+    jest.resetModules();
+    jest.doMock('react-native', () => ({ Platform: { OS: this.os } }));
+    jest.doMock('@op-engineering/op-sqlite', () => this.opSqlite());
+    jest.doMock('@dr.pogodin/react-native-fs', () => this.fileSystem());
+  }
+
   quitApp() {
+    this.writes = [];
     for (const connection of this.connections) connection.close();
     this.connections.clear();
   }
@@ -69,11 +80,61 @@ export class FakePhone {
             ANDROID_DATABASE_PATH: this.defaultFolder,
             ANDROID_FILES_PATH: join(this.data, 'files'),
           };
-    return {
-      ...constants,
-      open: (options) => this.open(options),
-      moveAssetsDatabase: (options) => this.moveAssetsDatabase(options),
+    return { ...constants, open: (options) => this.open(options) };
+  }
+
+  /** What `@dr.pogodin/react-native-fs` exports. Like it, this makes no missing folder. */
+  fileSystem() {
+    const isIos = this.os === 'ios';
+    const add = (call, path, bytes) =>
+      this.write(call, (isWhole) =>
+        fs.appendFileSync(path, isWhole ? bytes : bytes.subarray(0, bytes.length >> 1)),
+      );
+    const refuseExisting = (path) => {
+      if (isIos && fs.existsSync(path)) throw new Error('An item with the same name exists.');
     };
+    const copy = async (from, into) => {
+      refuseExisting(into);
+      fs.rmSync(into, { force: true });
+      await add('copy', into, fs.readFileSync(from));
+    };
+    return {
+      MainBundlePath: isIos ? join(this.assets, 'assets/custom') : undefined,
+      exists: async (path) => fs.existsSync(path),
+      stat: async (path) => fs.statSync(path),
+      readdir: async (path) => fs.readdirSync(path),
+      hash: async (path, kind) => createHash(kind).update(fs.readFileSync(path)).digest('hex'),
+      read: async (path, length, position, encoding) =>
+        fs.readFileSync(path).toString(encoding, position, position + length),
+      mkdir: async (path, { NSURLIsExcludedFromBackupKey = false } = {}) => {
+        fs.mkdirSync(path, { recursive: true });
+        if (isIos && NSURLIsExcludedFromBackupKey)
+          this.excludedFromBackup.add(relative(this.data, path));
+      },
+      appendFile: (path, text, encoding) => add('append', path, Buffer.from(text, encoding)),
+      copyFile: copy,
+      copyFileAssets: isIos
+        ? undefined
+        : (from, into) => copy(join(this.assets, 'assets', from), into),
+      moveFile: async (from, into) => {
+        refuseExisting(into);
+        await this.write('move', (isWhole) => isWhole && fs.renameSync(from, into));
+      },
+      unlink: (path) =>
+        this.write('unlink', (isWhole) => isWhole && fs.rmSync(path, { recursive: true })),
+    };
+  }
+
+  /** Makes a change, or half of it if the fault is due. After a kill, it never returns. */
+  private async write(call, change) {
+    const { fault } = this;
+    const isDue =
+      fault && this.writes.length >= fault.at && (fault.by === 'kill' || call !== 'unlink');
+    this.writes.push(call);
+    change(!isDue);
+    if (!isDue) return;
+    if (fault.by === 'kill') await new Promise(() => this.onKilled());
+    throw new Error('ENOSPC (No space left on device)');
   }
 
   private open({ name, location = this.defaultFolder, readOnly = false }) {
@@ -91,13 +152,7 @@ export class FakePhone {
     };
     return {
       executeSync,
-      execute: async (statement, params = []) => {
-        const result = executeSync(statement, params);
-        if (statement.startsWith('VACUUM INTO') && (await this.interrupts('vacuum', params[0]))) {
-          throw Object.assign(new Error('database or disk is full'), { code: SQLITE_FULL });
-        }
-        return result;
-      },
+      execute: async (statement, params) => executeSync(statement, params),
       prepareStatement: (statement) => {
         const prepared = withSqliteCodes(() => connection.prepare(statement));
         let bound = [];
@@ -112,35 +167,6 @@ export class FakePhone {
         };
       },
       close,
-      delete: () => {
-        close();
-        fs.rmSync(path);
-        for (const suffix of ['-wal', '-shm', '-journal'])
-          fs.rmSync(path + suffix, { force: true });
-      },
     };
-  }
-
-  /** Takes no destination, keeps a file that exists unless told not to, and never rejects. */
-  private async moveAssetsDatabase({ filename, overwrite = false }) {
-    const source = join(this.assets, 'assets/custom', filename);
-    const destination = join(this.defaultFolder, filename);
-    if (fs.existsSync(destination) && !overwrite) return true;
-    fs.rmSync(destination, { force: true });
-    if (!fs.existsSync(source)) return false;
-
-    this.extractions += 1;
-    fs.copyFileSync(source, destination);
-    return !(await this.interrupts('extract', destination));
-  }
-
-  /** Leaves `file` half-written if the fault is due. After a kill, it never returns. */
-  private async interrupts(step, file) {
-    const { fault } = this;
-    if (!fault || fault.step !== step) return false;
-    this.fault = undefined;
-    fs.truncateSync(file, Math.floor(fs.statSync(file).size / 2));
-    if (fault.by === 'kill') await new Promise(() => this.onKilled());
-    return true;
   }
 }

@@ -21,10 +21,15 @@
   <body>
     <div id="root">
       <main class="splash">
-        <h1>民法典</h1>
-        <p>
-          正在加载，如无反应请<a href="">重试</a>。<br /><span lang="en"
-            >Loading. If nothing happens, <a href="">try again</a>.</span
+        <h1><span lang="zh">民法典</span><span lang="en">Civil Code</span></h1>
+        <p class="slow">
+          <span lang="zh">正在加载，如无反应请<a href="">重试</a>。</span>
+          <span lang="en">Loading. If nothing happens, <a href="">try again</a>.</span>
+        </p>
+        <p class="broken" role="alert">
+          <span lang="zh">未能加载应用。请检查网络后<a href="">重试</a>。</span>
+          <span lang="en"
+            >The app did not load. Check the connection, and <a href="">try again</a>.</span
           >
         </p>
       </main>

@@ -10,10 +10,14 @@
   --accent: #a3271f;
 }
 @media (prefers-color-scheme: dark) {
-  :root {
+  :root:not([data-theme='light']) {
     --paper: #171513;
     --accent: #f09485;
   }
+}
+:root[data-theme='dark'] {
+  --paper: #171513;
+  --accent: #f09485;
 }
 
 html,
@@ -80,8 +84,17 @@ body {
 .splash a {
   color: inherit;
 }
-/* Only a slow or broken download needs the words. */
-.splash p {
+:root:lang(zh) .splash [lang='en'],
+:root:lang(en) .splash [lang='zh'],
+:root:not([data-broken]) .splash .broken,
+:root[data-broken] .splash .slow {
+  display: none;
+}
+.splash h1 [lang='en'] {
+  letter-spacing: 0;
+}
+/* Only a slow download needs the words. */
+.splash .slow {
   animation: appear 0s 3s backwards;
 }
 @keyframes appear {

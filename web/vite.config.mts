@@ -1,36 +1,28 @@
 import react from '@vitejs/plugin-react';
-import { statSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { withFirstFrame } from './withFirstFrame.mts';
 
-const dist = resolve(import.meta.dirname, '../dist');
-// Tests and benchmarks build the app around other packs.
-const pack = process.env.WEB_PACK ?? resolve(dist, 'pack.sqlite');
-const packBytes = statSync(pack).size;
 const PAPER = '#F7F3EA';
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
+// `scripts/buildWeb.ts` adds the output folder and the build's settings.
 export default defineConfig({
   root: import.meta.dirname,
-  define: { global: 'globalThis', __DEV__: 'false', PACK_BYTES: packBytes },
+  define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
-    alias: [
-      { find: /^react-native$/, replacement: 'react-native-web' },
-      { find: /^pack(?=\?url$)/, replacement: pack },
-    ],
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
   },
   worker: { format: 'es' },
-  // One script holds the whole app, so that a running page never needs a file of an older build.
   build: {
-    outDir: resolve(dist, 'web'),
-    emptyOutDir: true,
+    emptyOutDir: false,
     license: { fileName: 'licenses.txt' },
     chunkSizeWarningLimit: 1500,
   },
   plugins: [
     react(),
+    withFirstFrame(),
     VitePWA({
       injectRegister: false,
       manifest: {
@@ -55,8 +47,11 @@ export default defineConfig({
         ],
       },
       workbox: {
-        globPatterns: ['**/*.{html,js,css,wasm,ttf,sqlite,svg,png}'],
-        maximumFileSizeToCacheInBytes: packBytes,
+        // With the pack among its files, a build never takes over without the law.
+        globPatterns: ['*.{html,svg,png}', 'assets/*.{js,css,wasm,ttf}', 'packs/*'],
+        maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+        dontCacheBustURLsMatching: /^(assets|packs)\//,
+        navigateFallbackDenylist: [/^\/(audio|content|packs)\//],
         // A new build takes over as soon as it is whole, and the next load runs it.
         skipWaiting: true,
         clientsClaim: true,

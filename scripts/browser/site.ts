@@ -33,13 +33,6 @@ export async function startSite(folder = WEB_BUILD): Promise<Site> {
 
 /** Builds the web app around another pack. */
 export function buildSite(pack: string, folder: string): void {
-  const vite = path.join(REPOSITORY_ROOT, 'node_modules/vite/bin/vite.js');
-  execFileSync(
-    process.execPath,
-    [vite, 'build', '--config', 'web/vite.config.mts', '--outDir', folder],
-    {
-      cwd: REPOSITORY_ROOT,
-      env: { ...process.env, WEB_PACK: pack },
-    },
-  );
+  const command = ['--import', 'tsx', 'scripts/buildWeb.ts', pack, folder];
+  execFileSync(process.execPath, command, { cwd: REPOSITORY_ROOT });
 }

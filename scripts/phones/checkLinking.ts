@@ -17,6 +17,7 @@ const ICON_FONT = '@react-native-vector-icons/ionicons';
 
 /** Without these the app cannot start. Any other library with native code is checked too. */
 const ESSENTIAL = [
+  '@dr.pogodin/react-native-fs',
   '@op-engineering/op-sqlite',
   'react-native-safe-area-context',
   'react-native-screens',

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { parse as parseProject } from '@bacons/xcode/json';
 import plist from 'plist';
 import { name as moduleName } from '../../app.json';
+import { PACK_FILE } from '../../content/paths';
 import { version } from '../../package.json';
 import { ROOT } from './paths';
 import { stagePack } from './stagePack';
@@ -132,8 +133,7 @@ describe("Xcode's pack phase, run by a shell on a small project", () => {
 
   it("replaces an earlier build's pack", () => {
     fs.writeFileSync(join(resources(), 'pack-0000.sqlite'), 'earlier');
-    fs.writeFileSync(join(folder, 'pack.sqlite'), 'current');
-    const name = stagePack(join(folder, 'pack.sqlite'), join(folder, '.cache/phone-pack'));
+    const name = stagePack(PACK_FILE, join(folder, '.cache/phone-pack'), {});
     expect(runPhase('exit 0').status).toBe(0);
     expect(fs.readdirSync(resources())).toEqual([name]);
   });

@@ -3,6 +3,7 @@ import { fireEvent, render, screen, waitFor, within } from '@testing-library/rea
 import { PACK, provision } from '../../test/pack';
 import { nodeHost } from '../store/db/host.node';
 import { splitSentences } from '../store/law/sentences';
+import { startApp, whenReady } from '../store/startApp';
 import { App } from './App';
 
 const SLOW = { timeout: 20_000 };
@@ -11,7 +12,9 @@ const SLOW = { timeout: 20_000 };
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 
 async function openArticle(number, host = nodeHost(PACK)) {
-  await render(<App host={host} />);
+  const store = startApp(host);
+  await store.dispatch(whenReady());
+  await render(<App store={store} />);
   await fireEvent.press(await screen.findByLabelText(/^Search/, {}, SLOW));
   const field = await screen.findByTestId('search-input');
   await fireEvent.changeText(field, String(number));
@@ -82,8 +85,12 @@ test('a long press on a citation selects its sentence, and a note on it is store
 
 test('a pack that fails to open is reported, and can be tried again', async () => {
   const host = nodeHost(PACK);
-  const openPack = jest.fn(host.openPack).mockRejectedValueOnce(new Error('No space left'));
-  await render(<App host={{ ...host, openPack }} />);
+  const openBundled = jest
+    .fn(host.packs.openBundled)
+    .mockRejectedValueOnce(new Error('No space left'));
+  const store = startApp({ ...host, packs: { ...host.packs, openBundled } });
+  await expect(store.dispatch(whenReady())).rejects.toThrow();
+  await render(<App store={store} />);
   await screen.findByText(/No space left/);
   await fireEvent.press(screen.getByText('Try again'));
   expect(await screen.findByTestId('tree-cc-2020', {}, SLOW)).toBeOnTheScreen();

@@ -1,60 +1,49 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { StartupScreen } from '../screens/Startup/StartupScreen';
-import type { Host } from '../store/db/sql';
-import { useAppSelector } from '../store/hooks';
-import { defaultSettings } from '../store/settings/settings';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/settings/settingsSlice';
-import { startApp } from '../store/startApp';
+import { whenReady } from '../store/startApp';
+import { selectStartup } from '../store/startupSlice';
 import type { AppStore } from '../store/store';
 import { Appearance } from './Appearance';
 import { Shell } from './Shell';
 
-function Started(): ReactElement {
+function Root({ restart }: Pick<Props, 'restart'>): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const startup = useAppSelector(selectStartup);
+  const settings = useAppSelector(selectSettings);
+  if (startup.phase === 'waking') return null;
   return (
-    <Appearance settings={useAppSelector(selectSettings)}>
-      <SafeAreaProvider>
-        <Shell />
-      </SafeAreaProvider>
+    <Appearance settings={settings}>
+      {startup.phase === 'ready' ? (
+        <SafeAreaProvider>
+          <Shell />
+        </SafeAreaProvider>
+      ) : (
+        <StartupScreen
+          percent={startup.phase === 'opening' ? startup.percent : null}
+          failure={startup.phase === 'failed' ? startup.failure : null}
+          // A failure comes back through the store.
+          onRetry={restart ?? (() => void dispatch(whenReady()).catch(() => undefined))}
+        />
+      )}
     </Appearance>
   );
 }
 
 interface Props {
-  host: Host;
+  /** From `startApp`. It outlives the screens, which Android may unmount and mount again. */
+  store: AppStore;
   /** How to start again after a failure, where opening the same host again would not do. */
   restart?: () => void;
 }
 
-export function App({ host, restart }: Props): ReactElement {
-  const [store, setStore] = useState<AppStore | null>(null);
-  const [percent, setPercent] = useState<number | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
-
-  const isStarting = failure === null;
-  useEffect(() => {
-    if (!isStarting) return;
-    startApp(host, (fraction) => setPercent(fraction < 1 ? Math.floor(fraction * 100) : null)).then(
-      setStore,
-      (error: unknown) => setFailure(String(error)),
-    );
-  }, [host, isStarting]);
-
-  if (store) {
-    return (
-      <Provider store={store}>
-        <Started />
-      </Provider>
-    );
-  }
+export function App({ store, restart }: Props): ReactElement {
   return (
-    <Appearance settings={defaultSettings()}>
-      <StartupScreen
-        percent={percent}
-        failure={failure}
-        onRetry={restart ?? (() => setFailure(null))}
-      />
-    </Appearance>
+    <Provider store={store}>
+      <Root restart={restart} />
+    </Provider>
   );
 }

@@ -11,6 +11,7 @@ import { problemDismissed, selectUndismissedProblem } from '../store/settings/st
 import { DARK } from '../theme/colors';
 import { useStrings } from '../theme/i18n';
 import { useColors } from '../theme/theme';
+import { OfflineBanner } from './OfflineBanner';
 import { LINKING } from './routes';
 import { Stack } from './Stack';
 
@@ -84,6 +85,7 @@ export const Shell = memo(function Shell(): ReactElement {
           <Stack />
         </NavigationContainer>
       </View>
+      <OfflineBanner />
       <StorageBanner />
     </ToastProvider>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useShortcut } from '../component/keyboard';
+import { ChangesScreen } from '../screens/Changes/ChangesScreen';
 import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen';
 import { NotFound } from '../screens/shared/NotFound';
 import { READER_HEADER } from '../screens/Reader/bars/ReaderHeader';
@@ -31,6 +32,11 @@ export function Stack(): ReactElement {
         name="Sources"
         component={SourcesScreen}
         options={{ title: t('settings.sources') }}
+      />
+      <Root.Screen
+        name="Changes"
+        component={ChangesScreen}
+        options={{ title: t('changes.title') }}
       />
       <Root.Screen name="NotFound" component={NotFound} />
     </Root.Navigator>

@@ -11,6 +11,8 @@ import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { NotesScreen } from '../screens/Notes/NotesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectOffer } from '../store/pack/packSlice';
 import { useStrings } from '../theme/i18n';
 import { useColors, useIsWide } from '../theme/theme';
 import { BackButton } from './BackButton';
@@ -54,6 +56,7 @@ export function Tabs({
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const isOverReader = useNavigationState(({ routes }) => routes[0]?.key !== route.key);
+  const hasOffer = useAppSelector((state) => selectOffer(state) !== null);
   return (
     <Tab.Navigator
       layout={useStaysMounted(route.key) ? undefined : emptyLayout}
@@ -93,7 +96,14 @@ export function Tabs({
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
-        options={tab(t('tabs.settings'), 'settings', 'settings-outline')}
+        options={{
+          ...tab(t('tabs.settings'), 'settings', 'settings-outline'),
+          ...(hasOffer && {
+            tabBarBadge: '',
+            tabBarBadgeStyle: { transform: [{ scale: 0.5 }] },
+            tabBarAccessibilityLabel: `${t('tabs.settings')}, ${t('updates.exists')}`,
+          }),
+        }}
       />
     </Tab.Navigator>
   );

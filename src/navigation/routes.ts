@@ -20,6 +20,7 @@ export type StackParams = {
   Reader: ParamsOf<'Reader'>;
   NoteEditor: ParamsOf<'NoteEditor'>;
   Sources: undefined;
+  Changes: undefined;
   NotFound: undefined;
 };
 
@@ -67,6 +68,7 @@ export const LINKING: LinkingOptions<StackParams> = {
       Reader: 'read/:id',
       NoteEditor: 'notes/:id',
       Sources: 'settings/sources',
+      Changes: 'settings/changes',
       NotFound: '*',
     },
   },

@@ -1,35 +1,80 @@
-import { api } from './api';
+import { api, type Services } from './api';
 import { onChangeInOtherTab } from './db/otherTabs';
-import type { Host } from './db/sql';
+import type { Host, Sql } from './db/sql';
+import { untilSuccess } from './db/untilSuccess';
 import { openUserData } from './db/user/userData';
-import { readCatalogue } from './library/documents';
-import { catalogueRead } from './library/librarySlice';
 import { recoverDrafts } from './notes/drafts';
 import { purgeTombstones } from './notes/records';
+import { openInstalledPack, swapPack, tidyPacks } from './pack/installedPack';
+import { saveOfflineCopy } from './pack/offlineCopy';
 import { openSearch } from './search/engine';
+import { restoreAppearance } from './settings/lastAppearance';
 import { inBackground, loadPreferences } from './settings/preferences';
-import { createStore, type AppStore } from './store';
+import { startupMoved } from './startupSlice';
+import { createStore, type AppDispatch, type AppStore, type AppThunk } from './store';
 
-/** Opens both databases. Only the pack can make this fail: the law is readable without the other. */
-export async function startApp(
-  host: Host,
-  onProgress: (fraction: number) => void,
-): Promise<AppStore> {
-  const pack = await host.openPack(onProgress);
-  const store = createStore({ pack, userData: openUserData(host), search: openSearch(pack) });
+const NO_PACK: Sql = { all: () => Promise.reject(new Error('Wait for `whenReady` first.')) };
 
-  const [catalogue] = await Promise.all([
-    readCatalogue(pack),
-    store.dispatch(loadPreferences()),
-    // Before any editor opens, so that it shows the recovered text.
-    store.dispatch(inBackground(recoverDrafts)),
-  ]);
-  store.dispatch(catalogueRead(catalogue));
-  void store.dispatch(inBackground(purgeTombstones));
+/** Resolves once the pack is open and the settings are read. After a failure it tries again. */
+export const whenReady = (): AppThunk => (_, __, services) => services.ready();
 
-  onChangeInOtherTab(() => {
-    store.dispatch(api.util.invalidateTags(['Records', 'Drafts']));
-    void store.dispatch(loadPreferences());
+async function openPack(dispatch: AppDispatch): Promise<void> {
+  let shown: number | null = null;
+  dispatch(startupMoved({ phase: 'opening', percent: shown }));
+  await dispatch(
+    openInstalledPack((fraction) => {
+      const percent = fraction < 1 ? Math.floor(fraction * 100) : null;
+      if (percent !== shown) dispatch(startupMoved({ phase: 'opening', percent }));
+      shown = percent;
+    }),
+  );
+}
+
+/** What nobody waits for. */
+function carryOn(dispatch: AppDispatch): void {
+  // Only now, so that the offline copy comes from the browser's cache and not a second download.
+  void dispatch(saveOfflineCopy());
+  void dispatch(inBackground(purgeTombstones));
+  void dispatch(tidyPacks());
+}
+
+/**
+ * Makes the app's one store and starts to open both databases, with no screen needed. Only the pack
+ * can make the start fail: the law is readable without the user's database.
+ */
+export function startApp(host: Host): AppStore {
+  const services: Services = {
+    host,
+    pack: NO_PACK,
+    search: openSearch(NO_PACK),
+    userData: openUserData(host),
+    ready: untilSuccess(async () => {
+      try {
+        await appearance;
+        await Promise.all([openPack(dispatch), preferences]);
+      } catch (error) {
+        dispatch(startupMoved({ phase: 'failed', failure: String(error) }));
+        throw error;
+      }
+      carryOn(dispatch);
+      dispatch(startupMoved({ phase: 'ready' }));
+    }),
+  };
+  const store = createStore(services);
+  const { dispatch } = store;
+
+  const appearance = dispatch(restoreAppearance());
+  const preferences = appearance.then(() =>
+    // Drafts are recovered before any editor opens, so that it shows their text.
+    Promise.all([dispatch(loadPreferences()), dispatch(inBackground(recoverDrafts))]),
+  );
+  // The store holds the failure, for the screen to show.
+  services.ready().catch(() => undefined);
+
+  onChangeInOtherTab((changed) => {
+    if (changed === 'pack') return void dispatch(swapPack());
+    dispatch(api.util.invalidateTags(['Records', 'Drafts']));
+    void dispatch(loadPreferences());
   });
   return store;
 }

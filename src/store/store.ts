@@ -1,6 +1,8 @@
 import {
+  addListener,
   combineSlices,
   configureStore,
+  createListenerMiddleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
@@ -10,15 +12,19 @@ import { api, type Services } from './api';
 import { librarySlice } from './library/librarySlice';
 import { editorSlice } from './notes/editorSlice';
 import { readerSlice } from './reader/readerSlice';
+import { packSlice } from './pack/packSlice';
 import { searchSlice } from './search/searchSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { storageSlice } from './settings/storageSlice';
+import { startupSlice } from './startupSlice';
 
 const reducer = combineSlices(
   api,
   editorSlice,
   librarySlice,
   readerSlice,
+  packSlice,
+  startupSlice,
   searchSlice,
   settingsSlice,
   storageSlice,
@@ -34,6 +40,9 @@ export type AppThunk<Result = Promise<void>> = ThunkAction<
   UnknownAction
 >;
 
+/** `dispatch(listen({ actionCreator, effect }))` acts on an event with no screen mounted. */
+export const listen = addListener.withTypes<RootState, AppDispatch, Services>();
+
 export function createStore(services: Services): AppStore {
   return configureStore({
     reducer,
@@ -43,7 +52,9 @@ export function createStore(services: Services): AppStore {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      })
+        .prepend(createListenerMiddleware({ extra: services }).middleware)
+        .concat(api.middleware),
     // By default a query's result waits for the next frame before any screen hears of it.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });

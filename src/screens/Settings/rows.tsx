@@ -21,16 +21,23 @@ export function Section({ title, children }: { title: string; children: ReactNod
 export function Row({
   label,
   value,
+  testID,
   children,
 }: {
   label: string;
   value?: string;
+  /** Of the value. */
+  testID?: string;
   children?: ReactNode;
 }): ReactElement {
   return (
     <View style={useStyles().row}>
       <Text>{label}</Text>
-      {children ?? <Text tone="muted">{value}</Text>}
+      {children ?? (
+        <Text tone="muted" testID={testID}>
+          {value}
+        </Text>
+      )}
     </View>
   );
 }
@@ -43,11 +50,37 @@ export function Remark({ text }: { text: string }): ReactElement {
   );
 }
 
-export function LinkRow({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+interface PressableRow {
+  label: string;
+  onPress: () => void;
+}
+
+export function LinkRow({
+  label,
+  detail,
+  onPress,
+}: PressableRow & { detail?: string }): ReactElement {
+  const styles = useStyles();
   return (
-    <Touchable role="link" style={useStyles().row} onPress={onPress}>
-      <Text>{label}</Text>
+    <Touchable role="link" style={styles.row} onPress={onPress}>
+      <View style={styles.words}>
+        <Text>{label}</Text>
+        {detail && (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
       <Icon name="chevron-forward" size={17} />
+    </Touchable>
+  );
+}
+
+/** A row that does something at once. */
+export function ActionRow({ label, ...rest }: PressableRow & { testID?: string }): ReactElement {
+  return (
+    <Touchable style={useStyles().row} {...rest}>
+      <Text tone="accent">{label}</Text>
     </Touchable>
   );
 }
@@ -67,5 +100,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.rule,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  words: { flex: 1 },
   remark: { paddingTop: SPACE.sm },
 }));

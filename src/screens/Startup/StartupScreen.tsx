@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../component/Button';
 import { EmptyState } from '../../component/EmptyState';
+import { ProgressBar } from '../../component/ProgressBar';
 import { Text } from '../../component/Text';
 import { useStrings } from '../../theme/i18n';
 import { SPACE } from '../../theme/metrics';
@@ -13,29 +15,44 @@ interface Props {
   onRetry: () => void;
 }
 
+/** A start that has not moved for this long may never finish, though it is left to try. */
+const STALLED_MS = 10_000;
+
 /** Shown until the pack is open. */
 export function StartupScreen({ percent, failure, onRetry }: Props): ReactElement {
-  const { t } = useStrings();
+  const { t, language } = useStrings();
+  const [stalledAt, setStalledAt] = useState<number | null>();
+  useEffect(() => {
+    const timer = setTimeout(() => setStalledAt(percent), STALLED_MS);
+    return () => clearTimeout(timer);
+  }, [percent]);
   const styles = useStyles();
   const status = percent === null ? t('startup.loading') : t('startup.downloading', { percent });
   return (
     <View role="main" style={styles.screen}>
-      <Text lang="zh" lawSize={34} tone="accent" level={1} style={styles.name}>
-        民法典
+      <Text
+        lang={language}
+        lawSize={34}
+        tone="accent"
+        level={1}
+        style={[styles.name, language === 'zh' && styles.spaced]}
+      >
+        {t('appName')}
       </Text>
       {failure === null ? (
         <>
-          <View
-            role="progressbar"
-            aria-label={status}
-            aria-valuenow={percent ?? undefined}
-            style={styles.track}
-          >
-            <View style={[styles.done, { width: `${percent ?? 0}%` }]} />
-          </View>
+          <ProgressBar label={status} percent={percent} style={styles.progress} />
           <Text variant="small" tone="muted">
             {status}
           </Text>
+          {stalledAt === percent && (
+            <>
+              <Text role="alert" variant="small">
+                {t('startup.stalled')}
+              </Text>
+              <Button label={t('common.retry')} onPress={onRetry} />
+            </>
+          )}
         </>
       ) : (
         <EmptyState
@@ -61,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.lg,
     backgroundColor: colors.paper,
   },
-  name: { fontWeight: '700', letterSpacing: 6 },
-  track: { width: 200, height: 3, backgroundColor: colors.rule },
-  done: { height: 3, backgroundColor: colors.accent },
+  name: { fontWeight: '700' },
+  spaced: { letterSpacing: 6 },
+  progress: { width: 200 },
 }));

@@ -1,7 +1,9 @@
-/** A phone runs one copy of the app, so there is nobody to tell. The web twin has the work. */
-export function tellOtherTabs(): void {}
+export type Changed = 'user-data' | 'pack';
 
-export const onChangeInOtherTab: (listener: () => void) => void = () => undefined;
+/** A phone runs one copy of the app, so there is nobody to tell. The web twin has the work. */
+export const tellOtherTabs: (changed?: Changed) => void = () => undefined;
+
+export const onChangeInOtherTab: (listener: (changed: Changed) => void) => void = () => undefined;
 
 /** Marks a draft as an open editor's, until the function returned is called or the tab goes. */
 export const markEditing: (draftKey: string) => () => void = () => () => undefined;

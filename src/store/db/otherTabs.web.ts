@@ -1,11 +1,13 @@
+import type { Changed } from './otherTabs';
+
 const channel = new BroadcastChannel('civil-code-user-data');
 
-export function tellOtherTabs(): void {
-  channel.postMessage('changed');
+export function tellOtherTabs(changed: Changed = 'user-data'): void {
+  channel.postMessage(changed);
 }
 
-export function onChangeInOtherTab(listener: () => void): void {
-  channel.addEventListener('message', listener);
+export function onChangeInOtherTab(listener: (changed: Changed) => void): void {
+  channel.addEventListener('message', ({ data }) => listener(data as Changed));
 }
 
 const EDITING = 'editing:';

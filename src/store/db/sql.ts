@@ -1,8 +1,15 @@
+import type { BuildSettings } from '../buildSettings';
+import type { PackStorage } from '../pack/storage';
+
 export type SqlValue = string | number | null;
 
 /** Runs one statement, with `?` for each parameter, and returns its rows. */
 export interface Sql {
   all<Row>(statement: string, params?: readonly SqlValue[]): Promise<Row[]>;
+}
+
+export interface Connection extends Sql {
+  close(): void;
 }
 
 export interface Database extends Sql {
@@ -12,8 +19,8 @@ export interface Database extends Sql {
 
 /** What a host provides: `host.ts` on phones, `host.web.ts` in a browser, `host.node.ts` in Node. */
 export interface Host {
-  /** Opens the read-only content pack. `onProgress` reports a first download, from 0 to 1. */
-  openPack(onProgress: (fraction: number) => void): Promise<Sql>;
+  settings: BuildSettings;
+  packs: PackStorage;
   /** Opens the user's own database, creating an empty one only where no file exists. */
   openUserData(): Promise<Database>;
 }

@@ -3,14 +3,20 @@ import type { Database, Sql } from './sql';
 /** Gives `task` sole use of a connection until it settles. */
 export type Exclusive = <Result>(task: (sql: Sql) => Promise<Result>) => Promise<Result>;
 
-/** Lends one connection to one task at a time, in the order asked. */
-export function inTurn(sql: Sql): Exclusive {
+/** Runs each task once those before it have settled. */
+export function oneAtATime(): <Result>(task: () => Promise<Result>) => Promise<Result> {
   let queue: Promise<unknown> = Promise.resolve();
   return (task) => {
-    const result = queue.then(() => task(sql));
+    const result = queue.then(task);
     queue = result.catch(() => undefined);
     return result;
   };
+}
+
+/** Lends one connection to one task at a time, in the order asked. */
+export function inTurn(sql: Sql): Exclusive {
+  const next = oneAtATime();
+  return (task) => next(() => task(sql));
 }
 
 export function withTransactions(exclusive: Exclusive): Database {

@@ -6,6 +6,7 @@ import * as related from './related';
 import * as search from './search';
 import * as settings from './settings';
 import * as startup from './startup';
+import * as updates from './updates';
 
 export const en = {
   ...common.en,
@@ -16,6 +17,7 @@ export const en = {
   ...search.en,
   ...settings.en,
   ...startup.en,
+  ...updates.en,
 };
 
 export const zh: typeof en = {
@@ -27,4 +29,5 @@ export const zh: typeof en = {
   ...search.zh,
   ...settings.zh,
   ...startup.zh,
+  ...updates.zh,
 };

@@ -61,8 +61,9 @@ export const en = {
       'The file that holds your notes is damaged. It has been left untouched, so that it can be restored from a backup or repaired. The law can still be read.',
     newer:
       'Your notes were saved by a newer release, and have been left untouched. Update the app to open them. The law can still be read.',
-    unavailable:
-      'Storage is full or was refused. Free some space, or allow this site to store data, then try again.',
+    refused:
+      'This browser has refused storage, as it does in a private window or for a blocked site. Copy what you need, and open the app in an ordinary window. The law can still be read.',
+    unavailable: 'Storage is full, or could not be written. Free some space, then try again.',
   },
 };
 
@@ -125,6 +126,8 @@ export const zh: typeof en = {
     title: '无法保存笔记和设置。',
     damaged: '存放笔记的文件已损坏。应用未对其作任何改动，以便从备份恢复或修复。法律文本仍可阅读。',
     newer: '您的笔记由更新版本的应用保存，未作任何改动。请升级应用后再打开。法律文本仍可阅读。',
-    unavailable: '存储空间已满或被拒绝使用。请释放空间，或允许本站存储数据，然后重试。',
+    refused:
+      '存储请求被拒绝：浏览器处于无痕窗口，或已禁止本站存储数据。请复制需要的内容，改用普通窗口打开。法律文本仍可阅读。',
+    unavailable: '存储空间已满或无法写入。请释放空间后重试。',
   },
 };

@@ -11,8 +11,6 @@ export const en = {
     interfaceLanguage: 'Interface language',
     interfaceLanguages: { system: 'System', zh: '中文', en: 'English' },
     content: 'Content',
-    contentVersion: 'Content version',
-    asOf: 'Law current to',
     sources: 'Sources',
     prevails: 'The English translation is for reference only. The Chinese text prevails.',
     storage: 'Storage used',
@@ -27,7 +25,7 @@ export const en = {
       'browser-evictable':
         'Your notes live in this browser, under this address. The browser may clear them when space runs low; installing the app makes that less likely. Clearing the site’s data deletes them. Your device’s backup includes them if it covers the browser’s profile.',
     },
-    privacy: 'No account and no tracking. The app sends nothing anywhere.',
+    privacy: 'No account and no tracking. Requests for law updates carry no identifier.',
   },
 };
 
@@ -44,8 +42,6 @@ export const zh: typeof en = {
     interfaceLanguage: '界面语言',
     interfaceLanguages: { system: '跟随系统', zh: '中文', en: 'English' },
     content: '内容',
-    contentVersion: '内容版本',
-    asOf: '法律文本截至',
     sources: '资料来源',
     prevails: '英译本仅供参考，以中文文本为准。',
     storage: '存储占用',
@@ -60,6 +56,6 @@ export const zh: typeof en = {
       'browser-evictable':
         '笔记保存在本浏览器的当前网址下。空间不足时浏览器可能将其清除，安装本应用可降低这种可能。清除本站数据会删除笔记。设备备份如涵盖浏览器的用户资料，即包含笔记。',
     },
-    privacy: '无需账号，没有跟踪，不向任何地方发送数据。',
+    privacy: '无需账号，没有跟踪。检查法律文本更新时不附带任何标识。',
   },
 };

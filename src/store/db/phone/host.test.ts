@@ -1,184 +1,140 @@
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
-import { DatabaseSync } from 'node:sqlite';
-import { stagePack } from '../../../../scripts/phones/stagePack';
-import { FakePhone } from '../../../../test/fakePhone';
-import type { Host } from '../sql';
+import { PhoneApp } from '../../../../test/phoneApp';
 
 describe.each([
   {
     os: 'ios',
-    packFolder: 'Library/Caches/pack',
+    packFolder: 'Library/NoBackup/pack',
+    formerFolder: 'Library/Caches/pack',
     userFile: 'Library/Application Support/user-data/user.sqlite',
   },
-  { os: 'android', packFolder: 'no_backup/pack', userFile: 'files/user-data/user.sqlite' },
-] as const)('the host on $os', ({ os, packFolder, userFile }) => {
-  let phone: FakePhone;
-  let packFileName: string;
+  {
+    os: 'android',
+    packFolder: 'no_backup/pack',
+    formerFolder: 'no_backup/pack',
+    userFile: 'files/user-data/user.sqlite',
+  },
+] as const)('the host on $os', ({ os, packFolder, formerFolder, userFile }) => {
+  let app: PhoneApp;
 
-  const ledger = `${packFolder}/copies.sqlite`;
-  const copy = () => `${packFolder}/${packFileName}`;
-  const pathOf = (file) => join(phone.data, file);
-
-  function installApp(edition) {
-    const path = join(phone.root, `${edition}.sqlite`);
-    const pack = new DatabaseSync(path);
-    pack.exec(`
-      CREATE TABLE meta AS SELECT '${edition}' AS edition;
-      CREATE VIRTUAL TABLE search USING fts5(body, content='');
-      WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 2000)
-        INSERT INTO search (rowid, body) SELECT i * 3, 'word' || i FROM n`);
-    pack.close();
-    packFileName = stagePack(path, phone.assets);
+  const pathOf = (file) => join(app.phone.data, file);
+  const onlyPack = (version) => [expect.stringMatching(`^${packFolder}/pack-f2-v${version}-`)];
+  function put(file, text) {
+    fs.mkdirSync(dirname(pathOf(file)), { recursive: true });
+    fs.writeFileSync(pathOf(file), text);
   }
-
-  function launch(): Host {
-    phone.quitApp();
-    jest.resetModules();
-    jest.doMock('react-native', () => ({ Platform: { OS: os } }));
-    jest.doMock('@op-engineering/op-sqlite', () => phone.opSqlite());
-    jest.doMock('bundled-pack', () => ({ packFileName }), { virtual: true });
-    return jest.requireActual('./host').host;
-  }
-
-  const openPack = (host = launch()) => host.openPack(() => {});
-  const editionRead = async (host = launch()) =>
-    (await (await openPack(host)).all<{ edition: string }>('SELECT edition FROM meta'))[0].edition;
-
-  const launchAndKillDuring = (step) =>
-    new Promise<void>((resolve) => {
-      phone.fault = { step, by: 'kill' };
-      phone.onKilled = resolve;
-      void openPack();
-    });
 
   beforeEach(() => {
-    phone = new FakePhone(os);
-    installApp('first');
+    app = new PhoneApp(os);
+    app.install(2);
   });
-  afterEach(() => phone.dispose());
+  afterEach(() => app.dispose());
 
-  describe('the pack', () => {
-    it('is copied on first launch, and kept only where no backup reaches', async () => {
-      expect(await editionRead()).toBe('first');
-      expect(phone.files()).toEqual([ledger, copy()]);
+  describe('the bundled pack', () => {
+    it('is copied on first launch, to where nothing evicts it or backs it up', async () => {
+      expect(await app.start()).toBe('version 2');
+      expect(app.packFiles()).toEqual(onlyPack(2));
+      expect([...app.phone.excludedFromBackup]).toEqual(os === 'ios' ? [packFolder] : []);
     });
 
-    it('can be searched, and not written', async () => {
-      const pack = await openPack();
-      expect(await pack.all('SELECT rowid FROM search(?)', ['word7'])).toEqual([{ rowid: 21 }]);
+    it('cannot be written, and gives each of several calls of a statement its own rows', async () => {
+      await app.start();
+      const { pack } = app.services;
       await expect(pack.all('DELETE FROM meta')).rejects.toThrow('readonly');
-    });
-
-    it('gives each of several calls of one statement its own rows', async () => {
-      const pack = await openPack();
-      const find = (word) => pack.all('SELECT rowid FROM search(?)', [word]);
-      expect(await Promise.all([find('word1'), find('word2')])).toEqual([
-        [{ rowid: 3 }],
-        [{ rowid: 6 }],
-      ]);
+      const echo = (value) => pack.all('SELECT ? AS value', [value]);
+      expect(await Promise.all([echo(1), echo(2)])).toEqual([[{ value: 1 }], [{ value: 2 }]]);
     });
 
     it('is opened on later launches without writing anything', async () => {
-      await openPack();
-      const changeTimes = () => phone.files().map((file) => fs.statSync(pathOf(file)).mtimeMs);
-      const before = changeTimes();
-      expect(await editionRead()).toBe('first');
-      expect(phone.extractions).toBe(1);
-      expect(changeTimes()).toEqual(before);
+      await app.start();
+      expect(await app.start()).toBe('version 2');
+      expect(app.phone.writes).toEqual([]);
     });
 
-    it('is copied once when asked for twice at once', async () => {
-      const host = launch();
-      await Promise.all([openPack(host), openPack(host)]);
-      expect(phone.extractions).toBe(1);
+    it('replaces the copy of an older build, and says what changed', async () => {
+      await app.start();
+      app.install(3);
+      expect(await app.start()).toBe('version 3');
+      expect(app.packFiles()).toEqual(onlyPack(3));
+      expect(await app.changes()).toMatchObject({ from: 2, to: 3, articleIds: ['cc-2020:1'] });
     });
 
-    it('is replaced after an upgrade, and the older copy removed', async () => {
-      await openPack();
-      installApp('second');
-      expect(await editionRead()).toBe('second');
-      expect(phone.files()).toEqual([ledger, copy()]);
+    it('replaces the files of 0.1.0', async () => {
+      put(`${formerFolder}/copies.sqlite`, 'ledger');
+      put(`${formerFolder}/pack-0123456789abcdef.sqlite`, 'format 1');
+      expect(await app.start()).toBe('version 2');
+      expect(app.packFiles()).toEqual(onlyPack(2));
     });
 
-    describe.each(['extract', 'vacuum'] as const)('cut off at the %s step', (step) => {
-      it('by a kill is copied again', async () => {
-        await launchAndKillDuring(step);
-        expect(await editionRead()).toBe('first');
-        expect(phone.files()).toEqual([ledger, copy()]);
-      });
+    it('is copied again after a kill at any step of an upgrade', async () => {
+      for (let at = 0; at < 3; at++) {
+        await app.start();
+        app.install(3 + at);
+        await app.untilKilled(at, () => app.start());
+        expect(await app.start()).toBe(`version ${3 + at}`);
+        expect(app.packFiles()).toEqual(onlyPack(3 + at));
+      }
+    });
 
-      it('by a kill leaves nothing behind after an upgrade', async () => {
-        await launchAndKillDuring(step);
-        installApp('second');
-        expect(await editionRead()).toBe('second');
-        expect(phone.files()).toEqual([ledger, copy()]);
-      });
+    it('fails on a full disk, and opens on a second try', async () => {
+      app.phone.fault = { at: 0, by: 'full disk' };
+      await expect(app.start()).rejects.toThrow('No space');
+      expect(app.packFiles()).toEqual([]);
+      app.phone.fault = undefined;
+      expect(await app.read()).toBe('version 2');
+    });
 
-      it('by a full disk fails, and opens on a second try', async () => {
-        phone.fault = { step, by: 'full disk' };
-        const host = launch();
-        await expect(openPack(host)).rejects.toThrow('full');
-        expect(phone.files().filter((file) => !file.startsWith(packFolder))).toEqual([]);
-        expect(await editionRead(host)).toBe('first');
-      });
+    it('gives way to the older law when an upgrade finds the disk full', async () => {
+      await app.start();
+      app.install(3);
+      app.phone.fault = { at: 0, by: 'full disk' };
+      expect(await app.start()).toBe('version 2');
+      app.phone.fault = undefined;
+      expect(await app.start()).toBe('version 3');
     });
 
     it.each([
-      ['its folder is emptied', () => fs.rmSync(pathOf(packFolder), { recursive: true })],
-      ['it is removed', () => fs.rmSync(pathOf(copy()))],
-      ['it is cut short', () => fs.truncateSync(pathOf(copy()), 8192)],
-      ['it is emptied', () => fs.truncateSync(pathOf(copy()))],
-      ['it is overwritten', () => fs.writeFileSync(pathOf(copy()), 'x'.repeat(5000))],
-      ['the ledger is removed', () => fs.rmSync(pathOf(ledger))],
-      ['the ledger is overwritten', () => fs.writeFileSync(pathOf(ledger), 'x'.repeat(5000))],
-    ])('is copied again when %s', async (_, harm) => {
-      await openPack();
-      phone.quitApp();
-      harm();
-      expect(await editionRead()).toBe('first');
-      expect(phone.extractions).toBe(2);
-      expect(phone.files()).toEqual([ledger, copy()]);
+      ['removed', (file) => fs.rmSync(dirname(file), { recursive: true })],
+      ['cut short', (file) => fs.truncateSync(file, 32_768)],
+      ['emptied', (file) => fs.truncateSync(file)],
+      ['overwritten', (file) => fs.writeFileSync(file, 'x'.repeat(5000))],
+    ])('is copied again when its copy is %s', async (_, harm) => {
+      await app.start();
+      app.phone.quitApp();
+      harm(pathOf(app.packFiles()[0]));
+      expect(await app.start()).toBe('version 2');
+      expect(app.packFiles()).toEqual(onlyPack(2));
     });
 
-    it('is refused on every launch when it fails its check', async () => {
-      const shipped = new DatabaseSync(join(phone.assets, 'assets/custom', packFileName));
-      shipped.enableDefensive(false);
-      shipped.exec('UPDATE search_data SET block = zeroblob(length(block)) WHERE id > 10');
-      shipped.close();
-      await expect(openPack()).rejects.toThrow('damaged');
-      await expect(openPack()).rejects.toThrow('damaged');
+    it.each([
+      ['damaged', (file) => fs.appendFileSync(file, 'x'), 'damaged'],
+      ['missing', (file) => fs.rmSync(file), 'ENOENT'],
+    ])('is reported if it is %s inside the app', async (_, harm, message) => {
+      harm(fs.globSync(join(app.phone.assets, 'assets/custom/*'))[0]);
+      await expect(app.start()).rejects.toThrow(message);
+      expect(app.packFiles()).toEqual([]);
     });
   });
 
   describe('the user database', () => {
     it('lives in the backed-up folder, and outlasts an upgrade', async () => {
-      const host = launch();
-      await openPack(host);
-      await (
-        await host.openUserData()
-      ).transaction(async (sql) => {
-        await sql.all('CREATE TABLE note (body TEXT)');
-        await sql.all('INSERT INTO note VALUES (?)', ['𠮷']);
+      await app.start();
+      await app.services.userData.transaction(async (sql) => {
+        await sql.all('CREATE TABLE kept (body TEXT)');
+        await sql.all('INSERT INTO kept VALUES (?)', ['𠮷']);
       });
-
-      installApp('second');
-      const upgraded = launch();
-      await openPack(upgraded);
-      const userData = await upgraded.openUserData();
-      expect(await userData.all('SELECT body FROM note')).toEqual([{ body: '𠮷' }]);
-      expect(phone.files()).toEqual([ledger, copy(), userFile].sort());
+      app.install(3);
+      await app.start();
+      expect(await app.services.userData.all('SELECT body FROM kept')).toEqual([{ body: '𠮷' }]);
+      expect(app.phone.files()).toContain(userFile);
     });
 
     it('is left as it is when damaged, and the law can still be read', async () => {
       const damaged = 'x'.repeat(5000);
-      fs.mkdirSync(dirname(pathOf(userFile)), { recursive: true });
-      fs.writeFileSync(pathOf(userFile), damaged);
-
-      const host = launch();
-      const userData = await host.openUserData();
-      await expect(userData.all('PRAGMA user_version')).rejects.toThrow('not a database');
-      expect(await editionRead(host)).toBe('first');
+      put(userFile, damaged);
+      expect(await app.start()).toBe('version 2');
+      await expect(app.services.userData.all('SELECT 1')).rejects.toThrow('not a database');
       expect(fs.readFileSync(pathOf(userFile), 'utf8')).toBe(damaged);
     });
   });

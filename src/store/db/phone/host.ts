@@ -1,18 +1,16 @@
-import { packFileName } from 'bundled-pack';
-import { connect } from './phoneFiles';
-import { folders } from './phoneFolders';
-import { openBundledPack } from './phonePack';
+import type { BuildSettings } from '../../buildSettings';
 import type { Host } from '../sql';
 import { inTurn, withTransactions } from '../transactions';
-import { untilSuccess } from '../untilSuccess';
+import { connect } from './phoneFiles';
+import { folders } from './phoneFolders';
+import { phonePacks } from './phonePacks';
 
-/**
- * The host on iOS and Android. Android may mount the app again in the same JavaScript runtime, so
- * every caller shares one opening, and two copies or two writers never race.
- */
-export const host: Host = {
-  openPack: untilSuccess(() => openBundledPack(packFileName)),
-  openUserData: untilSuccess(async () =>
-    withTransactions(inTurn(connect({ location: folders.userData, name: 'user.sqlite' }))),
-  ),
-};
+/** The host on iOS and Android. */
+export function phoneHost(settings: BuildSettings): Host {
+  return {
+    settings,
+    packs: phonePacks(settings.bundledPack),
+    openUserData: async () =>
+      withTransactions(inTurn(connect({ location: folders.userData, name: 'user.sqlite' }))),
+  };
+}

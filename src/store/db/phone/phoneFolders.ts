@@ -1,28 +1,23 @@
-import {
-  ANDROID_DATABASE_PATH,
-  ANDROID_FILES_PATH,
-  IOS_LIBRARY_PATH,
-} from '@op-engineering/op-sqlite';
+import { ANDROID_FILES_PATH, IOS_LIBRARY_PATH } from '@op-engineering/op-sqlite';
 import { Platform } from 'react-native';
 
 interface Folders {
   /** Backed up. Moving it would strand users' notes, and Android's backup rules name it. */
   userData: string;
-  /** Never backed up. iOS may empty it while the app is closed. */
-  pack: string;
-  /** Where op-sqlite puts a file taken from the app's assets; it offers no choice. */
-  extracted: string;
+  /** Never emptied by the system. On iOS each folder in it is marked as not to be backed up. */
+  downloads: string;
+  /** Where 0.1.0 kept its pack, if not among the downloads. */
+  formerPack?: string;
 }
 
 export const folders: Folders =
   Platform.OS === 'ios'
     ? {
         userData: `${IOS_LIBRARY_PATH}/Application Support/user-data`,
-        pack: `${IOS_LIBRARY_PATH}/Caches/pack`,
-        extracted: IOS_LIBRARY_PATH,
+        downloads: `${IOS_LIBRARY_PATH}/NoBackup`,
+        formerPack: `${IOS_LIBRARY_PATH}/Caches/pack`,
       }
     : {
         userData: `${ANDROID_FILES_PATH}/user-data`,
-        pack: ANDROID_FILES_PATH.replace(/files$/, 'no_backup/pack'),
-        extracted: ANDROID_DATABASE_PATH,
+        downloads: ANDROID_FILES_PATH.replace(/files$/, 'no_backup'),
       };

@@ -3,9 +3,9 @@ import { findDamage } from '../quickCheck';
 import type { Database, Host, Sql } from '../sql';
 import { untilSuccess } from '../untilSuccess';
 
-export type StorageProblem = 'damaged' | 'newer' | 'unavailable';
+export type StorageProblem = 'damaged' | 'newer' | 'refused' | 'unavailable';
 
-class StorageError extends Error {
+export class StorageError extends Error {
   constructor(readonly problem: StorageProblem) {
     super(`The user database is ${problem}.`);
   }

@@ -1,16 +1,18 @@
-import { transfer, wrap, type Remote } from 'comlink';
-import { download } from './download.web';
+import { wrap, type Remote } from 'comlink';
+import type { BuildSettings } from '../../buildSettings';
 import type { Host, Sql, SqlValue } from '../sql';
-import type { SqliteWorker } from './sqlite.worker';
 import { withTransactions } from '../transactions';
+import { StorageError } from '../user/userData';
+import type { ConnectionId, SqliteWorker } from './sqlite.worker';
+import { webPacks } from './webPacks.web';
 
 /** A closing tab gives up its lock a moment before its files. */
 const HANDOVER_WAITS_MS = [20, 100, 400];
 
-function connection(worker: Remote<SqliteWorker>, name: 'pack' | 'user'): Sql {
+function connection(worker: Remote<SqliteWorker>, id: ConnectionId): Sql {
   return {
     all: <Row>(statement: string, params: readonly SqlValue[] = []) =>
-      worker.all(name, statement, params) as Promise<Row[]>,
+      worker.all(id, statement, params) as Promise<Row[]>,
   };
 }
 
@@ -25,25 +27,45 @@ async function takeUserData(worker: Remote<SqliteWorker>): Promise<void> {
   return worker.takeUserData();
 }
 
+/** A private window, a blocked site or a page without HTTPS is denied locks or files outright. */
+async function checkStorageIsAllowed(): Promise<void> {
+  try {
+    await Promise.all([
+      navigator.locks.request('civil-code-allowed', { mode: 'shared' }, () => undefined),
+      navigator.storage.getDirectory(),
+    ]);
+  } catch {
+    throw new StorageError('refused');
+  }
+}
+
 /** The browser's host. Both databases live in one worker, so that no query blocks the page. */
-export function webHost(pack: { url: string; size: number }): Host {
+export function webHost(settings: BuildSettings): Host {
   const thread = new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' });
   const worker = wrap<SqliteWorker>(thread);
   // A worker whose script failed to load never answers.
   const crashed = new Promise<never>((_, reject) => {
     thread.addEventListener('error', () => reject(new Error('The database did not start.')));
   });
+  const started = Promise.race([crashed, worker.start()]);
+  // Whatever uses the worker reports the failure.
+  started.catch(() => undefined);
 
   return {
-    async openPack(onProgress) {
-      const bytes = await Promise.race([crashed, download(pack.url, pack.size, onProgress)]);
-      await Promise.race([crashed, worker.openPack(transfer(bytes, [bytes.buffer]))]);
-      return connection(worker, 'pack');
-    },
+    settings,
 
-    // The files are held for one statement or transaction, so an idle tab never locks out another.
-    openUserData: async () =>
-      withTransactions(async (task) =>
+    packs: webPacks(settings.bundledPack, {
+      gunzip: (blob) => started.then(() => worker.gunzip(blob)),
+      async open(blob) {
+        const id = await started.then(() => worker.openPack(blob));
+        return { ...connection(worker, id), close: () => void worker.closePack(id) };
+      },
+    }),
+
+    async openUserData() {
+      await Promise.all([checkStorageIsAllowed(), started]);
+      // The files are held for one statement or transaction, so an idle tab never locks out another.
+      return withTransactions(async (task) =>
         navigator.locks.request('civil-code-user-data', async () => {
           try {
             await takeUserData(worker);
@@ -52,6 +74,7 @@ export function webHost(pack: { url: string; size: number }): Host {
             await worker.releaseUserData();
           }
         }),
-      ),
+      );
+    },
   };
 }

@@ -4,27 +4,30 @@ import initSqlite, {
   type SAHPoolUtil,
 } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
-import { PACK_SETTINGS } from '../packSettings';
 import type { SqlValue } from '../sql';
 import { statementCache } from '../statementCache';
+import { installBlobVfs } from './blobVfs.web';
+import { installUserPool } from './userPool.web';
 
-// Started at once, beside the pack's download. `openPack` is what reports a failure.
-const sqliteReady = initSqlite();
-sqliteReady.catch(() => undefined);
+/** `user`, or the number that `openPack` gave. */
+export type ConnectionId = 'user' | number;
 
 type Select = (statement: string, params: readonly SqlValue[]) => unknown[];
 
-const connections: { pack?: Select; user?: Select } = {};
-let userDatabase: Database | undefined;
-let pool: SAHPoolUtil | undefined;
+/** In kibibytes. It fills only with pages that are read. */
+const PACK_CACHE = 32_768;
 
-// Without preserveOnInitFailure, a failed start deletes the pool, and the user's notes with it.
-const POOL_OPTIONS = {
-  name: 'civil-code',
-  initialCapacity: 3,
-  preserveOnInitFailure: true,
-  forceReinitIfPreviouslyFailed: true,
-};
+// The library would start a worker for each of these, and none is used.
+Object.assign(globalThis, {
+  sqlite3ApiConfig: { disable: { vfs: { kvvfs: true, opfs: true, 'opfs-wl': true } } },
+});
+const sqliteReady = initSqlite().then((sqlite) => ({ sqlite, openBlob: installBlobVfs(sqlite) }));
+// `start` is what reports a failure.
+sqliteReady.catch(() => undefined);
+
+const connections = new Map<ConnectionId, { database: Database; select: Select }>();
+let packsOpened = 0;
+let pool: SAHPoolUtil | undefined;
 
 function selectFrom(database: Database): Select {
   const prepared = statementCache<PreparedStatement>(
@@ -44,35 +47,50 @@ function selectFrom(database: Database): Select {
   };
 }
 
+function keep(id: ConnectionId, database: Database): void {
+  connections.set(id, { database, select: selectFrom(database) });
+}
+
+function close(id: ConnectionId): void {
+  // Closing finalizes its statements too.
+  connections.get(id)?.database.close();
+  connections.delete(id);
+}
+
 const worker = {
-  async openPack(bytes: Uint8Array): Promise<void> {
-    const { capi, oo1, wasm } = await sqliteReady;
-    const pack = new oo1.DB();
-    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_READONLY;
-    const memory = wasm.allocFromTypedArray(bytes);
-    pack.checkRc(capi.sqlite3_deserialize(pack, 'main', memory, bytes.length, bytes.length, flags));
-    pack.exec(PACK_SETTINGS.join(';'));
-    connections.pack = selectFrom(pack);
+  async start(): Promise<void> {
+    await sqliteReady;
   },
+
+  gunzip(blob: Blob): Promise<Blob> {
+    return new Response(blob.stream().pipeThrough(new DecompressionStream('gzip'))).blob();
+  },
+
+  async openPack(blob: Blob): Promise<number> {
+    const pack = (await sqliteReady).openBlob(blob);
+    pack.exec(`PRAGMA cache_size = -${PACK_CACHE}`);
+    keep(++packsOpened, pack);
+    return packsOpened;
+  },
+
+  closePack: close,
 
   /** Takes the pool's files, which only one tab can hold at a time. */
   async takeUserData(): Promise<void> {
-    pool ??= await (await sqliteReady).installOpfsSAHPoolVfs(POOL_OPTIONS);
+    pool ??= await installUserPool((await sqliteReady).sqlite);
     await pool.unpauseVfs();
-    userDatabase = new pool.OpfsSAHPoolDb('/user.sqlite');
-    connections.user = selectFrom(userDatabase);
+    keep('user', new pool.OpfsSAHPoolDb('/user.sqlite'));
   },
 
   releaseUserData(): void {
-    // Closing finalizes its statements too.
-    userDatabase?.close();
+    close('user');
     pool?.pauseVfs();
   },
 
-  all(name: keyof typeof connections, statement: string, params: readonly SqlValue[]): unknown[] {
-    const connection = connections[name];
-    if (!connection) throw new Error(`The ${name} database is not open.`);
-    return connection(statement, params);
+  all(id: ConnectionId, statement: string, params: readonly SqlValue[]): unknown[] {
+    const connection = connections.get(id);
+    if (!connection) throw new Error(`Database ${id} is not open.`);
+    return connection.select(statement, params);
   },
 };
 

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../component/Icon';
+import { RecordSummary } from '../../component/RecordSummary';
+import { Text } from '../../component/Text';
+import { Touchable } from '../../component/Touchable';
+import { useAppSelector } from '../../store/hooks';
+import { documentIdOf } from '../../store/law/ids';
+import { selectDocumentsById } from '../../store/library/librarySlice';
+import type { ListedRecord } from '../../store/notes/notesApi';
+import type { Change } from '../../store/pack/changes';
+import { useStrings } from '../../theme/i18n';
+import { GUTTER, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { useOpenReader } from '../shared/routes';
+
+/** It opens in the editor, which has the words as they read when it was made. */
+export function AffectedRecord({ record }: { record: ListedRecord }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      role="link"
+      testID="affected-record"
+      style={useStyles().row}
+      onPress={() => navigation.navigate('NoteEditor', { id: record.id })}
+    >
+      <RecordSummary record={record} />
+    </Touchable>
+  );
+}
+
+export function ChangedText({ change }: { change: Change }): ReactElement {
+  const { t } = useStrings();
+  const styles = useStyles();
+  const openReader = useOpenReader();
+  const { id, kind, title, label } = change;
+  const source = useAppSelector(selectDocumentsById).get(documentIdOf(id));
+  const isGone = !source || (kind === 'repealed' && label !== null);
+  const status = isGone
+    ? t('changes.gone')
+    : source.type === 'repealed' && t('changes.repealedLaw');
+
+  const words = (
+    <View style={styles.words}>
+      <Text lang="zh">{label ? `${title} ${label}` : title}</Text>
+      {status && (
+        <Text variant="small" tone="muted">
+          {status}
+        </Text>
+      )}
+    </View>
+  );
+  const row = { testID: `change-${kind}-${id}`, style: [styles.row, styles.across] };
+  if (isGone) return <View {...row}>{words}</View>;
+  return (
+    <Touchable role="link" {...row} onPress={() => openReader({ id })}>
+      {words}
+      <Icon name="chevron-forward" size={17} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    marginHorizontal: GUTTER,
+    paddingVertical: SPACE.md,
+    borderTopColor: colors.rule,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  across: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  words: { flex: 1 },
+}));

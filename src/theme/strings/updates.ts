@@ -1,0 +1,93 @@
+export const en = {
+  updates: {
+    version: 'Content version',
+    asOf: 'Law current to',
+    offline: 'Offline use',
+    offlineCopy: {
+      ready: 'Ready',
+      saving: 'Saving…',
+      failed: 'Not saved yet',
+      refused: 'Not possible in this window',
+    },
+    notSaved: {
+      saving: 'Not yet saved for offline use. Stay connected for a moment.',
+      failed: 'Not yet saved for offline use. Check the connection and free space.',
+    },
+    check: 'Check for updates',
+    cancel: 'Cancel',
+    exists: 'An update is available',
+    offer: 'Version {{version}} is available ({{size}}).',
+    checking: 'Checking…',
+    downloading: 'Downloading version {{version}}: {{received}} of {{size}}',
+    installing: 'Verified. Installing…',
+    upToDate: 'You have the latest version.',
+    updated: 'Updated to version {{version}}.',
+    problems: {
+      later: 'Try again later. The server could not be reached, and your library is as it was.',
+      invalid:
+        'Update failed. What the server sent could not be verified, and has been deleted. Your library is as it was.',
+      storage:
+        'Update failed. Storage is full or was refused, so it could not be saved. Your library is as it was.',
+      newerApp: 'This update needs a newer release of the app. Update the app first.',
+    },
+  },
+  changes: {
+    title: 'What changed',
+    summary: 'New {{new}} · changed {{changed}} · repealed {{repealed}}',
+    records: 'Your notes and favourites on changed text: {{number}}',
+    between: 'From version {{from}} to version {{to}}.',
+    sameTexts: 'No text was added, changed or repealed.',
+    noRecords: 'None of your notes or favourites stands on changed text.',
+    kinds: { new: 'New', changed: 'Changed', repealed: 'Repealed or removed' },
+    repealedLaw: 'Repealed (已废止)',
+    gone: 'No longer in the library',
+    none: 'No update yet',
+    noneAdvice: 'After the next update of the law, this page lists what it changed.',
+  },
+};
+
+export const zh: typeof en = {
+  updates: {
+    version: '内容版本',
+    asOf: '法律文本截至',
+    offline: '离线使用',
+    offlineCopy: {
+      ready: '已就绪',
+      saving: '正在保存…',
+      failed: '尚未保存',
+      refused: '此窗口不支持',
+    },
+    notSaved: {
+      saving: '尚未保存以供离线使用，请暂时保持联网。',
+      failed: '尚未保存以供离线使用，请检查网络和存储空间。',
+    },
+    check: '检查更新',
+    cancel: '取消',
+    exists: '有可用更新',
+    offer: '有可用更新：第 {{version}} 版（{{size}}）。',
+    checking: '正在检查…',
+    downloading: '正在下载第 {{version}} 版：{{received}} / {{size}}',
+    installing: '校验通过，正在安装…',
+    upToDate: '已是最新版本。',
+    updated: '已更新至第 {{version}} 版。',
+    problems: {
+      later: '请稍后再试。暂时无法连接服务器，法库保持原样。',
+      invalid: '更新失败。收到的内容未通过校验，已删除。法库保持原样。',
+      storage: '更新失败。存储空间已满或被拒绝使用，无法保存。法库保持原样。',
+      newerApp: '此更新需要更新版本的应用，请先升级应用。',
+    },
+  },
+  changes: {
+    title: '更新内容',
+    summary: '新增 {{new}} · 修改 {{changed}} · 废止 {{repealed}}',
+    records: '所在条文有变动的笔记和收藏：{{number}} 条',
+    between: '从第 {{from}} 版到第 {{to}} 版。',
+    sameTexts: '没有新增、修改或废止的文本。',
+    noRecords: '您的笔记和收藏所在的条文均无变动。',
+    kinds: { new: '新增', changed: '修改', repealed: '废止或移除' },
+    repealedLaw: '已废止',
+    gone: '法库中已无此文本',
+    none: '还没有更新',
+    noneAdvice: '下次更新法律文本后，这里会列出变动之处。',
+  },
+};
