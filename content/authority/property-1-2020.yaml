@@ -2,7 +2,7 @@
 # Model-written from the texts: unofficial, and not reviewed by a lawyer.
 1: { zh: "不动产权属及基础关系争议的受理", en: "Civil suits over title and the transactions behind registration", code: [234] }
 2: { zh: "登记与真实权利不符时的确权", en: "Confirming true title against the register", code: [234, 216] }
-3: { zh: "异议登记失效后的确权诉讼", en: "Suing for title after a registration of challenge lapses", code: [220, 234] }
+3: { zh: "异议登记失效后的确权诉讼", en: "Suing for title after a registration of demurrer lapses", code: [220, 234] }
 4: { zh: "违反预告登记的处分不生物权效力", en: "Disposals made despite a priority notice", code: [221] }
 5: { zh: "预告登记中“债权消灭”的认定", en: "When the claim behind a priority notice is extinguished", code: [221] }
 6: { zh: "特殊动产转让人的债权人非善意第三人", en: "Transferor’s creditors and unregistered vessels, aircraft or vehicles", code: [225] }
