@@ -21,6 +21,7 @@ documents:
   general-principles-2009: &repealed
     zh: 已废止（2021年1月1日，民法典第1260条）。此前的法律事实仍可能适用本法，见时间效力规定。
     en: Repealed (已废止) on 1 January 2021 by Article 1260 of the Code. It may still govern earlier facts; see the Temporal Effect Provisions.
+    see: temporal-2020
   general-provisions-2017: *repealed
   property-law-2007: *repealed
   guarantee-law-1995: *repealed

@@ -5,6 +5,7 @@ import {
   depth,
   expectAtTop,
   packLines,
+  packRow,
   read,
   result,
   search,
@@ -79,7 +80,10 @@ test('a case decided under earlier law says so, and opens by its sections', asyn
     /最高人民法院.*指导性案例175号.*2021年12月1日/,
   );
   await scrollBy(page, 900);
-  await expect(article(page, 'guiding-175:s3').getByRole('link')).toHaveText([/第1168条/]);
+  await expect(article(page, 'guiding-175:s3').getByRole('link')).toHaveText([
+    /第1168条/,
+    /侵权责任法》第8条/,
+  ]);
 });
 
 test('an editorial link is marked as ours, is seen from both ends, and is not a reference', async ({
@@ -109,12 +113,18 @@ test('a knowledge point is marked as ours, cites its provisions and has no Copy'
   await expectAtTop(page, article(page, 172));
 });
 
-test('an empty list speaks of this selection only', async ({ page }) => {
+test('an empty list says only that nothing is linked, and offers a search on the heading', async ({
+  page,
+}) => {
   await read(page, 2);
-  await openRelated(page, 2, 'interpretations');
-  await expect(shown(page, 'panel')).toContainText(/截至2026年5月16日.*并不表示不存在/);
-  await button(page, '关闭').click();
-  await expect(shown(page, 'panel')).toBeHidden();
+  await article(page, 2)
+    .getByTestId(/^related-/)
+    .first()
+    .click();
+  await choose(page, /^案例/);
+  await expect(shown(page, 'panel')).toContainText(/此处没有关联内容.*仍可能有/);
+  await button(shown(page, 'panel'), '按本条标题搜索').click();
+  await expect(shown(page, 'search-input')).toHaveValue(packRow(2).heading);
 });
 
 test('scrolling the Code makes no query of the pack', async ({ page }) => {

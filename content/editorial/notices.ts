@@ -6,7 +6,7 @@ import { readDataFile } from '../readDataFile';
 
 const notice = z.strictObject({ zh: z.string().min(1), en: z.string().min(1) });
 const noticesFile = z.strictObject({
-  documents: z.record(z.string(), notice),
+  documents: z.record(z.string(), notice.extend({ see: z.string().optional() })),
   provisions: z.array(
     notice.extend({
       on: z.array(z.string()).nonempty(),
@@ -38,8 +38,11 @@ export function withNotices(library: ParsedDocument[], notices: Notices): Parsed
     const stray = Object.keys(targets).find((id) => !ids.includes(id));
     if (stray) throw new ContentError(`notices.yaml: there is no ${stray}`);
   };
+  const pointedTo = Object.values(notices.documents).flatMap(({ see }) =>
+    see ? [[see, see]] : [],
+  );
   checkTargets(
-    notices.documents,
+    { ...notices.documents, ...Object.fromEntries(pointedTo) },
     library.map(({ document }) => document.id),
   );
   const onTranslation = { ...notices.omissions, ...notices.departures };
@@ -56,6 +59,7 @@ export function withNotices(library: ParsedDocument[], notices: Notices): Parsed
       ...document,
       noticeZh: notices.documents[document.id]?.zh,
       noticeEn: notices.documents[document.id]?.en,
+      noticeSee: notices.documents[document.id]?.see,
     },
     toc,
     articles: articles.map((article) => {

@@ -72,9 +72,16 @@ export function insertLinks(db: DatabaseSync, links: Link[]): void {
 
 export function insertSuccessors(db: DatabaseSync, successors: Successor[]): void {
   const insert = db.prepare(
-    'INSERT INTO successor (old_id, new_id, relation, note_zh, note_en) VALUES (?, ?, ?, ?, ?)',
+    'INSERT INTO successor (old_id, new_id, relation, note_zh, note_en, changes) VALUES (?, ?, ?, ?, ?, ?)',
   );
-  for (const { oldId, newId, relation, note } of successors) {
-    insert.run(oldId, newId, relation, note?.zh ?? null, note?.en ?? null);
+  for (const { oldId, newId, relation, note, changes } of successors) {
+    insert.run(
+      oldId,
+      newId,
+      relation,
+      note?.zh ?? null,
+      note?.en ?? null,
+      changes ? JSON.stringify(changes) : null,
+    );
   }
 }

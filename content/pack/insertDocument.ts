@@ -36,6 +36,7 @@ export function insertDocument(db: DatabaseSync, parsed: ParsedDocument): void {
     source_repo: document.sourceRepo,
     notice_zh: document.noticeZh,
     notice_en: document.noticeEn,
+    notice_see: document.noticeSee,
   });
   for (const name of document.otherNames ?? []) {
     insert(db, 'document_name', { document_id: document.id, name });

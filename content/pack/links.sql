@@ -32,6 +32,7 @@ CREATE TABLE successor (
   relation TEXT NOT NULL CHECK (relation IN ('same', 'changed', 'replaced', 'dropped')),
   note_zh TEXT, -- one sentence on what changed
   note_en TEXT,
+  changes TEXT, -- JSON: the spans that differ in each text; null if they are worded wholly apart
   UNIQUE (old_id, new_id),
   CHECK ((new_id IS NULL) = (relation = 'dropped'))
 );

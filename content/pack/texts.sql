@@ -36,7 +36,8 @@ CREATE TABLE document (
   official_url TEXT,
   source_repo TEXT, -- the public repository that the text was taken from
   notice_zh TEXT, -- our own caution about the document
-  notice_en TEXT
+  notice_en TEXT,
+  notice_see TEXT -- the id of the document that the notice points to
 );
 
 -- What lawyers call a document, besides its titles. Model-written.

@@ -24,6 +24,7 @@ export interface DocumentRow {
   sourceRepo?: string;
   noticeZh?: string;
   noticeEn?: string;
+  noticeSee?: string;
 }
 
 export type TocKind = 'book' | 'part' | 'chapter' | 'section' | 'group';

@@ -6,7 +6,7 @@ import { themedStyles } from '../theme/theme';
 
 export interface Highlight extends Span {
   /** A plain search hit if absent. Where highlights overlap, the later one shows. */
-  kind?: 'excerpt' | 'hit' | 'currentHit' | 'selection';
+  kind?: 'excerpt' | 'changed' | 'hit' | 'currentHit' | 'selection';
 }
 
 interface Props {
@@ -35,6 +35,7 @@ export function Highlighted({ text, span, highlights }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   excerpt: { backgroundColor: colors.excerpt },
+  changed: { backgroundColor: colors.excerpt },
   hit: { backgroundColor: colors.hit, color: colors.ink },
   currentHit: {
     backgroundColor: colors.currentHit,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useStrings } from '../theme/i18n';
+import { useStrings, type Worded } from '../theme/i18n';
 import { SPACE } from '../theme/metrics';
 import { Text, type Props as TextProps } from './Text';
 import { useToast } from './Toast';
@@ -10,6 +10,20 @@ export function ModelMark(): ReactElement {
   return (
     <Text variant="caption" tone="muted" aria-hidden style={styles.mark}>
       ✦
+    </Text>
+  );
+}
+
+/** Words that may be the source's or ours, and carry the mark if they are ours. */
+export function Marked({
+  words,
+  ...props
+}: TextProps & { words: Worded & { isOurs: boolean } }): ReactElement {
+  return (
+    <Text lang={words.lang} {...props}>
+      {words.text}
+      {words.isOurs && '\u00A0'}
+      {words.isOurs && <ModelMark />}
     </Text>
   );
 }

@@ -3,11 +3,12 @@ import path from 'node:path';
 import { z } from 'zod';
 import { articleId, CODE_ID } from '../../../src/store/law/ids';
 import { splitLines } from '../../../src/store/law/structure';
-import type { Relation } from '../../../src/store/links/history';
+import type { Relation, Succession } from '../../../src/store/links/history';
 import { ContentError } from '../../ContentError';
 import { oneLine, readDataFile } from '../../readDataFile';
 import type { Citation } from '../citations';
 import type { Document, Library } from '../library';
+import { changedWords } from './changedWords';
 import { findProvision } from './provision';
 
 export interface Successor {
@@ -16,6 +17,7 @@ export interface Successor {
   newId: string | null;
   relation: Relation;
   note?: { zh?: string; en?: string };
+  changes?: Succession['changes'];
 }
 
 const CARRIED = ['same', 'changed', 'replaced'] as const;
@@ -51,18 +53,18 @@ function readLaw(law: Document, library: Library, file: string): Successor[] {
 
   return Object.entries(entries).flatMap(
     ([number, { zh, en, dropped, ...carried }]): Successor[] => {
-      const oldId = findProvision(library, `${law.id}:${number}`, file).article.id;
+      const { id: oldId, textZh } = findProvision(library, `${law.id}:${number}`, file).article;
       const note = { zh, en };
       if (dropped) return [{ oldId, newId: null, relation: 'dropped', note }];
       // The note tells of the change, so it stands beside an unchanged rule only if there is no other.
       const hasChange = carried.changed.length + carried.replaced.length > 0;
       return CARRIED.flatMap((relation) =>
-        carried[relation].map((successor) => ({
-          oldId,
-          newId: findProvision(library, articleId(CODE_ID, successor), file).article.id,
-          relation,
-          ...((relation !== 'same' || !hasChange) && { note }),
-        })),
+        carried[relation].map((successor) => {
+          const { article } = findProvision(library, articleId(CODE_ID, successor), file);
+          const changes = changedWords(textZh, article.textZh);
+          const isNoted = relation !== 'same' || !hasChange;
+          return { oldId, newId: article.id, relation, changes, note: isNoted ? note : undefined };
+        }),
       );
     },
   );

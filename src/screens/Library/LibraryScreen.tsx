@@ -30,7 +30,8 @@ function Footnotes(): ReactElement {
 }
 
 export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): ReactElement {
-  const { documents } = useAppSelector(selectCatalogue);
+  const catalogue = useAppSelector(selectCatalogue);
+  const { documents } = catalogue;
   const openReader = useOpenReader();
   const list = useRef<ListHandle>(null);
   const [open, setOpen] = useState<ReadonlySet<string>>(new Set([CODE_ID]));
@@ -44,7 +45,7 @@ export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): Re
       [documents, open, shownSource],
     ),
   );
-  const rows = useMemo(() => treeRows(documents, outlines, open), [documents, open, outlines]);
+  const rows = useMemo(() => treeRows(catalogue, outlines, open), [catalogue, open, outlines]);
 
   const shownOutline = shownSource && outlines[shownSource.id];
   const shown = useMemo(

@@ -1,10 +1,13 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { articleHeading, type Heading } from '../../component/articleHeading';
+import { documentName } from '../../component/documentName';
 import { Icon } from '../../component/Icon';
-import { ModelMark } from '../../component/ModelWritten';
+import { Marked, ModelMark } from '../../component/ModelWritten';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/Touchable';
+import type { Language } from '../../store/law/types';
 import type { LawDocument } from '../../store/library/documents';
 import type { OutlineArticle, Range } from '../../store/library/outline';
 import { useStrings, worded } from '../../theme/i18n';
@@ -23,7 +26,7 @@ function formatRange(range: Range | null): string {
 function ArticleLabel({ article }: { article: OutlineArticle }): ReactElement {
   const { t, language } = useStrings();
   const styles = useStyles();
-  const heading = article.heading && worded(language, article.heading, article.headingEn);
+  const heading = articleHeading(language, article);
   if (article.number === null) {
     return (
       <Text variant="small" tone="muted">
@@ -37,11 +40,7 @@ function ArticleLabel({ article }: { article: OutlineArticle }): ReactElement {
         {article.number}
       </Text>
       {heading ? (
-        <Text variant="small" lang={heading.lang} style={styles.grows}>
-          {heading.text}
-          {'\u00A0'}
-          <ModelMark />
-        </Text>
+        <Marked variant="small" style={styles.grows} words={heading} />
       ) : (
         <Text lang="zh" lawSize={14} numberOfLines={1} style={styles.grows}>
           {article.opening}
@@ -51,26 +50,35 @@ function ArticleLabel({ article }: { article: OutlineArticle }): ReactElement {
   );
 }
 
+/** The line under a document's name: its whole Chinese title, or what a foreign reader needs. */
+function subtitleOf(language: Language, source: LawDocument): Heading {
+  const isCase = source.type === 'case';
+  if (language === 'en' && isCase && source.titleEn)
+    return { lang: 'en', text: source.titleEn, isOurs: true };
+  // A case's title starts with its number, which the line above has given.
+  const whole = isCase ? source.titleZh.replace(/^.*?号[：:]/, '') : source.titleZh;
+  const isShort = language === 'en' && source.type !== 'code' && !isCase;
+  return { lang: 'zh', text: isShort ? source.shortTitle : whole, isOurs: false };
+}
+
 function DocumentLabel({ source }: { source: LawDocument }): ReactElement {
   const { language } = useStrings();
   const styles = useStyles();
   const isCode = source.type === 'code';
   const title = isCode
     ? worded(language, source.titleZh, source.titleEn)
-    : worded(language, source.shortTitle, source.titleEn);
-  // A case's full title starts with its number, which the line above has given.
-  const fullTitle =
-    source.type === 'case' ? source.titleZh.replace(/^.*?号[：:]/, '') : source.titleZh;
+    : documentName(language, source);
+  const isOurs =
+    source.type === 'knowledge' || (title.lang === 'en' && !isCode && source.type !== 'case');
+  const subtitle = subtitleOf(language, source);
   return (
     <>
-      <Text lang={title.lang} lawSize={isCode ? 19 : 16} style={isCode && styles.bold}>
-        {title.text} {source.type === 'knowledge' && <ModelMark />}
-      </Text>
-      {fullTitle !== title.text && (
-        <Text variant="caption" tone="muted" lang="zh">
-          {fullTitle}
-        </Text>
-      )}
+      <Marked
+        lawSize={isCode ? 19 : 16}
+        style={isCode && styles.bold}
+        words={{ ...title, isOurs }}
+      />
+      {subtitle.text !== title.text && <Marked variant="caption" tone="muted" words={subtitle} />}
     </>
   );
 }
@@ -90,6 +98,16 @@ export const TreeRowView = memo(function TreeRowView({
   const { t, language } = useStrings();
   const styles = useStyles();
   const prepare = usePrepareReading();
+
+  if (row.kind === 'subject') {
+    return (
+      <Column style={styles.subject}>
+        <Text variant="label" tone="accent" level={2} testID={`tree-${row.id}`}>
+          {row.subject[language]}
+        </Text>
+      </Column>
+    );
+  }
 
   let label: ReactNode;
   let aside = '';
@@ -153,6 +171,7 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: SPACE.lg,
     paddingVertical: 6,
   },
+  subject: { paddingLeft: GUTTER + INDENT, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
   top: { paddingVertical: SPACE.md },
   current: { backgroundColor: colors.tint },
   grows: { flex: 1 },

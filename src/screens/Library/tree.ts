@@ -1,5 +1,5 @@
 import { DOCUMENT_TYPES, type DocumentType } from '../../store/law/types';
-import type { LawDocument } from '../../store/library/documents';
+import type { Catalogue, LawDocument, Subject } from '../../store/library/documents';
 import {
   divisionPath,
   outlineRows,
@@ -12,12 +12,16 @@ export type TreeRow =
   | OutlineRow
   | ({ id: string; depth: number; isOpen?: boolean } & (
       | { kind: 'shelf'; type: DocumentType; total: number }
+      | { kind: 'subject'; subject: Subject }
       | { kind: 'document'; source: LawDocument }
     ));
 
+/** A longer shelf than this is grouped by subject. */
+const LONGEST_PLAIN_SHELF = 12;
+
 /** The Code stands alone at the top; every other type of document is on a shelf. */
 export function treeRows(
-  documents: LawDocument[],
+  { documents, subjects }: Catalogue,
   outlines: Record<string, Outline | undefined>,
   open: ReadonlySet<string>,
 ): TreeRow[] {
@@ -30,6 +34,15 @@ export function treeRows(
       ...(outline ? outlineRows(outline, open, depth + 1) : []),
     ];
   };
+  const bySubject = (type: DocumentType, shelved: LawDocument[]): TreeRow[] =>
+    subjects.flatMap((subject) => {
+      const rows = shelved
+        .filter((source) => source.subject === subject.id)
+        .flatMap((source) => withContents(source, 1));
+      return rows.length
+        ? [{ kind: 'subject', id: `${type}/${subject.id}`, depth: 1, subject }, ...rows]
+        : [];
+    });
   return DOCUMENT_TYPES.flatMap((type) => {
     const shelved = documents.filter((source) => source.type === type);
     if (type === 'code') return shelved.flatMap((source) => withContents(source, 0));
@@ -42,7 +55,9 @@ export function treeRows(
       type,
       total: shelved.length,
     };
-    return isOpen ? [shelf, ...shelved.flatMap((source) => withContents(source, 1))] : [shelf];
+    if (!isOpen) return [shelf];
+    if (shelved.length > LONGEST_PLAIN_SHELF) return [shelf, ...bySubject(type, shelved)];
+    return [shelf, ...shelved.flatMap((source) => withContents(source, 1))];
   });
 }
 

@@ -27,11 +27,21 @@ export interface LawDocument {
   sourceRepo: string | null;
   noticeZh: string | null;
   noticeEn: string | null;
+  /** The document that the notice points to. */
+  noticeSee: string | null;
   /** Null in a text that has sections and no articles. */
   lastNumber: number | null;
 }
 
+/** A group of documents in the Library. */
+export interface Subject {
+  id: string;
+  zh: string;
+  en: string;
+}
+
 export interface Catalogue {
+  subjects: Subject[];
   documents: LawDocument[];
   contentVersion: string;
   lawAsOf: string;
@@ -58,6 +68,7 @@ const DOCUMENT_COLUMNS: Record<keyof LawDocument, string> = {
   sourceRepo: 'source_repo',
   noticeZh: 'notice_zh',
   noticeEn: 'notice_en',
+  noticeSee: 'notice_see',
   lastNumber: 'last_number',
 };
 
@@ -66,12 +77,18 @@ export function readDocuments(pack: Sql): Promise<LawDocument[]> {
 }
 
 export async function readCatalogue(pack: Sql): Promise<Catalogue> {
-  const [documents, meta] = await Promise.all([
+  const [documents, subjects, meta] = await Promise.all([
     readDocuments(pack),
+    pack.all<Subject>('SELECT id, label_zh AS zh, label_en AS en FROM subject ORDER BY position'),
     pack.all<{ key: string; value: string }>(
       "SELECT key, value FROM meta WHERE key IN ('content_version', 'law_as_of')",
     ),
   ]);
   const valueOf = (name: string): string => meta.find(({ key }) => key === name)?.value ?? '';
-  return { documents, contentVersion: valueOf('content_version'), lawAsOf: valueOf('law_as_of') };
+  return {
+    documents,
+    subjects,
+    contentVersion: valueOf('content_version'),
+    lawAsOf: valueOf('law_as_of'),
+  };
 }

@@ -8,7 +8,7 @@ interface LibraryState {
 }
 
 const initialState: LibraryState = {
-  catalogue: { documents: [], contentVersion: '', lawAsOf: '' },
+  catalogue: { documents: [], subjects: [], contentVersion: '', lawAsOf: '' },
   position: null,
 };
 

@@ -1,5 +1,6 @@
 import { selectAsJson } from '../db/json';
 import type { Sql } from '../db/sql';
+import type { Language, Span } from '../law/types';
 import { readArticles, type Article } from '../library/articles';
 
 /** What became of an old rule: kept, changed in substance, replaced by another rule, or dropped. */
@@ -11,8 +12,10 @@ export interface Succession {
   /** Undefined where the rule was dropped. */
   today?: Article;
   relation: Relation;
-  noteZh: string | null;
-  noteEn: string | null;
+  /** One sentence on what changed. */
+  note: Record<Language, string> | null;
+  /** Where the two Chinese texts differ. Null if they are worded wholly apart. */
+  changes: { old: Span[]; today: Span[] } | null;
 }
 
 /** The successors of an old article, or the predecessors of one of the Code's. */
@@ -25,8 +28,8 @@ export async function readSuccessions(pack: Sql, articleId: string): Promise<Suc
       oldId: 'old_id',
       newId: 'new_id',
       relation: 'relation',
-      noteZh: 'note_zh',
-      noteEn: 'note_en',
+      note: "json(iif(note_zh IS NULL, NULL, json_object('zh', note_zh, 'en', note_en)))",
+      changes: 'json(changes)',
     },
     // The closest first and, among those, the law that was made last.
     `successor JOIN article ON article.id = old_id JOIN document ON document.id = document_id

@@ -9,14 +9,24 @@ export interface Citation extends Passage {
   item: number | null;
 }
 
+/** The lists that an article may have, the most wanted first. */
 export const LINK_GROUPS = [
+  'successors',
   'interpretations',
   'cases',
+  'laws',
+  'minutes',
   'knowledge',
+  'predecessors',
   'referencedBy',
   'cites',
 ] as const;
 export type LinkGroup = (typeof LINK_GROUPS)[number];
+
+/** These two pair old law with new, and are read by `readSuccessions`. */
+export function isSuccession(group: LinkGroup): boolean {
+  return group === 'successors' || group === 'predecessors';
+}
 
 export function readCitations(pack: Sql, documentId: string): Promise<Citation[]> {
   return selectAsJson<Citation>(

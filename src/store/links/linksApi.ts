@@ -1,4 +1,5 @@
 import { api, type Services } from '../api';
+import { readSuccessions, type Succession } from './history';
 import {
   readLinkCounts,
   readLinkPage,
@@ -22,7 +23,13 @@ export const linksApi = api.injectEndpoints({
         ({ pack }: Services) =>
           readLinkPage(pack, page),
     }),
+    successions: build.query<Succession[], string>({
+      query:
+        (articleId) =>
+        ({ pack }: Services) =>
+          readSuccessions(pack, articleId),
+    }),
   }),
 });
 
-export const { useLinkPageQuery } = linksApi;
+export const { useLinkPageQuery, useSuccessionsQuery } = linksApi;

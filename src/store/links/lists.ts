@@ -5,7 +5,7 @@ import type { LinkGroup } from './links';
 
 export const LINK_PAGE_SIZE = 12;
 
-/** The length of each of an article's lists. An empty list is left out. */
+/** The length of each of an article's lists. An empty one is left out, but for a dropped rule's successors. */
 export type LinkCounts = Partial<Record<LinkGroup, number>>;
 
 export interface LinkPage {

@@ -27,10 +27,9 @@ export const en = {
     headings: 'Model-written heading: unofficial, not reviewed by a lawyer',
     short: 'marks unofficial model text, not lawyer-reviewed',
     library:
-      'Headings and knowledge points are written by a model: unofficial, and not reviewed by a lawyer.',
+      'Headings, English titles and knowledge points are written by a model: unofficial, and not reviewed by a lawyer.',
     knowledge:
       'Written by a model: unofficial, and not reviewed by a lawyer. Rely on the provisions that it cites.',
-    link: 'Linked by a model, not cited in the text: unofficial, and not reviewed by a lawyer.',
     notice: 'Noted by a model, not reviewed by a lawyer. The Chinese text prevails.',
     alias: 'Also called',
   },
@@ -71,9 +70,8 @@ export const zh: typeof en = {
   editorial: {
     headings: '条文标题由模型撰写，非官方，未经律师审核',
     short: '表示模型撰写，非官方，未经律师审核',
-    library: '条文标题和知识点由模型撰写，非官方，未经律师审核。',
+    library: '条文标题、英文标题和知识点由模型撰写，非官方，未经律师审核。',
     knowledge: '由模型撰写，非官方，未经律师审核。请以所引条文为准。',
-    link: '由模型关联，原文并未引用；非官方，未经律师审核。',
     notice: '由模型提示，未经律师审核。以中文文本为准。',
     alias: '又称',
   },

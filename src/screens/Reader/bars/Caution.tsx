@@ -9,6 +9,7 @@ import { selectReadingLanguage } from '../../../store/settings/settingsSlice';
 import { useStrings, worded } from '../../../theme/i18n';
 import { GUTTER, SPACE } from '../../../theme/metrics';
 import { themedStyles } from '../../../theme/theme';
+import { NoticeLink } from '../panels/NoticeLink';
 import { useReader } from '../visit';
 
 /** What a reader must know of the document wherever in it they have landed: a line that unfolds. */
@@ -54,8 +55,14 @@ export const Caution = memo(function Caution({ isWide }: { isWide: boolean }): R
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} />
         </Touchable>
       ) : (
-        (notice || noEnglish) && <View style={styles.line}>{notice ? lines : noEnglish}</View>
+        (notice || noEnglish) && (
+          <View style={[styles.line, styles.fold]}>
+            {notice ? lines : noEnglish}
+            <NoticeLink source={source} />
+          </View>
+        )
       )}
+      {isOpen && !isWide && <NoticeLink source={source} />}
     </View>
   );
 });

@@ -1,9 +1,10 @@
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { articleHeading } from '../../../component/articleHeading';
 import { Icon } from '../../../component/Icon';
 import { List, type ListHandle } from '../../../component/List';
-import { ModelLegend, ModelMark } from '../../../component/ModelWritten';
+import { Marked, ModelLegend } from '../../../component/ModelWritten';
 import { Text } from '../../../component/Text';
 import { Touchable } from '../../../component/Touchable';
 import { useOutlineQuery } from '../../../store/library/libraryApi';
@@ -24,15 +25,15 @@ const INDENT = 10;
 function ArticleLabel({ article }: { article: OutlineArticle }): ReactElement {
   const { t, language } = useStrings();
   const styles = useStyles();
-  const { number, numberLabel, labelEn, heading, headingEn, opening } = article;
-  const hasHeading = number !== null && heading !== null;
-  const words = hasHeading
-    ? worded(language, heading, headingEn)
-    : worded(
-        language,
-        (number === null && numberLabel) || opening || t('common.opening'),
-        number === null ? labelEn : null,
-      );
+  const { number, numberLabel, labelEn, opening } = article;
+  const words = articleHeading(language, article) ?? {
+    ...worded(
+      language,
+      (number === null && numberLabel) || opening || t('common.opening'),
+      number === null ? labelEn : null,
+    ),
+    isOurs: false,
+  };
   return (
     <>
       {number !== null && (
@@ -40,15 +41,7 @@ function ArticleLabel({ article }: { article: OutlineArticle }): ReactElement {
           {number}
         </Text>
       )}
-      <Text variant="small" tone="muted" lang={words.lang} numberOfLines={2} style={styles.words}>
-        {words.text}
-        {hasHeading && !(article.hasOfficialHeading && words.lang === 'zh') && (
-          <>
-            {'\u00A0'}
-            <ModelMark />
-          </>
-        )}
-      </Text>
+      <Marked variant="small" tone="muted" numberOfLines={2} style={styles.words} words={words} />
     </>
   );
 }
@@ -134,7 +127,9 @@ export const Contents = memo(function Contents(): ReactElement {
         estimatedItemSize={TOUCH_TARGET}
         renderItem={renderRow}
       />
-      {source.type === 'code' && <ModelLegend text={t('editorial.short')} style={styles.legend} />}
+      {text.articles.some(({ heading }) => heading) && (
+        <ModelLegend text={t('editorial.short')} style={styles.legend} />
+      )}
     </View>
   );
 });

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ExternalLink } from '../../../component/ExternalLink';
-import { ModelLegend } from '../../../component/ModelWritten';
+import { ModelLegend, ModelWords } from '../../../component/ModelWritten';
 import { Text } from '../../../component/Text';
 import type { LawDocument } from '../../../store/library/documents';
 import { formatDate } from '../../../theme/format';
@@ -21,12 +21,24 @@ export function DocumentFacts({ source }: { source: LawDocument }): ReactElement
     );
   const date = (isoDate: string | null): ReactNode => isoDate && formatDate(language, isoDate);
   const { officialUrl, sourceRepo } = source;
+  const ours = (text: string | null): ReactNode =>
+    language === 'en' &&
+    !source.hasEnglish &&
+    text && (
+      <ModelWords variant="small" tone="ink" lang="en">
+        {text}
+      </ModelWords>
+    );
   const facts: [string, ReactNode][] = [
+    [t('facts.titleEn'), ours(source.titleEn)],
+    [t('facts.holding'), ours(source.holdingEn)],
     [t('facts.issuer'), chinese(source.issuer)],
-    [t('facts.number'), chinese(source.docNumber)],
+    [t('facts.number'), chinese(source.docNumber) ?? t('facts.notStated')],
+    [t('facts.edition'), chinese(source.edition)],
     [t('facts.amendedBy'), chinese(source.amendedBy)],
     [t('facts.published'), date(source.publishedDate)],
     [t('facts.effective'), date(source.effectiveDate)],
+    [t('facts.repealed'), date(source.repealedDate)],
     [
       t('facts.source'),
       officialUrl && (

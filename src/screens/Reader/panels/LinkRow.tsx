@@ -1,23 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { articleName } from '../../../component/articleName';
+import { Cautions } from '../../../component/Cautions';
 import { Highlighted } from '../../../component/Highlighted';
-import { ModelLegend } from '../../../component/ModelWritten';
+import { Marked } from '../../../component/ModelWritten';
 import { Text } from '../../../component/Text';
-import { Touchable } from '../../../component/Touchable';
+import { useAppSelector } from '../../../store/hooks';
 import { sentenceAt } from '../../../store/law/sentences';
 import type { LawDocument } from '../../../store/library/documents';
 import type { LinkGroup } from '../../../store/links/links';
 import type { ListedLink } from '../../../store/links/lists';
-import { useAppSelector } from '../../../store/hooks';
 import { selectReadingLanguage } from '../../../store/settings/settingsSlice';
 import { formatDate } from '../../../theme/format';
 import { useStrings, worded } from '../../../theme/i18n';
-import { GUTTER, SPACE } from '../../../theme/metrics';
-import { themedStyles, useReadingSize } from '../../../theme/theme';
-import { useOpenReader, usePrepareReading } from '../../shared/routes';
+import { Badge, PanelRow, ProvisionTitle, usePreviewSize } from './rowParts';
 
-const PREVIEW_LINES = 8;
+const PREVIEW_LINES = 6;
 
 interface Props {
   link: ListedLink;
@@ -29,95 +25,66 @@ interface Props {
 export function LinkRow({ link, group, other }: Props): ReactElement {
   const { t, language } = useStrings();
   const reading = useAppSelector(selectReadingLanguage);
-  const styles = useStyles();
-  const size = Math.max(12, useReadingSize() - 3);
-  const openReader = useOpenReader();
-  const prepare = usePrepareReading();
+  const size = usePreviewSize();
 
   // A case or knowledge point is listed as a whole, by its key points.
   const isWhole = group === 'cases' || group === 'knowledge';
+  const isKnowledge = other.type === 'knowledge';
   const { start, end, shown } = link;
   const citation = !isWhole && start !== null && end !== null ? { start, end } : null;
   const sentence =
     citation && group === 'referencedBy' ? sentenceAt(shown.textZh, citation.start) : undefined;
   const preview = worded(
-    citation ? 'zh' : group === 'knowledge' ? language : reading,
+    citation ? 'zh' : isKnowledge ? language : reading,
     shown.textZh,
     shown.textEn,
   );
-  const title = isWhole
-    ? worded(language, other.titleZh, other.titleEn)
-    : worded('zh', other.shortTitle, null);
-  const name = isWhole ? null : articleName(language, shown);
+  const title = worded(language, other.titleZh, other.titleEn);
+  const holding = isWhole && language === 'en' && other.holdingEn;
   const date = other.effectiveDate ?? other.publishedDate;
   const facts = [
-    other.type !== 'case' && other.docNumber,
+    link.origin === 'text' ? t('related.official') : `✦ ${t('related.ours')}`,
+    other.type !== 'case' ? other.docNumber : language === 'en' && isWhole && other.shortTitleEn,
     date && formatDate(language, date),
   ].filter(Boolean);
-  const isKnowledge = other.type === 'knowledge';
 
   return (
-    <Touchable
-      role="link"
+    <PanelRow
       testID={`link-${link.otherId}`}
-      style={[styles.row, link.origin === 'editorial' && styles.editorial]}
-      onPressIn={() => prepare(other.id)}
-      onPress={() =>
-        openReader(
-          isWhole
-            ? { id: other.id }
-            : { id: link.otherId, ...(citation && { lang: 'zh', ...citation }) },
-        )
+      opens={
+        isWhole
+          ? { id: other.id }
+          : { id: link.otherId, ...(citation && { lang: 'zh', ...citation }) }
       }
     >
-      <Text variant="label" lang={title.lang}>
-        {title.text}
-        {name?.text ? (
-          <Text variant="label" tone="accent" lang={name.lang}>
-            {`  ${name.text}`}
-          </Text>
-        ) : null}
-      </Text>
-      {facts.length > 0 && (
+      {isWhole ? (
+        <Marked variant="label" words={{ ...title, isOurs: isKnowledge || title.lang === 'en' }} />
+      ) : (
+        <ProvisionTitle source={other} article={shown} />
+      )}
+      {!isKnowledge && (
         <Text variant="caption" tone="muted">
           {facts.join(' · ')}
         </Text>
       )}
-      {link.earlierLaw === 1 && (
-        <View style={styles.badge}>
-          <Text variant="caption" tone="accent">
-            {t('related.earlierLaw')}
-          </Text>
-        </View>
+      {link.earlierLaw === 1 && <Badge>{t('related.earlierLaw')}</Badge>}
+      {link.transitional === 1 && <Badge>{t('related.transitional')}</Badge>}
+      {holding ? (
+        <Marked variant="small" words={{ lang: 'en', text: holding, isOurs: true }} />
+      ) : (
+        <Text
+          lang={preview.lang}
+          lawSize={size}
+          numberOfLines={sentence ? undefined : PREVIEW_LINES}
+        >
+          <Highlighted
+            text={preview.text}
+            span={sentence}
+            highlights={citation ? [{ ...citation, kind: 'excerpt' }] : []}
+          />
+        </Text>
       )}
-      <Text lang={preview.lang} lawSize={size} numberOfLines={sentence ? undefined : PREVIEW_LINES}>
-        <Highlighted
-          text={preview.text}
-          span={sentence}
-          highlights={citation ? [{ ...citation, kind: 'excerpt' }] : []}
-        />
-      </Text>
-      {link.origin === 'editorial' && (
-        <ModelLegend text={t(isKnowledge ? 'editorial.knowledge' : 'editorial.link')} />
-      )}
-    </Touchable>
+      <Cautions source={other} notice={shown.notice} />
+    </PanelRow>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  row: {
-    gap: SPACE.xs,
-    paddingHorizontal: GUTTER,
-    paddingVertical: SPACE.md,
-    borderTopColor: colors.rule,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
-  editorial: { backgroundColor: colors.paper },
-  badge: {
-    alignSelf: 'flex-start',
-    backgroundColor: colors.tint,
-    borderRadius: SPACE.xs,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-  },
-}));

@@ -1,32 +1,38 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { articleHeading } from '../../../component/articleHeading';
 import { articleName } from '../../../component/articleName';
 import { ChipGroup } from '../../../component/ChipGroup';
+import { documentName } from '../../../component/documentName';
 import { EmptyState, ReadFailure } from '../../../component/EmptyState';
-import { ModelWords } from '../../../component/ModelWritten';
+import { Marked, ModelLegend } from '../../../component/ModelWritten';
 import { Panel } from '../../../component/Panel';
 import { RecordSummary } from '../../../component/RecordSummary';
 import { Touchable } from '../../../component/Touchable';
 import { useAppSelector } from '../../../store/hooks';
 import { documentIdOf } from '../../../store/law/ids';
 import type { Article } from '../../../store/library/articles';
-import { selectCatalogue, selectDocumentsById } from '../../../store/library/librarySlice';
-import { LINK_GROUPS, type LinkGroup } from '../../../store/links/links';
+import { selectDocumentsById } from '../../../store/library/librarySlice';
+import { isSuccession, LINK_GROUPS, type LinkGroup } from '../../../store/links/links';
 import { useLinkPageQuery } from '../../../store/links/linksApi';
 import { LINK_PAGE_SIZE } from '../../../store/links/lists';
 import { useArticleRecordsQuery, type ListedRecord } from '../../../store/notes/notesApi';
 import type { RelatedTab } from '../../../store/reader/readerSlice';
-import { formatDate } from '../../../theme/format';
-import { useStrings, worded } from '../../../theme/i18n';
+import { useStrings } from '../../../theme/i18n';
 import { GUTTER, SPACE } from '../../../theme/metrics';
 import { themedStyles } from '../../../theme/theme';
 import { usePush } from '../../shared/routes';
+import { useOpenSearch } from '../../shared/useOpenSearch';
 import { useLinkCounts } from '../rows/rowData';
 import { useReader } from '../visit';
 import { LinkRow } from './LinkRow';
 import type { PanelFrame } from './OpenPanel';
 import { PANEL_ROW_HEIGHT, PanelList } from './PanelList';
+import { SuccessionList } from './SuccessionList';
 import { usePanel } from './usePanel';
+
+/** An article of the Code shows these even when they are empty. */
+const CODE_TABS = ['interpretations', 'cases', 'knowledge', 'referencedBy'] as const;
 
 interface ListProps {
   articleId: string;
@@ -45,14 +51,34 @@ function PagedRow({ index, ...list }: ListProps & { index: number }): ReactEleme
   return <View style={{ height: PANEL_ROW_HEIGHT }} />;
 }
 
-function LinkList({ total, ...list }: ListProps & { total: number }): ReactElement {
+/** An empty list says only that no link was made: the library may still hold something. */
+function NothingLinked({ article }: { article: Article }): ReactElement {
   const { t, language } = useStrings();
-  const { lawAsOf } = useAppSelector(selectCatalogue);
-  if (!total) {
-    const advice = t('related.noneAdvice', { date: formatDate(language, lawAsOf) });
-    return <EmptyState icon="link-outline" title={t('related.none')} advice={advice} />;
-  }
-  return <PanelList total={total} renderRow={(index) => <PagedRow index={index} {...list} />} />;
+  const openSearch = useOpenSearch();
+  const query = articleHeading(language, article)?.text;
+  return (
+    <EmptyState
+      icon="link-outline"
+      title={t('related.none')}
+      advice={t('related.noneAdvice')}
+      action={{
+        label: query ? t('related.searchFor') : t('tabs.search'),
+        onPress: () => openSearch(query),
+      }}
+    />
+  );
+}
+
+function LinkList({ article, group }: { article: Article; group: LinkGroup }): ReactElement | null {
+  const counts = useLinkCounts(article.id);
+  if (!counts) return null;
+  const total = counts[group];
+  if (total === undefined) return <NothingLinked article={article} />;
+  if (isSuccession(group)) return <SuccessionList articleId={article.id} />;
+  const renderRow = (index: number): ReactElement => (
+    <PagedRow index={index} articleId={article.id} group={group} />
+  );
+  return <PanelList total={total} renderRow={renderRow} />;
 }
 
 function NoteList({ notes }: { notes: ListedRecord[] }): ReactElement {
@@ -89,36 +115,26 @@ interface Props extends PanelFrame {
 export function RelatedPanel({ article, tab, ...frame }: Props): ReactElement {
   const { source } = useReader();
   const panel = usePanel();
+  const styles = useStyles();
   const { t, language } = useStrings();
   const counts = useLinkCounts(article.id);
   const { currentData: records = [] } = useArticleRecordsQuery([article.id]);
   const notes = records.filter((record) => record.kind === 'note');
-  const heading =
-    article.number !== null &&
-    article.heading &&
-    worded(language, article.heading, article.headingEn);
+  const heading = articleHeading(language, article);
+  const name = articleName(language, article).text || documentName(language, source).text;
 
-  const chips = [
-    ...LINK_GROUPS.map((group) => ({ value: group, total: counts?.[group] ?? 0 })),
-    { value: 'notes' as const, total: notes.length },
-  ]
-    .filter(
-      ({ value, total }) => total > 0 || value === tab || (value !== 'cites' && value !== 'notes'),
-    )
-    .map((chip) => ({ ...chip, label: t(`related.${chip.value}`) }));
+  const always: RelatedTab[] = source.type === 'code' ? [tab, ...CODE_TABS] : [tab];
+  const totals = { ...counts, notes: notes.length || undefined };
+  const chips = [...LINK_GROUPS, 'notes' as const]
+    .filter((value) => totals[value] !== undefined || always.includes(value))
+    .map((value) => ({ value, total: totals[value] ?? 0, label: t(`related.${value}`) }));
 
   return (
     <Panel
       {...frame}
       isTall
-      title={`${t('related.title')} · ${articleName(language, article).text || source.shortTitle}`}
-      subtitle={
-        heading && (
-          <ModelWords variant="caption" lang={heading.lang}>
-            {heading.text}
-          </ModelWords>
-        )
-      }
+      title={`${t('related.title')} · ${name}`}
+      subtitle={heading && <Marked variant="caption" tone="muted" words={heading} />}
     >
       <ChipGroup
         label={t('related.title')}
@@ -126,19 +142,22 @@ export function RelatedPanel({ article, tab, ...frame }: Props): ReactElement {
         chosen={tab}
         onChoose={(next) => panel.show({ articleId: article.id, tab: next })}
       />
-      <View key={`${article.id} ${tab}`} style={useStyles().list}>
-        {tab === 'notes' ? (
-          <NoteList notes={notes} />
-        ) : (
-          counts && <LinkList articleId={article.id} group={tab} total={counts[tab] ?? 0} />
-        )}
+      <View key={`${article.id} ${tab}`} style={styles.list}>
+        {tab === 'notes' ? <NoteList notes={notes} /> : <LinkList article={article} group={tab} />}
       </View>
+      <ModelLegend text={t('editorial.short')} style={styles.legend} />
     </Panel>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   list: { flex: 1, marginTop: SPACE.sm },
+  legend: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.xs,
+    borderTopColor: colors.rule,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   note: {
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.md,

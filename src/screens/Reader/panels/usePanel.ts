@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useAppDispatch } from '../../../store/hooks';
+import { isSuccession } from '../../../store/links/links';
 import { linksApi } from '../../../store/links/linksApi';
 import { panelChosen, type RelatedView } from '../../../store/reader/readerSlice';
 import { useReader } from '../visit';
@@ -24,7 +25,9 @@ export function usePanel(): PanelActions {
       close: () => dispatch(panelChosen({ key, panel: undefined })),
       prepare({ articleId, tab: group }) {
         if (group === 'notes') return;
-        void dispatch(linksApi.util.prefetch('linkPage', { articleId, group, page: 0 }));
+        const { prefetch } = linksApi.util;
+        if (isSuccession(group)) void dispatch(prefetch('successions', articleId));
+        else void dispatch(prefetch('linkPage', { articleId, group, page: 0 }));
       },
     }),
     [dispatch, keeper, key],

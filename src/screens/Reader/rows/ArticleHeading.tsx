@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { articleHeading } from '../../../component/articleHeading';
 import { Highlighted } from '../../../component/Highlighted';
 import { ModelWords } from '../../../component/ModelWritten';
 import { Text } from '../../../component/Text';
@@ -20,21 +21,29 @@ interface Props {
 
 /** The official number, and after it our own heading in a face that is not the law's. */
 export function ArticleHeading({ article, languages, pattern }: Props): ReactElement | null {
-  const { t } = useStrings();
+  const { t, language } = useStrings();
   const size = useReadingSize();
   const parallel = useParallel(languages);
   const hasColumns = useHasColumns();
-  if (!article.numberLabel) return null;
+  if (!article.numberLabel && !article.heading) return null;
 
   const editorial = { fontSize: Math.max(12, size * 0.78), lineHeight: Math.max(18, size * 1.2) };
   const marked = (text: string): ReactElement => (
     <Highlighted text={text} highlights={pattern ? findHits(text, pattern) : []} />
   );
   // A knowledge point's heading repeats its title.
-  const headings = article.number === null ? null : { zh: article.heading, en: article.headingEn };
+  const headings = articleHeading('zh', article) && { zh: article.heading, en: article.headingEn };
+  // A text without English still has an English heading, for those who read the app in English.
+  const lent = !article.textEn && language === 'en' ? (['en'] as const) : [];
+  const ours = (cell: Language[]): Language[] =>
+    [...cell, ...lent].filter(
+      (lang) => headings?.[lang] && (lang === 'en' || !article.hasOfficialHeading),
+    );
   // An alias, or the heading not now shown, may be all that the search matched.
   const otherNames = [
-    ...(['zh', 'en'] as const).map((lang) => (languages.includes(lang) ? null : headings?.[lang])),
+    ...(['zh', 'en'] as const).map((lang) =>
+      [...languages, ...lent].includes(lang) ? null : headings?.[lang],
+    ),
     ...(article.aliases?.split('\n') ?? []),
   ].filter((name) => name && pattern && findHits(name, pattern).length);
 
@@ -46,17 +55,24 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
       <View accessible role="heading" aria-level={2} style={parallel.pair}>
         {cells.map((cell) => (
           <View key={cell.join()} style={[styles.line, cell[0] && parallel[cell[0]]]}>
-            {cell.map((lang) => (
-              <Text key={lang} lang={lang} lawSize={size} tone="accent" style={styles.label}>
-                {worded(lang, article.numberLabel, article.labelEn).text}
+            {cell
+              .filter(() => article.numberLabel)
+              .map((lang) => (
+                <Text key={lang} lang={lang} lawSize={size} tone="accent" style={styles.label}>
+                  {worded(lang, article.numberLabel, article.labelEn).text}
+                </Text>
+              ))}
+            {article.hasOfficialHeading === 1 && (
+              <Text lang="zh" lawSize={size} style={styles.label}>
+                【{marked(article.heading ?? '')}】
               </Text>
-            ))}
-            {headings?.zh && (
+            )}
+            {ours(cell).length > 0 && (
               <ModelWords style={[styles.heading, editorial]}>
-                {cell.map((lang, index) => (
+                {ours(cell).map((lang, index) => (
                   <Text key={lang} tone="muted" lang={lang} style={editorial}>
                     {index > 0 && ' · '}
-                    {marked(headings[lang] ?? '')}
+                    {marked(headings?.[lang] ?? '')}
                   </Text>
                 ))}
               </ModelWords>

@@ -38,11 +38,20 @@ export function ArticleText({ article, languages, highlights }: Props): ReactEle
     article.translationNoticeZh &&
     worded(language, article.translationNoticeZh, article.translationNoticeEn);
 
+  // Our caution stands before the words that it concerns, so that they are not read without it.
+  const units = lineUnits(article.textZh);
+  const cautionAt = units.findIndex(
+    ({ paragraph }) => paragraph === (article.notice?.paragraph ?? 1),
+  );
+  const caution = article.notice && (
+    <Notice key="caution" icon="warning-outline" text={article.notice[language]} />
+  );
+
   return (
     <View style={{ gap: languages.length > 1 ? gap * 1.5 : gap }}>
-      {lineUnits(article.textZh).map((unit, index) => {
+      {units.flatMap((unit, index) => {
         const isMarked = markedLines.includes(index);
-        return (
+        const row = (
           <View
             key={index}
             testID={isMarked ? 'marked-line' : undefined}
@@ -57,6 +66,7 @@ export function ArticleText({ article, languages, highlights }: Props): ReactEle
             })}
           </View>
         );
+        return index === cautionAt ? [caution, row] : row;
       })}
       {notice && (
         <View style={styles.notice}>

@@ -50,7 +50,7 @@ export function LinkCounts({ article, name, notes, room }: Props): ReactElement[
     total: tab === 'notes' ? notes : (links[tab] ?? 0),
   });
   const all = [
-    ...LINK_GROUPS.filter((group) => links[group]),
+    ...LINK_GROUPS.filter((group) => links[group] !== undefined),
     ...(notes ? ['notes' as const] : []),
   ];
   // Beside other counts, what the article cites needs none while each is a link in its text.
