@@ -218,11 +218,13 @@ test('the Library shows opening words where there is no heading, and unfolds to 
   page,
 }) => {
   await page.goto('/library');
-  await shown(page, 'tree-interpretation').click();
-  await shown(page, 'tree-temporal-2020').click();
-  await shown(page, 'tree-temporal-2020:g1').click();
-  await expect(shown(page, 'tree-temporal-2020:1')).toContainText(
-    packLines('temporal-2020:1')[0].slice(0, 12),
+  await shown(page, 'tree-cc-2020').click();
+  await shown(page, 'tree-repealed').click();
+  await shown(page, 'tree-property-law-2007').click();
+  await shown(page, 'tree-property-law-2007:b1').click();
+  await shown(page, 'tree-property-law-2007:b1-c1').click();
+  await expect(shown(page, 'tree-property-law-2007:1')).toContainText(
+    packLines('property-law-2007:1')[0].slice(0, 12),
   );
 
   await read(page, 950);
