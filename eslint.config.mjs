@@ -40,6 +40,12 @@ const screen = (name) =>
     message: 'No screen imports another. What several need goes in screens/shared or component.',
   });
 
+/** `outside` is how an import leaves store/law. */
+const pure = (outside) => ({
+  regex: `^(${outside}|react|@react|@redux)`,
+  message: 'store/law is pure text logic, shared with the builder.',
+});
+
 // Node and Chromium have these, so no test would notice them.
 const NOT_IN_HERMES = 'Hermes, the JavaScript engine on phones, lacks this.';
 
@@ -75,10 +81,8 @@ export default defineConfig(
   layer('src/component/**', folders(['navigation', 'screens'], ONE_WAY), STORE_BUT_LAW),
   layer('src/theme/**', folders(['navigation', 'screens', 'component'], ONE_WAY), STORE_BUT_LAW),
   layer('src/store/**', VIEWS),
-  layer('src/store/law/**', {
-    regex: '^(\\.\\./|react|@react|@redux)',
-    message: 'store/law is pure text logic, shared with the builder.',
-  }),
+  layer('src/store/law/*', pure('\\.\\./')),
+  layer('src/store/law/*/**', pure('\\.\\./\\.\\./')),
   {
     files: ['src/**'],
     ignores: [...TESTS, '**/*.web.{ts,tsx}', '**/*.worker.ts', '**/*.node.ts'],

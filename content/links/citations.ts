@@ -2,11 +2,11 @@ import { splitLines } from '../../src/store/law/structure';
 import type { Language, Passage, Span } from '../../src/store/law/types';
 import { isTodaysEquivalent } from './resolve/caseFacts';
 import type { Context, Reason } from './resolve/context';
-import { findChineseReferences } from './find/findChinese';
-import { findEnglishReferences } from './find/findEnglish';
+import { findChineseReferences } from '../../src/store/law/citation/chinese';
+import { findEnglishReferences } from '../../src/store/law/citation/english';
 import type { Document, Library, Row } from './library';
-import { namesIn, type Names } from './find/names';
-import type { Reference } from './find/reference';
+import { namesIn, type Names } from './resolve/names';
+import type { Reference } from '../../src/store/law/citation/reference';
 import { resolveLocator, type Target } from './resolve/resolveLocator';
 import { resolveSource } from './resolve/resolveSource';
 
@@ -71,7 +71,7 @@ function readRow(document: Document, names: Names, row: Row, lang: Language): Fi
       end: offset + end,
     });
     const references =
-      lang === 'zh' ? findChineseReferences(line, [...names.keys()]) : findEnglishReferences(line);
+      lang === 'zh' ? findChineseReferences(line, names) : findEnglishReferences(line);
 
     return references.flatMap((reference) => {
       const cited = resolveSource(reference, context);

@@ -12,8 +12,21 @@ CREATE TABLE search_meta (
 -- stored: that is the next key in order. For the other kinds of key, see keys.ts.
 CREATE TABLE search_term (
   term TEXT PRIMARY KEY,
-  hits TEXT NOT NULL -- how often each row's texts and names have it
+  hits TEXT NOT NULL, -- how often each row's texts and names have it
+  rarity INTEGER, -- set where ranking counts the term: see src/store/search/ranked/model.ts
+  hints TEXT NOT NULL -- what it is worth in each row, beyond its hits
 ) WITHOUT ROWID;
+
+-- The words that pinyin, or a word with a wrong character, may be read as.
+CREATE TABLE search_word (
+  sound TEXT NOT NULL, -- toneless pinyin
+  word TEXT NOT NULL,
+  uses INTEGER NOT NULL,
+  PRIMARY KEY (sound, word)
+) WITHOUT ROWID;
+
+-- Tables that are read whole at the first search: the catalogue of names, and RankingData.
+CREATE TABLE search_data (name TEXT PRIMARY KEY, json TEXT NOT NULL);
 
 -- The few rows of which the article table does not tell enough.
 CREATE TABLE search_row (

@@ -6,9 +6,16 @@ import { unhyphenate } from '../../src/store/law/terms';
 import { DOCUMENT_TYPES } from '../../src/store/law/types';
 import { wholeNameKey } from '../../src/store/search/index/keys';
 import { encodeList } from '../../src/store/search/index/postings';
+import type { RankingData } from '../../src/store/search/ranked/model';
+import { readEveryday } from './everyday';
 import { findExactTerms, type HitCounts } from './exactTerms';
+import { nameTable } from './nameTable';
+import { withHints, type RankedRow } from './rankingFields';
+import { rankingLists } from './rankingLists';
 import { namesOf, readSearchableRows, searchableText, type SearchableRow } from './searchableRows';
+import { readSynonyms } from './synonyms';
 import { traditionalTable } from './traditionalTable';
+import { soundTable, vocabulary } from './vocabulary';
 
 function exactLists(rows: SearchableRow[]): Map<string, HitCounts> {
   const lists = new Map<string, HitCounts>();
@@ -29,7 +36,7 @@ function exactLists(rows: SearchableRow[]): Map<string, HitCounts> {
 }
 
 /** A character for each position from 0, which no row has. */
-function byPosition(rows: SearchableRow[], code: (row: SearchableRow) => number): string {
+function byPosition(rows: RankedRow[], code: (row: RankedRow) => number): string {
   const codes = Array<string>((rows.at(-1)?.position ?? 0) + 1).fill('\x01');
   for (const row of rows) codes[row.position] = String.fromCharCode(code(row));
   return codes.join('');
@@ -43,11 +50,18 @@ function writeRows(db: DatabaseSync, rows: SearchableRow[]): void {
   }
 }
 
-/** Adds the search tables to a pack that has all its articles. */
+/** Adds the search tables to a pack that has all its articles and links. */
 export function writeSearchIndex(db: DatabaseSync): void {
-  const rows = readSearchableRows(db);
-  const lists = exactLists(rows);
-  const { traditional, simplified } = traditionalTable(new Set(lists.keys()));
+  const rows = withHints(db, readSearchableRows(db), readEveryday());
+  const exact = exactLists(rows);
+  const { terms, lengthOf, priorOf } = rankingLists(rows, exact);
+  const { traditional, simplified } = traditionalTable(new Set([...terms.keys(), ...exact.keys()]));
+  const ranking: RankingData = {
+    ...readSynonyms(),
+    lengths: byPosition(rows, lengthOf),
+    priors: byPosition(rows, priorOf),
+    sounds: soundTable(),
+  };
 
   db.exec('SAVEPOINT search_index');
   db.exec(readFileSync(path.join(__dirname, 'schema.sql'), 'utf8'));
@@ -56,8 +70,29 @@ export function writeSearchIndex(db: DatabaseSync): void {
     simplified,
     byPosition(rows, (row) => DOCUMENT_TYPES.indexOf(row.documentType) + 1),
   );
-  const insertTerm = db.prepare('INSERT INTO search_term VALUES (?, ?)');
-  for (const [term, hitCounts] of lists) insertTerm.run(term, encodeList(hitCounts));
+  const insertData = db.prepare('INSERT INTO search_data VALUES (?, ?)');
+  insertData.run('catalogue', JSON.stringify(nameTable(db)));
+  insertData.run('ranking', JSON.stringify(ranking));
+
+  const insertTerm = db.prepare('INSERT INTO search_term VALUES (?, ?, ?, ?)');
+  for (const key of [...new Set([...exact.keys(), ...terms.keys()])].sort()) {
+    const term = terms.get(key);
+    insertTerm.run(
+      key,
+      encodeList(exact.get(key) ?? []),
+      term?.rarity ?? null,
+      encodeList(term?.hints ?? []),
+    );
+  }
+  const insertWord = db.prepare('INSERT INTO search_word VALUES (?, ?, ?)');
+  const synonyms = ranking.synonyms.flat(2);
+  for (const { sound, word, uses } of vocabulary(
+    rows,
+    synonyms,
+    (one) => exact.get(one)?.size ?? 0,
+  )) {
+    insertWord.run(sound, word, uses);
+  }
   writeRows(db, rows);
   db.exec('RELEASE search_index');
 }

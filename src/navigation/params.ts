@@ -8,6 +8,7 @@ const LONGEST_ID = 100;
 const text: Check<string> = (value) => value || undefined;
 const id: Check<string> = (value) => (value.length <= LONGEST_ID ? text(value) : undefined);
 const whole: Check<number> = (value) => (/^\d{1,9}$/.test(value) ? Number(value) : undefined);
+const wholes: Check<string> = (value) => (/^\d+(?:,\d+)*$/.test(value) ? value : undefined);
 const oneOf =
   <Value extends string>(...values: readonly Value[]): Check<Value> =>
   (value) =>
@@ -27,6 +28,8 @@ const PARAMS = {
     ...PASSAGE,
     paragraph: whole,
     item: whole,
+    /** Several paragraphs or items to mark, by their lines from 0. */
+    lines: wholes,
     /** A search whose hits to highlight, and which of the article's hits to start on. */
     q: text,
     type: oneOf('all', ...DOCUMENT_TYPES),

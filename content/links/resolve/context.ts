@@ -1,6 +1,6 @@
 import type { Document, Row } from '../library';
-import type { Names } from '../find/names';
-import type { Reference } from '../find/reference';
+import type { Names } from './names';
+import type { Reference } from '../../../src/store/law/citation/reference';
 
 /** Why a reference stays plain text. */
 export type Reason =

@@ -1,6 +1,6 @@
 import { parseNumeral } from '../../../src/store/law/numerals';
 import type { Division, Document, Row } from '../library';
-import type { DivisionStep } from '../find/reference';
+import type { DivisionStep } from '../../../src/store/law/citation/reference';
 
 const LABEL = /^第(.+?)(?:分编|编|章|节)\s*(.*)$/;
 

@@ -2,7 +2,7 @@ import { linesAt } from '../../../src/store/law/structure';
 import type { Pinpoint } from '../../../src/store/law/types';
 import type { Context, Reason } from './context';
 import { findArticle, type Document } from '../library';
-import type { Locator } from '../find/reference';
+import type { Locator } from '../../../src/store/law/citation/reference';
 import { resolveDivision } from './resolveDivision';
 
 export interface Target {

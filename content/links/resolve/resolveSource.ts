@@ -1,9 +1,9 @@
 import { appliedAsItThenStood, decidedBefore, isTodaysEquivalent } from './caseFacts';
 import type { Context, Reason } from './context';
-import { namesOurEdition } from './edition';
+import { namesOurEdition } from '../../../src/store/law/citation/edition';
 import type { Document } from '../library';
-import { lookUpName } from '../find/names';
-import type { Reference, Source } from '../find/reference';
+import { lookUpName } from './names';
+import type { Reference, Source } from '../../../src/store/law/citation/reference';
 
 /** All that may part two references to one text: 民法典第五条规定：“……”第六条规定. */
 const ONLY_A_QUOTATION = /^(?:的?规定|所称)?[：，]?“[^“”]*”[、，；。和及]?$/;

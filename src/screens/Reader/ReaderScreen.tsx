@@ -31,7 +31,7 @@ export function ReaderScreen({ route: { key, params } }: ScreenProps<'Reader'>):
   const read = useDocumentTextQuery(source ? documentId : skipToken);
   const text = read.currentData;
   const { q, type = 'all' } = opened;
-  const search = useMatchingQuery(q ? { query: q, filter: type } : skipToken);
+  const search = useMatchingQuery(q ? { query: q, filter: type, id: opened.id } : skipToken);
   const matching = search.currentData;
   const isReady = !q || matching !== undefined || search.isError;
   const keeper = usePlace(key, opened);

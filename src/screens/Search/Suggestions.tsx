@@ -10,7 +10,7 @@ import { useStrings } from '../../theme/i18n';
 import { GUTTER, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 
-const WAYS = ['byNumber', 'byWords', 'byName'] as const;
+const WAYS = ['byNumber', 'byWords', 'byName', 'byQuestion'] as const;
 
 /** What the empty field offers: the recent queries, and examples of the ways to search. */
 export function Suggestions({ onChoose }: { onChoose: (query: string) => void }): ReactElement {
@@ -20,7 +20,7 @@ export function Suggestions({ onChoose }: { onChoose: (query: string) => void })
   const [forgetQueries] = useForgetQueriesMutation();
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
       <Column style={styles.column}>
         {recent.length > 0 && (
           <View style={styles.recent}>
@@ -93,6 +93,7 @@ const useStyles = themedStyles((colors) => ({
     marginBottom: SPACE.sm,
   },
   example: {
+    maxWidth: '100%',
     alignItems: 'center',
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS,

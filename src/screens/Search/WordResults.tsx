@@ -1,43 +1,39 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../component/ChipGroup';
 import { EmptyState, ReadFailure } from '../../component/EmptyState';
 import { List, type ListHandle } from '../../component/List';
-import { ModelLegend } from '../../component/ModelWritten';
 import { Column } from '../../component/Page';
-import { Text } from '../../component/Text';
 import { DOCUMENT_TYPES } from '../../store/law/types';
 import { useResultRowsQuery } from '../../store/search/searchApi';
-import type { SearchFilter, SearchResults } from '../../store/search/types';
+import type { ResultRow, SearchResults, SearchView } from '../../store/search/types';
 import { useStrings } from '../../theme/i18n';
-import { GUTTER, SPACE } from '../../theme/metrics';
 import { ResultView } from './ResultView';
+import { Summary } from './Summary';
 
 const FILTERS = ['all', ...DOCUMENT_TYPES] as const;
 
-const PUNCTUATION = /["“”‘「」『』《》,，、.。;；:：!！?？-]+/g;
-
 interface Props {
-  query: string;
   results: SearchResults;
-  /** What the query names, if it names anything. */
-  offers: ReactElement | null;
-  onRetype: (query: string) => void;
-  onFilter: (filter: SearchFilter) => void;
-  onOpen: (id: string) => void;
+  filter: SearchView;
+  /** What the query cites, if it cites anything. */
+  cited: ReactElement | null;
+  /** An input method has not finished, so it is too soon to say that nothing matches. */
+  isUnfinished: boolean;
+  onFilter: (filter: SearchView) => void;
+  onOpen: (row: ResultRow) => void;
 }
 
 export function WordResults({
-  query,
   results,
-  offers,
-  onRetype,
+  filter,
+  cited,
+  isUnfinished,
   onFilter,
   onOpen,
 }: Props): ReactElement {
   const { t } = useStrings();
-  const { filter, counts, matches } = results;
+  const { view, counts, matches, patterns } = results;
   const list = useRef<ListHandle>(null);
   useLayoutEffect(
     () => void list.current?.scrollToOffset({ offset: 0, animated: false }),
@@ -46,66 +42,72 @@ export function WordResults({
 
   // Most searches end on the first page, so the rest is read only when the user nears its end.
   const [extended, setExtended] = useState<SearchResults | null>(null);
-  const positions = matches.slice(results.rows.length);
+  const later = matches.slice(results.rows.length);
   const rest = useResultRowsQuery(
-    extended === results && positions.length ? { query, positions } : skipToken,
+    extended === results && later.length ? { matches: later, patterns } : skipToken,
   );
-  const rows = useMemo(
-    () => [...results.rows, ...(rest.currentData ?? [])],
-    [rest.currentData, results],
-  );
+  const items = useMemo(() => {
+    const sections = matches.map(({ kind, type }) =>
+      view === 'auto' ? `${t(`types.${type}`)} · ${t(`search.${kind}`)}` : t(`search.${kind}`),
+    );
+    return [...results.rows, ...(rest.currentData ?? [])].map((row, at) => ({
+      row,
+      section: sections[at] === sections[at - 1] ? undefined : sections[at],
+    }));
+  }, [matches, rest.currentData, results.rows, t, view]);
 
-  const total = counts[filter];
-  // Punctuation is matched as typed, which whoever puts a phrase in quotes does not expect.
-  const bare = query.replace(PUNCTUATION, ' ').trim();
-  const canRetype = counts.all === 0 && bare !== '' && bare !== query.trim();
+  const hasExact = counts.all + counts.repealed > 0;
+  const isEmpty = matches.length === 0 && !cited;
+  const summary = <Summary results={results} filter={filter} onFilter={onFilter} />;
+  const state = isUnfinished ? 'keepTyping' : 'none';
   return (
     <>
       <Column>
-        <ChipGroup
+        <ChipGroup<SearchView>
           scrolls
           label={t('search.filter')}
-          chips={FILTERS.map((value) => ({
-            value,
-            label: t(`types.${value}`),
-            total: counts[value],
-          }))}
+          chips={[
+            { value: 'auto', label: t('search.top') },
+            // A row of noughts above the best matches would say that there are none.
+            ...FILTERS.map((value) => ({
+              value,
+              label: t(`types.${value}`),
+              total: hasExact ? counts[value] : undefined,
+            })),
+          ]}
           chosen={filter}
           onChoose={onFilter}
         />
-        <View style={styles.summary}>
-          <Text variant="caption" tone="muted" testID="search-total" aria-live="polite">
-            {total > matches.length
-              ? t('search.capped', { shown: matches.length, total })
-              : t('search.total', { total })}
-          </Text>
-          {(total > 0 || offers) && (
-            <ModelLegend text={t('editorial.short')} style={styles.legend} />
-          )}
-        </View>
       </Column>
-      {total === 0 && !offers ? (
-        <EmptyState
-          icon="search-outline"
-          title={t('search.none')}
-          advice={t(counts.all ? 'search.noneOfType' : 'search.noneAdvice')}
-          action={
-            canRetype
-              ? { label: t('search.withoutPunctuation'), onPress: () => onRetype(bare) }
-              : undefined
-          }
-        />
+      {!cited && !(isEmpty && isUnfinished) && summary}
+      {isEmpty ? (
+        !hasExact && (
+          <EmptyState
+            icon="search-outline"
+            title={t(`search.${state}`)}
+            advice={t(`search.${state}Advice`)}
+          />
+        )
       ) : (
         <List
           ref={list}
-          ListHeaderComponent={offers}
-          data={rows}
+          ListHeaderComponent={
+            cited && (
+              <>
+                {cited}
+                {matches.length > 0 && summary}
+              </>
+            )
+          }
+          data={items}
           extraData={onOpen}
           // By rank, so that each keystroke refills the rows on screen and does not build new ones.
           keyExtractor={(_, index) => String(index)}
           estimatedItemSize={110}
           drawDistance={60}
-          renderItem={({ item }) => <ResultView row={item} onOpen={onOpen} />}
+          renderItem={({ item }) => (
+            <ResultView {...item} isBrief={view === 'auto'} onOpen={onOpen} />
+          )}
           onEndReached={() => setExtended(results)}
           onEndReachedThreshold={1}
           ListFooterComponent={rest.isError ? <ReadFailure onRetry={rest.refetch} /> : null}
@@ -114,15 +116,3 @@ export function WordResults({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACE.md,
-    paddingHorizontal: GUTTER,
-    paddingBottom: SPACE.sm,
-  },
-  legend: { flexShrink: 1 },
-});

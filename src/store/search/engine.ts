@@ -1,71 +1,159 @@
 import type { Sql } from '../db/sql';
 import { untilSuccess } from '../db/untilSuccess';
-import { cleanQuery, foldText, simplify } from '../law/fold';
-import { exactPattern, queryProblem } from '../law/terms';
-import { countByType, exactMarking, MAX_MATCHES, PAGE_SIZE, under } from './exact/filters';
-import { findExact } from './exact/findExact';
-import { readIndexMeta } from './index/indexMeta';
-import { readCatalogue } from './references/catalogue';
-import { lookUp } from './references/lookUp';
-import { findOffers } from './references/offers';
+import { cleanQuery, foldText, hasChinese, simplify } from '../law/fold';
+import { hitFinder } from '../law/hits';
+import { queryProblem } from '../law/terms';
+import { bestUnder, filteredView, overview, type Findings } from './arrange';
+import { countByType, exactMarking, PAGE_SIZE, under } from './exact/filters';
+import { findExact, type ExactMatches } from './exact/findExact';
+import { readIndexMeta, type IndexMeta } from './index/indexMeta';
+import { findBest } from './ranked/findBest';
+import { readLexicon } from './ranked/lexicon';
+import { endsInPinyin } from './ranked/spelling';
+import { isInScope, readCatalogue, readScope, type Scope } from './references/catalogue';
+import { lookUp, NO_REFERENCES, type LookedUp } from './references/lookUp';
 import { readRows } from './rows/readRows';
-import type { SearchEngine } from './types';
+import type { Match, MatchKind, Patterns, ResultRow, SearchEngine } from './types';
 
 export type { SearchEngine };
 
+/** Longer queries have too many legal terms to list. */
+const MOST_TERMS_TOLD = 4;
+
+/** A text's own rows need not have its name: 民法典 居住权 finds what 居住权 does in the Code. */
+async function findInScope(
+  pack: Sql,
+  meta: IndexMeta,
+  query: string,
+  scope?: Scope,
+): Promise<ExactMatches> {
+  const whole = await findExact(pack, meta, query);
+  if (!scope?.isApart || queryProblem(scope.words)) return whole;
+  const { pattern, positions } = await findExact(pack, meta, scope.words);
+  const hasName = new Set(whole.positions);
+  return {
+    pattern,
+    positions: positions.filter((one) => hasName.has(one) || isInScope(one, scope)),
+  };
+}
+
+async function readPage(
+  pack: Sql,
+  matches: readonly Match[],
+  patterns: Patterns,
+): Promise<ResultRow[]> {
+  const of = (kind: MatchKind): number[] =>
+    matches.filter((match) => match.kind === kind).map(({ position }) => position);
+  const lang = patterns.best.stems?.length && !patterns.exact.terms.some(hasChinese) ? 'en' : 'zh';
+  const [exact, best] = await Promise.all([
+    readRows(pack, of('exact'), patterns.exact, exactMarking(patterns.exact)),
+    readRows(pack, of('best'), patterns.best, {
+      findHits: hitFinder(patterns.best),
+      lang,
+      atDensest: true,
+    }),
+  ]);
+  return matches.flatMap(({ kind }) => (kind === 'exact' ? exact : best).shift() ?? []);
+}
+
+async function readIds(pack: Sql, positions: number[]): Promise<string[]> {
+  const rows = await pack.all<{ id: string }>(
+    'SELECT article.id FROM json_each(?) CROSS JOIN article ON position = value',
+    [JSON.stringify(positions)],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Reads nothing until it is first asked. */
 export function openSearch(pack: Sql): SearchEngine {
-  const indexMeta = untilSuccess(() => readIndexMeta(pack));
-  const catalogue = untilSuccess(() => readCatalogue(pack));
+  const tables = untilSuccess(() =>
+    Promise.all([readIndexMeta(pack), readCatalogue(pack), readLexicon(pack)]),
+  );
+
+  async function readQuery(raw: string): Promise<{ query: string; references: LookedUp }> {
+    const typed = cleanQuery(raw);
+    const folded = foldText(typed);
+    // One digit is too short to search for, but it is an article's number.
+    if (!folded || queryProblem(folded) === 'too-long')
+      return { query: folded, references: NO_REFERENCES };
+    const [meta, catalogue] = await tables();
+    const query = simplify(folded, meta);
+    return { query, references: await lookUp(pack, catalogue, typed, query) };
+  }
+
+  async function find(
+    query: string,
+    { cited, isWhole, words }: LookedUp,
+  ): Promise<Findings & { patterns: Patterns }> {
+    const [meta, catalogue, lexicon] = await tables();
+    const scope = cited.length > 0 ? undefined : readScope(query, catalogue);
+    const exact = await findInScope(pack, meta, query, scope);
+    const subject = isWhole ? '' : words || scope?.words || query;
+    const best = await findBest(
+      pack,
+      lexicon,
+      subject,
+      exact.positions.length > 0 && !subject.includes(' '),
+    );
+
+    // What the query cites stands above the results already.
+    const above = cited.flatMap((one) =>
+      one.kind === 'found' ? one.article : one.kind === 'ambiguous' ? one.articles : [],
+    );
+    if (above.length > 0) {
+      best.positions = best.positions.filter(
+        (position) => !above.some((one) => one.position === position),
+      );
+    }
+    const patterns = { exact: exact.pattern, best: best.pattern };
+    return { exact: exact.positions, best, types: meta.types, scope, patterns };
+  }
 
   return {
-    async search(typed, wanted) {
-      const query = foldText(cleanQuery(typed));
+    async search(raw, view) {
+      const { query, references: lookedUp } = await readQuery(raw);
+      const { cited, omitted, isWhole } = lookedUp;
+      const references = { cited, omitted, isWhole };
       const problem = queryProblem(query);
-      if (problem) return { status: problem };
-      const meta = await indexMeta();
-      const { pattern, positions } = await findExact(pack, meta, simplify(query, meta));
-      const counts = countByType(positions, meta.types);
-      const filter = wanted !== 'auto' ? wanted : counts.code > 0 ? 'code' : 'all';
-      const matches = under(filter, positions, meta.types, MAX_MATCHES);
-      const rows = await readRows(
-        pack,
-        matches.slice(0, PAGE_SIZE),
-        pattern,
-        exactMarking(pattern),
-      );
-      return { status: 'done', filter, counts, matches, rows };
+      if (problem) return { references, byWords: { status: problem } };
+
+      const findings = await find(query, lookedUp);
+      const { exact, best, types, patterns } = findings;
+      const counts = countByType(exact, types);
+      const filtered = view === 'auto' ? [] : filteredView(view, findings);
+      const matches = filtered.length > 0 ? filtered : overview(findings);
+      const legalTerms = best.legalTerms.filter((term) => hasChinese(term) === hasChinese(query));
+      const tellsTerms =
+        counts.all === 0 && best.respelt.length === 0 && legalTerms.length <= MOST_TERMS_TOLD;
+      const [, , lexicon] = await tables();
+      return {
+        references,
+        byWords: {
+          status: 'done',
+          view: filtered.length > 0 ? view : 'auto',
+          counts,
+          matches,
+          patterns,
+          rows: await readPage(pack, matches.slice(0, PAGE_SIZE), patterns),
+          readAs: tellsTerms ? legalTerms : best.respelt,
+          endsInPinyin: matches.length === 0 && endsInPinyin(query, lexicon),
+        },
+      };
     },
 
-    async rows(query, positions) {
-      const pattern = exactPattern(simplify(foldText(cleanQuery(query)), await indexMeta()));
-      return readRows(pack, positions, pattern, exactMarking(pattern));
-    },
+    rows: (matches, patterns) => readPage(pack, matches, patterns),
 
-    async matching(typed, filter) {
-      const query = foldText(cleanQuery(typed));
+    async matching(raw, filter, id) {
+      const { query, references } = await readQuery(raw);
       if (queryProblem(query)) return { ids: [], pattern: { terms: [] } };
-      const meta = await indexMeta();
-      const { pattern, positions } = await findExact(pack, meta, simplify(query, meta));
-      const rows = await pack.all<{ id: string }>(
-        'SELECT id FROM article WHERE position IN (SELECT value FROM json_each(?)) ORDER BY position',
-        [JSON.stringify(under(filter === 'auto' ? 'all' : filter, positions, meta.types))],
-      );
-      return { ids: rows.map((row) => row.id), pattern };
-    },
-
-    async offers(query) {
-      const folded = foldText(cleanQuery(query));
-      if (queryProblem(folded)) return [];
-      return findOffers(pack, await catalogue(), simplify(folded, await indexMeta()));
-    },
-
-    async lookUp(query) {
-      const typed = cleanQuery(query);
-      const folded = foldText(typed);
-      const problem = queryProblem(folded);
-      // One digit is too short to search for, but it is an article's number.
-      if (problem === 'empty' || problem === 'too-long') return { kind: 'none' };
-      return lookUp(pack, catalogue, { typed, folded: simplify(folded, await indexMeta()) });
+      const findings = await find(query, references);
+      const exact = under(filter, findings.exact, findings.types).sort((a, b) => a - b);
+      const ids = await readIds(pack, exact);
+      const best = ids.includes(id) ? [] : await readIds(pack, bestUnder(filter, findings, exact));
+      const isBest = best.includes(id) || (ids.length === 0 && best.length > 0);
+      return isBest
+        ? { ids: best, pattern: findings.patterns.best }
+        : { ids, pattern: findings.patterns.exact };
     },
   };
 }

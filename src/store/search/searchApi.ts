@@ -1,56 +1,46 @@
 import { api, type Services } from '../api';
 import { forgetQueries, readRecentQueries, rememberQuery, type RecentQuery } from './recentQueries';
 import type {
-  ArticlePreview,
-  LookUpOutcome,
+  Match,
   Matching,
+  Patterns,
   ResultRow,
+  SearchAnswer,
   SearchFilter,
-  SearchOutcome,
+  SearchView,
 } from './types';
 
 export interface SearchRequest {
   query: string;
-  filter: SearchFilter | 'auto';
-}
-
-/** Carries its query, since the last answer stays on screen while the next is found. */
-export interface SearchAnswer {
-  query: string;
-  byNumber: LookUpOutcome;
-  byWords: SearchOutcome;
-  offers: ArticlePreview[];
+  filter: SearchView;
 }
 
 const KEEP_ANSWER_SECONDS = 10;
 
 export const searchApi = api.injectEndpoints({
   endpoints: (build) => ({
-    search: build.query<SearchAnswer, SearchRequest>({
+    /** It carries its request, since the last answer stays on screen while the next is found. */
+    search: build.query<SearchAnswer & SearchRequest, SearchRequest>({
       query:
-        ({ query, filter }) =>
-        async ({ search }: Services): Promise<SearchAnswer> => {
-          const [byNumber, byWords, offers] = await Promise.all([
-            search.lookUp(query),
-            search.search(query, filter),
-            search.offers(query),
-          ]);
-          return { query, byNumber, byWords, offers };
-        },
+        (request) =>
+        async ({ search }: Services) => ({
+          ...request,
+          ...(await search.search(request.query, request.filter)),
+        }),
       keepUnusedDataFor: KEEP_ANSWER_SECONDS,
     }),
-    resultRows: build.query<ResultRow[], { query: string; positions: number[] }>({
+    resultRows: build.query<ResultRow[], { matches: Match[]; patterns: Patterns }>({
       query:
-        ({ query, positions }) =>
+        ({ matches, patterns }) =>
         ({ search }: Services) =>
-          search.rows(query, positions),
+          search.rows(matches, patterns),
       keepUnusedDataFor: KEEP_ANSWER_SECONDS,
     }),
-    matching: build.query<Matching, SearchRequest>({
+    matching: build.query<Matching, { query: string; filter: SearchFilter; id: string }>({
       query:
-        ({ query, filter }) =>
+        ({ query, filter, id }) =>
         ({ search }: Services) =>
-          search.matching(query, filter),
+          search.matching(query, filter, id),
     }),
     recentQueries: build.query<RecentQuery[], undefined>({
       query: () => readRecentQueries,

@@ -10,12 +10,17 @@ export interface ArticleLabel {
   id: string;
   /** The short title. */
   documentTitle: string;
+  documentTitleEn: string | null;
   documentType: DocumentType;
   number: number | null;
   numberLabel: string;
   labelEn: string | null;
   heading: string | null;
   headingEn: string | null;
+  /** 1 where the Chinese heading is the source's own, and not ours. */
+  hasOfficialHeading: number;
+  /** 1 where a later text repealed the article, or a part of it, but not its document. */
+  hasRepealNotice: number;
 }
 
 export interface MarkedText {
@@ -34,54 +39,91 @@ export interface ResultRow extends ArticleLabel {
   snippet: Snippet;
 }
 
+/** `auto` is no filter: the best few of each type. */
+export type SearchView = SearchFilter | 'auto';
+
+/** An exact match holds every term. A best match is near in meaning. */
+export type MatchKind = 'exact' | 'best';
+
+export interface Match {
+  position: number;
+  kind: MatchKind;
+  type: DocumentType;
+}
+
+/** What to mark in each kind of match. */
+export type Patterns = Record<MatchKind, HitPattern>;
+
 export interface SearchResults {
   status: 'done';
-  filter: SearchFilter;
+  /** `auto` also where the filter that was asked for has nothing. */
+  view: SearchView;
+  /** Of exact matches. */
   counts: SearchCounts;
-  /** The positions of the best matches under the filter, best first. */
-  matches: number[];
+  /** In the order to show them. */
+  matches: Match[];
+  patterns: Patterns;
   /** The first page of `matches`. */
   rows: ResultRow[];
+  /** The words that the best matches were found by, where they are not just what was typed. */
+  readAs: string[];
+  /** The query ends in what may be pinyin, still being typed. */
+  endsInPinyin: boolean;
 }
 
 export type SearchOutcome = { status: QueryProblem } | SearchResults;
 
 export interface Matching {
-  /** Every matching article, in reading order. */
+  /** Exact matches in reading order, or best matches from the best down. */
   ids: string[];
   pattern: HitPattern;
 }
 
 export interface ArticlePreview extends ArticleLabel {
+  position: number;
   textZh: string;
   textEn: string | null;
 }
 
-export type LookUpOutcome =
-  /** Not a reference: search the full text. */
-  | { kind: 'none' }
-  | {
-      kind: 'found';
-      articles: [ArticlePreview];
-      pinpoint?: Pinpoint;
-      /** A paragraph or item that was typed, but that the article lacks. */
-      missingPinpoint?: Pinpoint;
-    }
+export interface FoundArticle {
+  kind: 'found';
+  article: ArticlePreview;
+  /** The paragraphs and items cited. */
+  pinpoints: Pinpoint[];
+  /** One of them was typed, but the article lacks it. */
+  isPartMissing: boolean;
+  /** For an article of a repealed law: today's. */
+  successors: ArticleLabel[];
+}
+
+/** What one reference in a query comes to. */
+export type Cited =
+  | FoundArticle
   /** Offer these, and open none unasked. There may be one only: the library may lack the others. */
   | { kind: 'ambiguous'; articles: ArticlePreview[] }
-  | { kind: 'no-such-article'; documentTitle: string; number: number; lastNumber: number }
-  /** `law` is the name as the Code's last article gives it, in the language typed. */
-  | { kind: 'repealed'; law: string }
-  /** `law` is the name as typed. */
-  | { kind: 'not-held'; law: string };
+  /** `number` is in digits, but for the 之一 of an inserted article. */
+  | { kind: 'no-such-article'; documentTitle: string; number: string; lastNumber: number }
+  /** `law` is the name as typed, and `nearest` the first rows of held texts with names like it. */
+  | { kind: 'not-held' | 'other-edition'; law: string; nearest: ArticlePreview[] };
+
+export interface References {
+  cited: Cited[];
+  /** How many more articles the query cites than are listed. */
+  omitted: number;
+  /** The query is references and nothing else. */
+  isWhole: boolean;
+}
+
+export interface SearchAnswer {
+  references: References;
+  byWords: SearchOutcome;
+}
 
 export interface SearchEngine {
-  /** `auto` means the Code if it has any match, and otherwise All. */
-  search(query: string, filter: SearchFilter | 'auto'): Promise<SearchOutcome>;
-  /** A later page of a search: the rows at these of its `matches`, in the order given. */
-  rows(query: string, positions: readonly number[]): Promise<ResultRow[]>;
-  matching(query: string, filter: SearchFilter | 'auto'): Promise<Matching>;
-  lookUp(query: string): Promise<LookUpOutcome>;
-  /** What to show above the results of a query that `lookUp` did not take for one reference. */
-  offers(query: string): Promise<ArticlePreview[]>;
+  /** All that a keystroke asks for. */
+  search(query: string, view: SearchView): Promise<SearchAnswer>;
+  /** A later page of a search: the rows of these of its `matches`, in the order given. */
+  rows(matches: readonly Match[], patterns: Patterns): Promise<ResultRow[]>;
+  /** The matches of the same kind as the row `id`, for the Reader to step through. */
+  matching(query: string, filter: SearchFilter, id: string): Promise<Matching>;
 }

@@ -30,7 +30,7 @@ interface Loaded {
 function placeAt(row: Row, params: ReaderParams): Omit<Opening, 'search'> {
   const { article } = row;
   const { lang = 'zh', start, end } = params;
-  const markedLines = linesAt(article.textZh, params);
+  const markedLines = params.lines?.split(',').map(Number) ?? linesAt(article.textZh, params);
   const firstMarked = splitLines(article.textZh).find((_, index) => markedLines.includes(index));
   const opening = { articleId: article.id, markedLines, passage: null };
 

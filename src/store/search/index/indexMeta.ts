@@ -14,3 +14,15 @@ export async function readIndexMeta(pack: Sql): Promise<IndexMeta> {
   if (!meta) throw new Error('The pack has no search index.');
   return meta;
 }
+
+/** Reads one of the small tables that are wanted whole, and so are stored as JSON. */
+export async function readSearchData<Data>(
+  pack: Sql,
+  name: 'catalogue' | 'ranking',
+): Promise<Data> {
+  const [row] = await pack.all<{ json: string }>('SELECT json FROM search_data WHERE name = ?', [
+    name,
+  ]);
+  if (!row) throw new Error('The pack has no search index.');
+  return JSON.parse(row.json) as Data;
+}

@@ -8,8 +8,8 @@ export type PostingList = string;
 /** The last number before the surrogates, which UTF-8 cannot store. As a gap it names no row. */
 export const SKIP = 0xd7ff;
 
-/** `values` are whole numbers from 1, by position. */
-export function encodeList(values: ReadonlyMap<number, number>): PostingList {
+/** `values` are whole numbers from 1. */
+export function encodeList(values: Iterable<[position: number, value: number]>): PostingList {
   let list = '';
   let group = { value: 0, gaps: '', last: 0 };
   const close = (): void => {

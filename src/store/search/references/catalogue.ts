@@ -1,83 +1,81 @@
 import type { Sql } from '../../db/sql';
-import { CODE_ID } from '../../law/ids';
-import { nameKey, repealedLaws, seriesKey } from '../../law/lawNames';
-import { readDocuments, type LawDocument } from '../../library/documents';
+import type { Edition } from '../../law/citation/edition';
+import { nameKey } from '../../law/citation/names';
+import type { DocumentType } from '../../law/types';
+import { readSearchData } from '../index/indexMeta';
 
-export interface HeldDocument {
+export interface HeldDocument extends Edition {
   id: string;
+  type: DocumentType;
   shortTitle: string;
   /** 0 for a text without numbered articles. */
   lastNumber: number;
+  /** The positions of its first and last rows. */
+  rows: [first: number, last: number];
 }
 
 /** What a name stands for. */
-export interface NamedDocuments {
-  documents: HeldDocument[];
+export interface Named<Document = HeldDocument> {
+  documents: Document[];
   /** The name lacks its ordinal, so it may also mean a text that the library does not hold. */
   isSeries?: boolean;
   /** The name is that of a Book of the Code, which has these articles. */
   book?: { first: number; last: number };
 }
 
-/** The names that a typed reference may use, each under its `nameKey`. */
-export interface Catalogue {
-  held: Map<string, NamedDocuments>;
-  repealed: Map<string, string>;
+/** As the builder stores it, with each name's documents as indexes. */
+export interface StoredCatalogue {
+  documents: HeldDocument[];
+  names: [key: string, named: Named<number>][];
 }
 
-const BOOKS = `
-  WITH RECURSIVE division (id, book) AS (
-    SELECT id, label_zh FROM toc_node WHERE document_id = ? AND kind = 'book'
-    UNION ALL
-    SELECT toc_node.id, book FROM toc_node JOIN division ON parent_id = division.id)
-  SELECT book AS label, min(number) AS first, max(number) AS last
-  FROM article JOIN division ON toc_node_id = division.id WHERE document_id = ? GROUP BY book`;
-
-const LAST_ARTICLE = `
-  SELECT text_zh AS zh, text_en AS en FROM article
-  WHERE document_id = ? AND number IS NOT NULL ORDER BY position DESC LIMIT 1`;
-
-function namesOf({ type, titleZh, shortTitle, titleEn, docNumber }: LawDocument): string[] {
-  // Alone, a knowledge point's title is just a legal term: "违约金 30" cites nothing.
-  if (type === 'knowledge') return [`知识点${titleZh}`, `knowledge point ${titleEn}`];
-  return [titleZh, shortTitle, titleEn, docNumber].filter((name) => name !== null);
-}
+/** The names that a query may use, each under its `nameKey`. The empty name is the Code's. */
+export type Catalogue = Map<string, Named>;
 
 export async function readCatalogue(pack: Sql): Promise<Catalogue> {
-  const [documents, books, [repealing]] = await Promise.all([
-    readDocuments(pack),
-    pack.all<{ label: string; first: number; last: number }>(BOOKS, [CODE_ID, CODE_ID]),
-    pack.all<{ zh: string; en: string | null }>(LAST_ARTICLE, [CODE_ID]),
-  ]);
+  const { documents, names } = await readSearchData<StoredCatalogue>(pack, 'catalogue');
+  return new Map(
+    names.map(([key, named]) => [
+      key,
+      { ...named, documents: named.documents.flatMap((index) => documents[index] ?? []) },
+    ]),
+  );
+}
 
-  const held = new Map<string, NamedDocuments>();
-  const add = (key: string, text: HeldDocument, more?: Partial<NamedDocuments>): void => {
-    const documents = new Set(held.get(key)?.documents).add(text);
-    held.set(key, { ...held.get(key), ...more, documents: [...documents] });
-  };
-  for (const source of documents) {
-    if (source.type === 'case') continue;
-    const row = {
-      id: source.id,
-      shortTitle: source.shortTitle,
-      lastNumber: source.lastNumber ?? 0,
-    };
-    for (const name of namesOf(source)) {
-      const key = nameKey(name);
-      add(key, row);
-      const series = seriesKey(key);
-      if (series) add(series, row, { isSeries: true });
-    }
-    if (row.id !== CODE_ID) continue;
-    add('', row);
-    for (const { label, ...book } of books) {
-      const [ordinal, subject] = label.split(' ');
-      for (const name of [`${subject}编`, `${ordinal}`, label]) {
-        for (const title of ['', row.shortTitle]) add(nameKey(title + name), row, { book });
-      }
+/** A name such as 最高人民法院 has an empty key too, but it does not mean the Code. */
+export function namedBy(name: string, catalogue: Catalogue): Named | undefined {
+  const key = nameKey(name);
+  return name && !key ? undefined : catalogue.get(key);
+}
+
+/** The texts that a query names beside its words, as in 民法典 居住权. */
+export interface Scope {
+  documents: HeldDocument[];
+  /** The query without the name. */
+  words: string;
+  /** A space parts the name from the words. */
+  isApart: boolean;
+}
+
+const LONGEST_SCOPE = 40;
+
+export function readScope(query: string, catalogue: Catalogue): Scope | undefined {
+  const cuts: [name: string, words: string][] = [];
+  for (let at = Math.min(query.length - 1, LONGEST_SCOPE); at >= 3; at--) {
+    if (!/^[a-z0-9]{2}/.test(query.slice(at - 1))) cuts.push([query.slice(0, at), query.slice(at)]);
+  }
+  const lastSpace = query.lastIndexOf(' ');
+  if (lastSpace > 0) cuts.push([query.slice(lastSpace + 1), query.slice(0, lastSpace + 1)]);
+
+  for (const [name, words] of cuts) {
+    const named = name.endsWith(' ') ? undefined : namedBy(name, catalogue);
+    if (named && !named.book) {
+      return { documents: named.documents, words: words.trim(), isApart: words !== words.trim() };
     }
   }
+  return undefined;
+}
 
-  const repealed = repealedLaws(repealing?.zh ?? '', repealing?.en ?? '');
-  return { held, repealed: new Map(repealed.map((law) => [nameKey(law), law])) };
+export function isInScope(position: number, scope: Scope | undefined): boolean {
+  return scope?.documents.some(({ rows }) => position >= rows[0] && position <= rows[1]) ?? false;
 }

@@ -1,178 +1,195 @@
 import type { Sql } from '../../db/sql';
-import { articleId } from '../../law/ids';
-import { looksLikeLaw, mayAbbreviate, nameKey } from '../../law/lawNames';
-import { lineUnits, linesAt } from '../../law/structure';
+import { namesOurEdition } from '../../law/citation/edition';
+import { looksLikeLaw, nameKey } from '../../law/citation/names';
+import { sourceBefore } from '../../law/citation/sourceBefore';
 import {
   readCaseReference,
-  readReferences,
   readTitleReference,
+  readTypedQuery,
   type TypedCase,
   type TypedReference,
-} from '../../law/typedReference';
-import type { Pinpoint } from '../../law/types';
-import { LABEL_COLUMNS } from '../rows/articleLabel';
-import type { Catalogue, HeldDocument } from './catalogue';
-import type { ArticlePreview, LookUpOutcome } from '../types';
+} from '../../law/citation/typed';
+import { foldText } from '../../law/fold';
+import { articleId } from '../../law/ids';
+import type { ArticlePreview, Cited, References } from '../types';
+import { namedBy, type Catalogue, type HeldDocument, type Named } from './catalogue';
+import { abbreviated, nearest } from './otherNames';
+import { foundAt, readOpenings, readPreviews } from './previews';
+import { provisionsOf, type Provision } from './provisions';
 
-/** A cleaned query, and its folded form with the same offsets. */
-export interface ReferenceQuery {
-  typed: string;
-  folded: string;
-}
+/** A query's references, and the words that it has besides. */
+export type LookedUp = References & { words: string };
 
-interface Target {
-  text: HeldDocument;
-  number: number;
-  pinpoint: Pinpoint;
-  isCertain: boolean;
-}
+export const NO_REFERENCES: LookedUp = { cited: [], omitted: 0, isWhole: false, words: '' };
 
-const NONE: LookUpOutcome = { kind: 'none' };
+const MOST_CITED = 40;
+/** Enough of a pasted article to tell it from a law's name, and little enough to survive line breaks. */
+const OPENING_WORDS = 12;
 
-async function readPreviews(pack: Sql, where: string, value: string): Promise<ArticlePreview[]> {
-  const rows = await pack.all<ArticlePreview>(
-    `SELECT ${LABEL_COLUMNS}, text_zh AS textZh, text_en AS textEn
-     FROM article JOIN document ON document.id = document_id
-     WHERE ${where} ORDER BY article.position`,
-    [value],
-  );
-  // A binding's rows may have a prototype of their own, or none.
-  return rows.map((row) => ({ ...row }));
-}
+const only = (cited: Cited[], isWhole: boolean): LookedUp =>
+  cited.length > 0 ? { ...NO_REFERENCES, cited, isWhole } : NO_REFERENCES;
 
-/** A document's first row. */
-export function readOpening(pack: Sql, documentId: string): Promise<ArticlePreview[]> {
-  const firstRow = 'article.position = (SELECT min(position) FROM article WHERE document_id = ?)';
-  return readPreviews(pack, firstRow, documentId);
-}
-
-function foundAt(article: ArticlePreview, typed: Pinpoint): LookUpOutcome {
-  const found = { kind: 'found', articles: [article] } satisfies LookUpOutcome;
-  if (Object.keys(typed).length === 0) return found;
-  const [line] = linesAt(article.textZh, typed);
-  const unit = line === undefined ? undefined : lineUnits(article.textZh)[line];
-  return unit
-    ? { ...found, pinpoint: { paragraph: unit.paragraph, ...typed } }
-    : { ...found, missingPinpoint: typed };
-}
-
-async function lookUpCase(pack: Sql, { number, rest }: TypedCase): Promise<LookUpOutcome> {
+async function lookUpCase(pack: Sql, { number, rest }: TypedCase): Promise<Cited[]> {
   const law = `指导性案例${number}号`;
   const [held] = await pack.all<{ id: string; title: string }>(
     `SELECT id, title_zh AS title FROM document WHERE type = 'case' AND short_title = ?`,
     [law],
   );
-  if (!held) return { kind: 'not-held', law };
+  if (!held) return [{ kind: 'not-held', law, nearest: [] }];
 
   const wanted = nameKey(rest).replace(/^[:·—-]+/, '');
-  const sections = await readPreviews(pack, 'document_id = ?', held.id);
+  const sections = await readPreviews(pack, 'document_id', [held.id]);
   const meansWholeCase = !wanted || nameKey(held.title).endsWith(`号:${wanted}`);
   const section = sections.find((row) => meansWholeCase || nameKey(row.numberLabel) === wanted);
-  return section ? foundAt(section, {}) : NONE;
+  return section ? [await foundAt(pack, section)] : [];
 }
 
-async function lookUpTitle(pack: Sql, title: string, { held }: Catalogue): Promise<LookUpOutcome> {
-  const named = nameKey(title) ? held.get(nameKey(title)) : undefined;
-  const text = named?.isSeries || named?.book ? undefined : named?.documents[0];
-  if (!text) return NONE;
-  const [article] = await readOpening(pack, text.id);
-  return article ? foundAt(article, {}) : NONE;
+/** A query that is a text's name. Only a title as the app cites it opens the text unasked. */
+async function lookUpName(pack: Sql, catalogue: Catalogue, query: string): Promise<LookedUp> {
+  const title = readTitleReference(query);
+  const named = namedBy(title ?? query, catalogue);
+  if (!named || named.book) return NO_REFERENCES;
+  const openings = await readOpenings(pack, named.documents);
+  const cited = await Promise.all(openings.map((opening) => foundAt(pack, opening)));
+  return only(cited, title !== null && !named.isSeries);
 }
 
-function targetsOf({ name, numbers, pinpoint }: TypedReference, { held }: Catalogue): Target[] {
-  const key = nameKey(name);
-  // A name such as 最高人民法院 has an empty key, but it does not mean the Code.
-  const named = name && !key ? undefined : held.get(key);
-  if (!named) return [];
-  const { documents, isSeries, book } = named;
-  return documents.flatMap((text) =>
-    numbers
-      .filter((number) => !book || (number >= book.first && number <= book.last))
-      .map((number) => ({ text, number, pinpoint, isCertain: !isSeries })),
-  );
-}
-
-function guessedTargetsOf(
-  { name, numbers, pinpoint }: TypedReference,
-  { held }: Catalogue,
-): Target[] {
-  return [...held]
-    .filter(([key, { book }]) => !book && mayAbbreviate(name, key))
-    .flatMap(([, { documents }]) => documents)
-    .flatMap((text) =>
-      numbers
-        .filter((number) => number > 0 && number <= text.lastNumber)
-        .map((number) => ({ text, number, pinpoint, isCertain: false })),
+/** A text without numbered articles is offered from its start. */
+function idsIn({ documents, book }: Named, numbers: number[]): string[] {
+  return numbers
+    .filter((number) => !book || (number >= book.first && number <= book.last))
+    .flatMap((number) =>
+      documents.map(({ id, lastNumber }) => (lastNumber ? articleId(id, number) : `${id}:s1`)),
     );
 }
 
-async function lookUpTargets(pack: Sql, first: Target, all: Target[]): Promise<LookUpOutcome> {
-  // A text without numbered articles is offered from its start.
-  const ids = all.map(({ text, number }) =>
-    text.lastNumber ? articleId(text.id, number) : `${text.id}:s1`,
-  );
-  const articles = await readPreviews(
-    pack,
-    'article.id IN (SELECT value FROM json_each(?))',
-    JSON.stringify(ids),
-  );
+async function lookUpProvision(
+  pack: Sql,
+  named: Named,
+  { numbers, label, parts }: Provision,
+  rivalIds: string[],
+): Promise<Cited[]> {
+  const ids = [...new Set([...idsIn(named, numbers), ...rivalIds])];
+  // The Book does not have that article, so one or the other is a slip.
+  if (ids.length === 0 && numbers.length > 0) return [];
+  const articles = await readPreviews(pack, 'id', ids);
   const [article] = articles;
   if (!article) {
-    const { shortTitle, lastNumber } = first.text;
-    return { kind: 'no-such-article', documentTitle: shortTitle, number: first.number, lastNumber };
+    const { shortTitle, lastNumber } = named.documents[0] as HeldDocument;
+    return [{ kind: 'no-such-article', documentTitle: shortTitle, number: label, lastNumber }];
   }
-  const isCertain = all.length === 1 && first.isCertain && article.number !== null;
-  return isCertain ? foundAt(article, first.pinpoint) : { kind: 'ambiguous', articles };
+  const isCertain = ids.length === 1 && !named.isSeries && article.number !== null;
+  return [isCertain ? await foundAt(pack, article, parts) : { kind: 'ambiguous', articles }];
 }
 
-/** 违反民法典 is a phrase that ends in a law we hold, whereas 德国民法典 is another law. */
-function endsInHeldName(key: string, { held }: Catalogue): boolean {
-  return [...held.keys()].some(
-    (name) =>
-      name && key.endsWith(name) && /[^国本士湾区门省市a-z]$/.test(key.slice(0, -name.length)),
+interface Lookup {
+  pack: Sql;
+  catalogue: Catalogue;
+  isMarked: boolean;
+  /** A part of the folded query as the user wrote it. */
+  asTyped: (folded: string) => string;
+}
+
+async function lookUpReference(
+  { pack, catalogue, isMarked, asTyped }: Lookup,
+  { name, edition, rival }: TypedReference,
+  provisions: Provision[],
+): Promise<Cited[]> {
+  const law = asTyped(name).replace(/^《([^《]*)》$|^the /i, '$1');
+  const known = namedBy(name, catalogue);
+  // 民间借贷25 leaves out the kind of text, and 担保解释 a part of its subject.
+  const guessed = (): HeldDocument[] =>
+    namedBy(`${name}解释`, catalogue)?.documents ??
+    (isMarked || looksLikeLaw(name, false) ? abbreviated(name, catalogue) : []);
+  const documents = known?.documents ?? guessed();
+  if (documents.length > 0 && documents.every((held) => namesOurEdition(edition, held) === false)) {
+    const note = asTyped(edition);
+    const whole = /[)）]$/.test(note) ? law + note : note + law;
+    return [{ kind: 'other-edition', law: whole, nearest: await readOpenings(pack, documents) }];
+  }
+
+  const rivalNamed = rival && namedBy(rival.name, catalogue);
+  const rivalIds = rivalNamed
+    ? idsIn(rivalNamed, provisionsOf(rival.members)[0]?.numbers ?? [])
+    : [];
+  if (documents.length > 0) {
+    const named = known ?? { documents, isSeries: true };
+    const outcomes = await Promise.all(
+      provisions.map((one, at) => lookUpProvision(pack, named, one, at === 0 ? rivalIds : [])),
+    );
+    const cited = outcomes.flat().filter(({ kind }) => known ?? kind === 'ambiguous');
+    if (known ?? cited.length > 0) return cited;
+  }
+  // 为了民法典 is a phrase that ends in a law we hold, whereas 德国民法典 is another law.
+  const endsInHeldName = sourceBefore(
+    name.replace(/^.*?[^国本士湾区门省市a-z ](?=民法典$)/, ''),
+    catalogue,
   );
+  if (!looksLikeLaw(name, isMarked) || endsInHeldName.source.type === 'named') return [];
+  return [{ kind: 'not-held', law, nearest: await readOpenings(pack, nearest(name, catalogue)) }];
 }
 
-function lookUpOtherLaw(
-  readings: TypedReference[],
-  catalogue: Catalogue,
-  query: ReferenceQuery,
-): LookUpOutcome {
-  for (const { name, isMarked } of readings) {
-    const key = nameKey(name);
-    const repealed = catalogue.repealed.get(key);
-    if (repealed) return { kind: 'repealed', law: repealed };
-    if (catalogue.held.has(key) || endsInHeldName(key, catalogue)) return NONE;
-    if (looksLikeLaw(name, isMarked)) {
-      const start = query.folded.indexOf(name);
-      const law = query.typed.slice(start, start + name.length);
-      return { kind: 'not-held', law: law.replace(/^《([^《]*)》$|^the /i, '$1') };
-    }
+/** Words after a number without a name must be the article's own: in 第20条 刑法 they name a law. */
+function areItsWords(
+  { textZh, textEn, heading, headingEn }: ArticlePreview,
+  words: string,
+): boolean {
+  const own = foldText([textZh, textEn, heading, headingEn].join('\n'));
+  return own.includes(words.trim().slice(0, OPENING_WORDS));
+}
+
+/** Each text once, though a judgment may cite an article many times and by several of its parts. */
+function withoutRepeats(all: Cited[]): Cited[] {
+  const kept = new Map<string, Cited>();
+  for (const cited of all) {
+    const key = cited.kind === 'found' ? cited.article.id : JSON.stringify(cited);
+    const first = kept.get(key);
+    if (first?.kind === 'found' && cited.kind === 'found') {
+      first.pinpoints.push(...cited.pinpoints);
+      first.isPartMissing ||= cited.isPartMissing;
+    } else kept.set(key, cited);
   }
-  return NONE;
+  return [...kept.values()];
 }
 
+/** What a cleaned query cites. `folded` has the same offsets as `typed`. */
 export async function lookUp(
   pack: Sql,
-  loadCatalogue: () => Promise<Catalogue>,
-  query: ReferenceQuery,
-): Promise<LookUpOutcome> {
-  const typedCase = readCaseReference(query.folded);
-  if (typedCase) return lookUpCase(pack, typedCase);
+  catalogue: Catalogue,
+  typed: string,
+  folded: string,
+): Promise<LookedUp> {
+  const typedCase = readCaseReference(folded);
+  if (typedCase) return only(await lookUpCase(pack, typedCase), true);
+  // This comes first, since the 1 of 婚姻家庭编解释1 is the document's and not an article's.
+  const byName = / \d$/.test(folded) ? NO_REFERENCES : await lookUpName(pack, catalogue, folded);
+  if (byName.cited.length > 0) return byName;
 
-  const title = readTitleReference(query.folded);
-  if (title) return lookUpTitle(pack, title, await loadCatalogue());
+  const { references, isMarked, words } = readTypedQuery(folded, catalogue);
+  const asTyped = (part: string): string => {
+    const start = folded.indexOf(part);
+    return start < 0 ? part : typed.slice(start, start + part.length);
+  };
+  let room = MOST_CITED;
+  const outcomes = await Promise.all(
+    references.map((reference) => {
+      const provisions = provisionsOf(reference.members);
+      const listed = provisions.slice(0, Math.max(0, room));
+      room -= provisions.length;
+      return lookUpReference({ pack, catalogue, isMarked, asTyped }, reference, listed);
+    }),
+  );
 
-  const readings = readReferences(query.folded);
-  if (readings.length === 0) return NONE;
-  const catalogue = await loadCatalogue();
-  // The 1 of 婚姻家庭编解释1 is the document's, not an article's.
-  const isBareTitle = /\D[1-9]$/.test(query.folded) && !/ .$/.test(query.folded);
-  if (isBareTitle && catalogue.held.has(nameKey(query.folded))) return NONE;
+  const unnamed = outcomes.filter((_, at) => !references[at]?.name).flat();
+  const last = unnamed.at(-1);
+  const isDoubtful = words && !(last?.kind === 'found' && areItsWords(last.article, words));
+  const cited = withoutRepeats(
+    outcomes.flat().filter((one) => !isDoubtful || !unnamed.includes(one)),
+  );
+  if (cited.length === 0) return NO_REFERENCES;
 
-  const named = readings.flatMap((reading) => targetsOf(reading, catalogue));
-  const targets =
-    named.length > 0 ? named : readings.flatMap((reading) => guessedTargetsOf(reading, catalogue));
-  const [first] = targets;
-  return first ? lookUpTargets(pack, first, targets) : lookUpOtherLaw(readings, catalogue, query);
+  // 民间借贷25 may just as well be words, so their results are shown too.
+  const isLaw = ({ name }: TypedReference): boolean =>
+    namedBy(name, catalogue) !== undefined || looksLikeLaw(name, true);
+  return { cited, omitted: Math.max(0, -room), isWhole: !words && references.every(isLaw), words };
 }

@@ -1,3 +1,20 @@
-/** The columns of an ArticleLabel, from `article` joined to `document`. */
-export const LABEL_COLUMNS = `article.id, short_title AS documentTitle, document.type AS documentType, number,
-  number_label AS numberLabel, label_en AS labelEn, heading, heading_en AS headingEn`;
+import type { ArticleLabel } from '../types';
+
+/** Each field of an ArticleLabel, from `article` joined to `document`. */
+export const LABEL_FIELDS: Record<keyof ArticleLabel, string> = {
+  id: 'article.id',
+  documentTitle: 'short_title',
+  documentTitleEn: 'short_title_en',
+  documentType: 'document.type',
+  number: 'number',
+  numberLabel: 'number_label',
+  labelEn: 'label_en',
+  heading: 'heading',
+  headingEn: 'heading_en',
+  hasOfficialHeading: 'has_official_heading',
+  hasRepealNotice: "coalesce(notice ->> 'repealed', 0)",
+};
+
+export const LABEL_COLUMNS = Object.entries(LABEL_FIELDS)
+  .map(([field, column]) => `${column} AS ${field}`)
+  .join(', ');

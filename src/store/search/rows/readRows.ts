@@ -3,15 +3,16 @@ import { excerptBounds } from '../../law/snippet';
 import { isLiteral, type HitPattern } from '../../law/terms';
 import type { DocumentType } from '../../law/types';
 import type { ResultRow } from '../types';
+import { LABEL_FIELDS } from './articleLabel';
 import { toResultRow, type Marking } from './resultRow';
 
-const FIELDS = 12;
+const LABEL = Object.values(LABEL_FIELDS);
+const FIELDS = LABEL.length + 4;
 
 // All the rows come as one string, since each value that crosses from SQLite has its price.
 const selectRows = (textZh: string, textEn: string): string => `
   SELECT group_concat(format('${Array(FIELDS).fill('%s').join('\x1f')}',
-    article.id, short_title, document.type, number, number_label, label_en, heading, heading_en,
-    aliases, titles, ${textZh}, ${textEn}), char(31)) AS fields
+    ${LABEL.join(', ')}, aliases, titles, ${textZh}, ${textEn}), char(31)) AS fields
   FROM json_each(?1) CROSS JOIN article ON article.position = value
   CROSS JOIN document ON document.id = document_id
   LEFT JOIN search_row ON search_row.position = value`;
@@ -49,16 +50,19 @@ export async function readRows(
     const source = {
       id: fields[at] as string,
       documentTitle: fields[at + 1] as string,
-      documentType: fields[at + 2] as DocumentType,
-      number: fields[at + 3] ? Number(fields[at + 3]) : null,
-      numberLabel: fields[at + 4] as string,
-      labelEn: fields[at + 5] || null,
-      heading: fields[at + 6] || null,
-      headingEn: fields[at + 7] || null,
-      aliases: fields[at + 8] || null,
-      titles: fields[at + 9] || null,
-      textZh: fields[at + 10] as string,
-      textEn: fields[at + 11] || null,
+      documentTitleEn: fields[at + 2] || null,
+      documentType: fields[at + 3] as DocumentType,
+      number: fields[at + 4] ? Number(fields[at + 4]) : null,
+      numberLabel: fields[at + 5] as string,
+      labelEn: fields[at + 6] || null,
+      heading: fields[at + 7] || null,
+      headingEn: fields[at + 8] || null,
+      hasOfficialHeading: fields[at + 9] === '1' ? 1 : 0,
+      hasRepealNotice: fields[at + 10] === '1' ? 1 : 0,
+      aliases: fields[at + 11] || null,
+      titles: fields[at + 12] || null,
+      textZh: fields[at + 13] as string,
+      textEn: fields[at + 14] || null,
     };
     rows.push(toResultRow(source, marking));
   }

@@ -1,14 +1,26 @@
-import type { Document } from '../library';
+/** What tells the edition that we hold from others. */
+export interface Edition {
+  type: string;
+  /** Such as 2020年第二次修正. */
+  edition: string | null;
+  docNumber: string | null;
+  amendedBy: string | null;
+  publishedDate: string | null;
+  effectiveDate: string | null;
+}
 
 const AMENDMENT_YEAR = /(\d{4})(?:年[\d月日]*)?修[正订]/;
 const DOCUMENT_NUMBER = /法释[〔[（(【](\d{4})[〕\]）)】]第?(\d+)号/;
-const SUPERSEDED = /^(?:原|旧|当时|本案适用的是|修[正订改]前)|试行|次修[正订]/;
+const SUPERSEDED = /^(?:[原旧老]|former|old|当时|本案适用的是|修[正订改]前)|试行|次修[正订]/;
 
 /**
  * Whether a note such as （2015年修正） or 法释〔2020〕25号 describes the edition that we hold;
  * undefined if it says nothing about the edition.
  */
-export function namesOurEdition(note: string, held: Document): boolean | undefined {
+export function namesOurEdition(note: string, held: Edition): boolean | undefined {
+  // 原合同法 is only a way to say that the law is repealed.
+  if (held.type === 'repealed' && /^(?:[原旧老]|former |old )$/.test(note)) return undefined;
+  if (held.edition && note.includes(held.edition)) return true;
   if (SUPERSEDED.test(note)) return false;
 
   // An amended text keeps its first number, so the year of amendment says more than the number.

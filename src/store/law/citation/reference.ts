@@ -1,4 +1,4 @@
-import type { Pinpoint, Span } from '../../../src/store/law/types';
+import type { Pinpoint, Span } from '../types';
 
 /** The words that say which text is cited. `word` is what it is called: 法, 解释, 条例. */
 export type Source =
@@ -20,10 +20,19 @@ export type DivisionStep =
   | { kind: DivisionKind; title: string }
   | { kind: DivisionKind; enclosing: true };
 
-/** What is cited within the source. A number is null where it cannot be read with certainty. */
-export type Locator =
-  | { type: 'article'; number: number | 'preceding' | 'aforesaid' | null; pinpoint: Pinpoint }
-  | { type: 'division'; path: DivisionStep[] };
+export interface ArticleLocator {
+  type: 'article';
+  /** Null where it cannot be read with certainty. */
+  number: number | 'preceding' | 'aforesaid' | null;
+  /** The Chinese as written, with the 之一 of an inserted article. */
+  numeral?: string;
+  pinpoint: Pinpoint;
+  /** The paragraph is a bare (3), which in an article of one paragraph means an item. */
+  mayMeanItem?: boolean;
+}
+
+/** What is cited within the source. */
+export type Locator = ArticleLocator | { type: 'division'; path: DivisionStep[] };
 
 /** One tappable member of a list, its locator completed from the members before it. */
 export interface Member extends Span {

@@ -1,6 +1,8 @@
-import { NUMERAL_CHARACTERS, parseNumeral } from '../../../src/store/law/numerals';
-import type { Span } from '../../../src/store/law/types';
+import { foldText } from '../fold';
+import { NUMERAL_CHARACTERS, parseNumeral } from '../numerals';
+import type { Span } from '../types';
 import type { DivisionKind, DivisionStep, Locator, Member, Reference, Source } from './reference';
+import type { KnownNames } from './names';
 import { sourceBefore } from './sourceBefore';
 
 /** The two ladders of units, each from the outside in. */
@@ -11,8 +13,8 @@ const DIVISION_KINDS: DivisionKind[] = ['book', 'part', 'chapter', 'section'];
 const NUMBER = `[（(]?(?:[0-9０-９]+|[${NUMERAL_CHARACTERS}]+)[）)]?`;
 const ARTICLE_WORD = '条(?![件款例约文])';
 const UNIT = `分编|编|章|节|${ARTICLE_WORD}|款|项`;
-const RANGE_WORD = '至|到';
-const SEPARATOR = `、|，|以及|或者|[和及或与]|${RANGE_WORD}`;
+const RANGE_WORD = '至|到|[-~—]';
+const SEPARATOR = `[、，,]|以及|或者|[和及或与]|${RANGE_WORD}`;
 
 // The lookahead lends a unit to the members that drop theirs, as in 第五、六条.
 const NUMBERED_STEP = new RegExp(
@@ -37,6 +39,9 @@ interface Step extends Span {
   number: number | null;
   /** It was written with 第. */
   ordinal?: boolean;
+  numeral?: string;
+  /** Its unit stands after a later member of its list. */
+  borrowsUnit?: boolean;
   title?: string;
   relative?: string;
 }
@@ -51,10 +56,17 @@ function stepAt(line: string, start: number): Step | undefined {
 
   const numbered = matchAt(NUMBERED_STEP, line, start);
   if (numbered) {
-    const [text, ordinal, numeral = '', unit, inserted, lentUnit = ''] = numbered;
+    const [text, ordinal, written = '', unit, inserted = '', lentUnit = ''] = numbered;
     // 第五条之一 is an article inserted after article 5, and no text of ours has one.
-    const number = inserted ? null : parseNumeral(numeral.normalize('NFKC').replace(/[()]/g, ''));
-    return { ...spanOf(text), unit: unit ?? lentUnit, number, ordinal: Boolean(ordinal) };
+    const numeral = foldText(written).replace(/[()]/g, '') + inserted;
+    return {
+      ...spanOf(text),
+      unit: unit ?? lentUnit,
+      number: parseNumeral(numeral),
+      numeral,
+      ordinal: Boolean(ordinal),
+      borrowsUnit: !unit,
+    };
   }
   const titled = matchAt(TITLED_STEP, line, start);
   if (titled) {
@@ -94,6 +106,7 @@ function locatorOf(path: Step[]): Locator {
   return {
     type: 'article',
     number: article.relative ? relative : article.number,
+    numeral: article.numeral,
     pinpoint: { paragraph: paragraph?.number ?? undefined, item: item?.number ?? undefined },
   };
 }
@@ -109,7 +122,8 @@ function nextInList(line: string, path: Step[]): { step: Step; separator: string
   if (!step || step.relative) return undefined;
 
   // Without 第 a number may be a mere count, as in 第五条和三项原则.
-  const repeatsUnit = /[、至]/.test(separator) && path.some(({ unit }) => unit === step.unit);
+  const repeatsUnit =
+    last.borrowsUnit || (/[、至-]/.test(separator) && path.some(({ unit }) => unit === step.unit));
   if (!step.ordinal && !step.title && !repeatsUnit) return undefined;
   const needsArticle = ARTICLE_UNITS.indexOf(step.unit) > 0;
   return needsArticle && !ARTICLE_UNITS.includes(last.unit) ? undefined : { step, separator };
@@ -127,7 +141,13 @@ function membersFrom(line: string, first: Step, outer: Step[] = [], separator = 
   return next ? [member, ...membersFrom(line, next.step, path, next.separator)] : [member];
 }
 
-function referenceAt(line: string, index: number, names: string[]): Reference | undefined {
+/** The list of articles that starts at an index, whatever stands before it. */
+export function chineseArticlesAt(line: string, index: number): Member[] {
+  const first = stepAt(line, index);
+  return first?.unit === '条' && !first.relative ? membersFrom(line, first) : [];
+}
+
+function referenceAt(line: string, index: number, names: KnownNames): Reference | undefined {
   const first = stepAt(line, index);
   if (!first || ARTICLE_UNITS.indexOf(first.unit) > 0) return undefined;
 
@@ -150,7 +170,7 @@ function referenceAt(line: string, index: number, names: string[]): Reference | 
  * Finds the references in one line of Chinese. `names` are the names that may stand without 《》,
  * since nothing else shows where such a name begins.
  */
-export function findChineseReferences(line: string, names: string[]): Reference[] {
+export function findChineseReferences(line: string, names: KnownNames): Reference[] {
   const references: Reference[] = [];
   for (let index = 0; index < line.length;) {
     const reference = referenceAt(line, index, names);

@@ -1,3 +1,4 @@
+import { nameKey } from '../../../src/store/law/citation/names';
 import type { Document, Library } from '../library';
 
 /** What a name stands for in one document. */
@@ -8,19 +9,14 @@ export interface Named {
   edition: string;
 }
 
-/** The names that one document may use, each as it would be written. */
+/** The names that one document may use, each under its `nameKey`. */
 export type Names = Map<string, Named>;
 
 const DEFINITION =
   /《((?:[^《》]|《[^《》]*》)+)》((?:[（(][^（）()]*[）)])?)[（(]([^（）()]*)以下简?称[为：]?[《“]?((?:[^《》“”（）()]|[（(].[）)])+)[》”]?[）)]/g;
 
-/** Inner title marks and brackets vary from one writer to the next. */
-function spelling(name: string): string {
-  return name.normalize('NFKC').replace(/[《》〈〉<>\s]/g, '');
-}
-
 export function lookUpName(names: Names, name: string): Named | undefined {
-  return [...names].find(([known]) => spelling(known) === spelling(name))?.[1];
+  return names.get(nameKey(name));
 }
 
 /** The full and short titles of the laws that we hold, then the document's own 以下简称. */
@@ -29,12 +25,15 @@ export function namesIn(citing: Document, library: Library): Names {
   for (const document of library.values()) {
     if (document.type === 'case' || document.type === 'knowledge') continue;
     for (const name of [document.title, document.shortTitle]) {
-      names.set(name, { document, edition: '' });
+      names.set(nameKey(name), { document, edition: '' });
     }
   }
   const text = citing.rows.map((row) => row.textZh).join('\n');
   for (const [, title = '', note = '', innerNote = '', alias = ''] of text.matchAll(DEFINITION)) {
-    names.set(alias, { document: lookUpName(names, title)?.document, edition: note + innerNote });
+    names.set(nameKey(alias), {
+      document: lookUpName(names, title)?.document,
+      edition: note + innerNote,
+    });
   }
   return names;
 }

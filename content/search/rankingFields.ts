@@ -1,0 +1,66 @@
+import type { DatabaseSync } from 'node:sqlite';
+import type { Everyday } from './everyday';
+import { namesOf, type SearchableRow } from './searchableRows';
+
+/** What a row is ranked by, besides the texts and names that exact search looks in. */
+export interface Hints {
+  /** Its headings and aliases once more, since they say what it is about. */
+  names: string;
+  asks: string;
+  words: string;
+  /** The titles of its document and of the divisions that it stands in. */
+  context: string;
+  /** The headings and everyday words of the provisions that interpret it. */
+  linked: string;
+}
+
+export interface RankedRow extends SearchableRow {
+  hints: Hints;
+  /** How many texts interpret, apply or explain it. */
+  authorities: number;
+}
+
+const CONTEXTS = `
+  WITH RECURSIVE division (id, labels) AS (
+    SELECT id, concat_ws(char(10), label_zh, label_en) FROM toc_node WHERE parent_id IS NULL
+    UNION ALL
+    SELECT toc_node.id, concat_ws(char(10), labels, label_zh, label_en)
+    FROM toc_node JOIN division ON parent_id = division.id)
+  SELECT article.id, concat_ws(char(10), iif(type = 'code', NULL, short_title),
+    iif(type = 'code', NULL, title_en), labels) AS context
+  FROM article JOIN document ON document.id = document_id LEFT JOIN division ON division.id = toc_node_id`;
+
+const DIVISION_NUMBER = /^(?:第\S+|(?:Book|Part|Chapter|Section) \S+) /gm;
+
+export function withHints(
+  db: DatabaseSync,
+  rows: SearchableRow[],
+  everyday: Map<string, Everyday>,
+): RankedRow[] {
+  const contexts = new Map(
+    db
+      .prepare(CONTEXTS)
+      .all()
+      .map(({ id, context }) => [id, String(context)]),
+  );
+  const linksTo = db.prepare(
+    `SELECT from_id AS source, kind FROM link WHERE to_id = ? AND kind <> 'cites'`,
+  );
+  const headings = new Map(rows.map(({ id, heading }) => [id, heading]));
+
+  return rows.map((row) => {
+    const { ask = [], words = '', en = [] } = everyday.get(row.id) ?? {};
+    const authorities = linksTo.all(row.id);
+    const linked = authorities
+      .filter(({ kind }) => kind === 'interprets')
+      .flatMap(({ source }) => [headings.get(String(source)), everyday.get(String(source))?.words]);
+    const hints = {
+      names: namesOf(row).join('\n'),
+      asks: [...ask, ...en.slice(0, -1)].join('\n'),
+      words: [words, ...en.slice(-1)].join('\n'),
+      context: contexts.get(row.id)?.replace(DIVISION_NUMBER, '') ?? '',
+      linked: linked.join('\n'),
+    };
+    return { ...row, hints, authorities: authorities.length };
+  });
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { Highlighted } from '../../component/Highlighted';
+import { Text } from '../../component/Text';
+import { Touchable } from '../../component/Touchable';
+import { useAppSelector } from '../../store/hooks';
+import { linesAt, splitLines } from '../../store/law/structure';
+import type { Pinpoint } from '../../store/law/types';
+import type { ArticlePreview } from '../../store/search/types';
+import { selectReadingLanguage } from '../../store/settings/settingsSlice';
+import { worded } from '../../theme/i18n';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import type { ReaderParams } from '../shared/routes';
+import { ResultTitle } from './ResultTitle';
+
+const linesOf = ({ textZh }: ArticlePreview, pinpoints: Pinpoint[]): number[] => [
+  ...new Set(pinpoints.flatMap((pinpoint) => linesAt(textZh, pinpoint))),
+];
+
+/** Opens the Reader at an article, with the parts cited marked. */
+export function citedParams(article: ArticlePreview, pinpoints: Pinpoint[]): ReaderParams {
+  const { id } = article;
+  return pinpoints.length > 1
+    ? { id, lines: linesOf(article, pinpoints).join() }
+    : { id, ...pinpoints[0] };
+}
+
+interface Props {
+  article: ArticlePreview;
+  pinpoints?: Pinpoint[];
+  /** Shows only the opening of the article, or of the parts cited. */
+  isBrief?: boolean;
+  onOpen: (params: ReaderParams) => void;
+}
+
+export function Preview({ article, pinpoints = [], isBrief, onOpen }: Props): ReactElement {
+  const reading = useAppSelector(selectReadingLanguage);
+  const { lang, text: whole } = worded(reading, article.textZh, article.textEn);
+  const marked = linesOf(article, pinpoints);
+  const cited = splitLines(whole).filter((_, index) => marked.includes(index));
+  const from = (isBrief && cited[0]?.start) || 0;
+  const text = (from ? '…' : '') + whole.slice(from);
+  const shift = text.length - whole.length;
+  const highlights = cited.map(({ start, end }) => ({ start: start + shift, end: end + shift }));
+  return (
+    <Touchable
+      role="link"
+      testID={`search-result-${article.id}`}
+      style={useStyles().preview}
+      onPress={() => onOpen(citedParams(article, pinpoints))}
+    >
+      <ResultTitle article={article} />
+      <Text lang={lang} lawSize={isBrief ? 15 : 16} numberOfLines={isBrief ? 2 : undefined}>
+        <Highlighted text={text} highlights={highlights} />
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  preview: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+}));

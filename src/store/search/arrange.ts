@@ -1,0 +1,76 @@
+// Which matches a view shows, and in what order.
+import { DOCUMENT_TYPES, type DocumentType } from '../law/types';
+import { MAX_MATCHES, under } from './exact/filters';
+import type { BestMatches } from './ranked/findBest';
+import { isInScope, type Scope } from './references/catalogue';
+import type { Match, MatchKind, SearchFilter } from './types';
+
+export interface Findings {
+  exact: number[];
+  best: BestMatches;
+  /** As `IndexMeta.types`. */
+  types: string;
+  scope: Scope | undefined;
+}
+
+const MAX_BEST = 30;
+/** How many rows of each kind a type has where no filter is chosen. */
+const FEW = { code: { exact: 3, best: 5 }, other: { exact: 2, best: 3 } };
+/** There a best match needs these shares of the best score of all, and of the best of its type. */
+const SHARES = { ofAll: 0.4, ofType: 0.55 };
+
+function matchesOf(kind: MatchKind, positions: number[], types: string): Match[] {
+  return positions.map((position) => ({
+    position,
+    kind,
+    type: DOCUMENT_TYPES[types.charCodeAt(position) - 1] as DocumentType,
+  }));
+}
+
+/** The best matches under a filter, with those of a text that the query names first. */
+export function bestUnder(
+  filter: SearchFilter,
+  { best, types, scope }: Findings,
+  shown: number[] = [],
+): number[] {
+  const isShown = new Set(shown);
+  const named = scope ? best.positions.filter((position) => isInScope(position, scope)) : [];
+  const limit = MAX_BEST + shown.length;
+  const ordered = new Set(
+    [named, best.positions].flatMap((some) => under(filter, some, types, limit)),
+  );
+  return [...ordered].filter((position) => !isShown.has(position)).slice(0, MAX_BEST);
+}
+
+/** The exact matches under a filter, and then the best of the other rows. */
+export function filteredView(filter: SearchFilter, findings: Findings): Match[] {
+  const exact = under(filter, findings.exact, findings.types, MAX_MATCHES);
+  return [
+    ...matchesOf('exact', exact, findings.types),
+    ...matchesOf('best', bestUnder(filter, findings, exact), findings.types),
+  ];
+}
+
+/** The best few of each type: the Code first, unless the query names another text. */
+export function overview(findings: Findings): Match[] {
+  const { best, types, scope } = findings;
+  const scoreOf = (position = 0): number => best.scores[position] ?? 0;
+  const top = scoreOf(under('all', best.positions, types, 1)[0]);
+  const named = scope?.documents.map(({ type }) => type) ?? [];
+  const shownTypes = new Set([...named, ...DOCUMENT_TYPES.filter((type) => type !== 'repealed')]);
+
+  return [...shownTypes].flatMap((type) => {
+    const few = type === 'code' ? FEW.code : FEW.other;
+    const isWanted = (position: number): boolean =>
+      type !== 'repealed' || isInScope(position, scope);
+    const exact = under(type, findings.exact, types, type === 'repealed' ? Infinity : few.exact)
+      .filter(isWanted)
+      .slice(0, few.exact);
+    const ofType = scoreOf(under(type, best.positions, types, 1)[0]);
+    const least = named.includes(type) ? 0 : Math.max(top * SHARES.ofAll, ofType * SHARES.ofType);
+    const near = bestUnder(type, findings, exact)
+      .filter((position) => isWanted(position) && scoreOf(position) >= least)
+      .slice(0, few.best);
+    return [...matchesOf('exact', exact, types), ...matchesOf('best', near, types)];
+  });
+}

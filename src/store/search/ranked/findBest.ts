@@ -1,0 +1,113 @@
+import { stem } from 'porter2';
+import type { Sql } from '../../db/sql';
+import { hasChinese } from '../../law/fold';
+import type { HitPattern } from '../../law/terms';
+import { byScore } from '../index/postings';
+import type { Lexicon } from './lexicon';
+import { addToken, applyPriors, readTokens, type Token } from './scoring';
+import { respell } from './spelling';
+import { legalTermsOf } from './synonyms';
+import { STEM_MARK, tokensOf } from './tokens';
+
+export interface BestMatches {
+  /** From the best down. */
+  positions: number[];
+  /** By position. */
+  scores: Int32Array;
+  pattern: HitPattern;
+  /** The words that the query misspelt. */
+  respelt: string[];
+  legalTerms: string[];
+}
+
+/** Beside a pair of characters or an English word of the query itself. */
+const WEIGHTS = { character: 0.7, synonym: 0.4 };
+/** Of a pasted paragraph, the most telling tokens are enough. */
+const MOST_TOKENS = 150;
+/** A row with less of the best row's score is no match. */
+const LEAST_SHARE = 0.25;
+/** A query with less of its pairs and words in the library is about something else. */
+const LEAST_KNOWN = 0.34;
+
+const MOST_MARKED = 24;
+const LEAST_MARKED_RARITY = 1.5;
+/** A pair with one of these is seldom a word, and would mark noise. */
+const GRAMMAR = /[的了是在和与或我你他她其之该这那都也就还要又把被给对]/;
+
+const isCharacter = (key: string): boolean => key.length === 1;
+
+/** Each token's weight. One that is repeated counts for more, but not in proportion. */
+function weigh(text: string, legalTerms: string[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  // A space between Chinese words may be a stray one, so the pair across it counts too.
+  for (const key of tokensOf(text.replace(/([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g, '$1'))) {
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+  }
+  const weights = new Map([...counts].map(([key, count]) => [key, Math.sqrt(count)]));
+  for (const key of tokensOf(legalTerms.join(','))) {
+    if (!weights.has(key)) weights.set(key, WEIGHTS.synonym);
+  }
+  for (const [key, weight] of weights)
+    if (isCharacter(key)) weights.set(key, weight * WEIGHTS.character);
+  return weights;
+}
+
+function patternOf(tokens: Token[]): HitPattern {
+  const telling = tokens
+    .filter(
+      ({ key, rarity }) => !isCharacter(key) && rarity >= LEAST_MARKED_RARITY && !GRAMMAR.test(key),
+    )
+    .filter(({ key, hits }) => hits || !hasChinese(key))
+    .slice(0, MOST_MARKED)
+    .map(({ key }) => key);
+  return {
+    terms: telling.filter(hasChinese),
+    stems: telling.filter((key) => key.startsWith(STEM_MARK)).map((key) => key.slice(1)),
+  };
+}
+
+/** The rows nearest in meaning to a folded query. One that has exact matches is spelt rightly. */
+export async function findBest(
+  pack: Sql,
+  lexicon: Lexicon,
+  query: string,
+  isSpeltRightly: boolean,
+): Promise<BestMatches> {
+  const subject = query.replace(lexicon.ignored, ',');
+  const own = new Set(tokensOf(subject));
+  const known = new Map<string, Token>();
+  const read = async (keys: Iterable<string>): Promise<void> => {
+    for (const token of await readTokens(pack, keys)) known.set(token.key, token);
+  };
+  await read(own);
+  const isKnown = (unit: string): boolean => {
+    const key = hasChinese(unit) ? unit : STEM_MARK + stem(unit);
+    return known.has(key) || !own.has(key);
+  };
+  const respelt = isSpeltRightly ? [] : await respell(pack, query, lexicon, isKnown);
+
+  const legalTerms = legalTermsOf([query, ...respelt].join(','), lexicon);
+  const weights = weigh([subject, ...respelt].join(','), legalTerms);
+  const added = [...weights.keys()].filter((key) => !own.has(key));
+  if (added.length > 0) await read(added);
+
+  const worth = ({ key, rarity }: Token): number => (weights.get(key) ?? 0) * rarity;
+  const words = [...own].filter((key) => !isCharacter(key));
+  const isAboutLaw =
+    respelt.length + legalTerms.length > 0 ||
+    words.filter((key) => known.has(key)).length > words.length * LEAST_KNOWN;
+  const tokens = isAboutLaw ? [...known.values()].sort((a, b) => worth(b) - worth(a)) : [];
+
+  const scores = new Int32Array(lexicon.lengths.length);
+  for (const token of tokens.slice(0, MOST_TOKENS)) {
+    addToken(scores, token, weights.get(token.key) ?? 0, lexicon);
+  }
+  const { positions } = applyPriors(scores, lexicon, LEAST_SHARE);
+  return {
+    positions: byScore(positions, scores),
+    scores,
+    pattern: patternOf(tokens),
+    respelt,
+    legalTerms,
+  };
+}

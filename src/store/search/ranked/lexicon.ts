@@ -1,0 +1,24 @@
+import type { Sql } from '../../db/sql';
+import { hasChinese } from '../../law/fold';
+import { readSearchData } from '../index/indexMeta';
+import type { RankingData } from './model';
+
+/** The pack's ranking data, ready for use. */
+export interface Lexicon extends Pick<RankingData, 'lengths' | 'priors' | 'sounds'> {
+  ignored: RegExp;
+  synonyms: Map<string, string[]>;
+  soundOf(character: string): string | undefined;
+}
+
+export async function readLexicon(pack: Sql): Promise<Lexicon> {
+  const { ignored, synonyms, ...data } = await readSearchData<RankingData>(pack, 'ranking');
+  const longestFirst = ignored.sort((a, b) => b.length - a.length);
+  const english = longestFirst.filter((word) => !hasChinese(word)).join('|');
+  const syllables = Object.entries(data.sounds);
+  return {
+    ...data,
+    ignored: new RegExp(`${longestFirst.filter(hasChinese).join('|')}|\\b(?:${english})\\b`, 'g'),
+    synonyms: new Map(synonyms),
+    soundOf: (character) => syllables.find(([, all]) => all.includes(character))?.[0],
+  };
+}

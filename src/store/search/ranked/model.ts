@@ -1,0 +1,22 @@
+// Ranking is BM25F. A token's worth in a row has two parts: what the row's own texts give, which is
+// worked out from the lists of exact search, and what our editorial hints add, which is stored.
+
+/** BM25's k1. */
+export const SATURATION = 1.6;
+
+/** Fractions are stored as whole numbers of these steps. */
+export const STEPS = { hint: 6, length: 32, prior: 128, rarity: 10 };
+
+/** What ranking needs besides the lists. Strings "by position" hold a number in each character. */
+export interface RankingData {
+  /** By position: k1, scaled by the length of the row. */
+  lengths: string;
+  /** By position: how much a row counts, whatever the query. */
+  priors: string;
+  /** Words of a question that say nothing of its subject. */
+  ignored: string[];
+  /** Legal terms by the Chinese words, or the English stems, that stand for them. */
+  synonyms: [everyday: string, terms: string[]][];
+  /** The common Chinese characters by their toneless pinyin. */
+  sounds: Record<string, string>;
+}
