@@ -132,7 +132,8 @@ test('scrolling the Code makes no query of the pack', async ({ page }) => {
     const { postMessage } = Worker.prototype;
     window.packQueries = 0;
     Worker.prototype.postMessage = function (message, transfer) {
-      if (message.argumentList?.[0]?.value === 'pack') window.packQueries++;
+      if (message.path?.[0] === 'all' && message.argumentList[0].value !== 'user')
+        window.packQueries++;
       postMessage.call(this, message, transfer);
     };
   });
