@@ -6,6 +6,7 @@ import {
   packLines,
   packRow,
   read,
+  scrollBy,
   selectText,
   shown,
 } from './support/app';
@@ -101,4 +102,66 @@ test('says so if the browser refuses the clipboard', async ({ page }) => {
   );
   await article(page, 1).getByTestId('copy').click();
   await expect(page.getByText('无法写入剪贴板')).toBeVisible();
+});
+
+test('a selection begun on a screen now scrolled away is copied whole', async ({ page }) => {
+  await page.setViewportSize(DESKTOP);
+  await read(page, 1062);
+  const lines = (id) => article(page, id).locator('[data-law-lang]');
+  await lines(1062).first().click({ position: { x: 1, y: 12 } });
+  await scrollBy(page, 900);
+  // The list puts its rows in order a while after a scroll.
+  await page.waitForTimeout(800);
+  const last = await lines(1066).last().boundingBox();
+  await lines(1066).last().click({ modifiers: ['Shift'], position: { x: last.width - 1, y: last.height - 8 } });
+  const expected = [1062, 1063, 1064, 1065, 1066]
+    .map((number) => `${packRow(number).text_zh}\n${CODE}${packRow(number).number_label}`)
+    .join('\n\n');
+  await page.keyboard.press('ControlOrMeta+c');
+  expect(await clipboard(page)).toBe(expected);
+  await page.evaluate(() => navigator.clipboard.writeText(''));
+  await button(page, /^复制$/).click();
+  expect(await clipboard(page)).toBe(expected);
+});
+
+test('a selection stays while the page scrolls far away', async ({ page }) => {
+  const item = packLines(563)[2];
+  await read(page, 563);
+  await selectText(article(page, 563), item);
+  for (const pixels of [6000, 3000, -20000]) {
+    await scrollBy(page, pixels);
+    await page.waitForTimeout(700);
+  }
+  await page.keyboard.press('ControlOrMeta+c');
+  expect(await clipboard(page)).toBe(`${item}\n${CODE}第五百六十三条第一款第二项`);
+});
+
+test('a heading alone gives the citation, and a triple click keeps an item’s marker', async ({ page }) => {
+  await read(page, 563);
+  await article(page, 563).getByText(String(packRow(563).heading)).click({ clickCount: 3 });
+  await page.keyboard.press('ControlOrMeta+c');
+  expect(await clipboard(page)).toBe(`${CODE}第五百六十三条`);
+
+  const item = packLines(563)[2];
+  await article(page, 563).getByText(item.slice(3)).click({ clickCount: 3 });
+  await page.keyboard.press('ControlOrMeta+c');
+  expect(await clipboard(page)).toBe(`${item}\n${CODE}第五百六十三条第一款第二项`);
+});
+
+test('a point of a reply is cited by its number', async ({ page }) => {
+  await read(page, 'pay-when-paid-reply-2024:s2');
+  await article(page, 'pay-when-paid-reply-2024:s2').getByTestId('copy').click();
+  expect(await clipboard(page)).toMatch(/^二、.*批复》第二条$/s);
+});
+
+test('on a desktop a selection’s actions appear at the selection', async ({ page }) => {
+  await page.setViewportSize(DESKTOP);
+  await read(page, 563);
+  await selectText(article(page, 563), packLines(563)[2]);
+  const line = await article(page, 563).locator('[data-law-lang]').nth(2).boundingBox();
+  const actions = await shown(page, 'selection-actions').boundingBox();
+  expect(actions.y - (line.y + line.height)).toBeGreaterThan(0);
+  expect(actions.y - (line.y + line.height)).toBeLessThan(24);
+  await page.keyboard.press('Escape');
+  await expect(shown(page, 'selection-actions')).toBeHidden();
 });
