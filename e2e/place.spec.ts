@@ -1,4 +1,14 @@
-import { article, button, choose, depth, expectAtTop, read, scrollBy, shown, topLine } from './support/app';
+import {
+  article,
+  button,
+  choose,
+  depth,
+  expectAtTop,
+  read,
+  scrollBy,
+  shown,
+  topLine,
+} from './support/app';
 import { DESKTOP, expect, test } from './support/test';
 
 const back = (page) => button(page, '返回').click();
@@ -17,7 +27,9 @@ async function followLinks(page, pairs: number) {
 async function lastInterpretation(page) {
   await read(page, 172);
   await article(page, 172).getByTestId('related-interpretations').click();
-  await shown(page, /^link-/).first().hover();
+  await shown(page, /^link-/)
+    .first()
+    .hover();
   const lowest = () =>
     shown(page, /^link-/).evaluateAll((rows) =>
       rows
@@ -46,7 +58,9 @@ test('Back finds a panel’s list as it was left', async ({ page }) => {
   await expectUnmoved();
 });
 
-test('a screen too deep to stay mounted comes back with its place and its panel', async ({ page }) => {
+test('a screen too deep to stay mounted comes back with its place and its panel', async ({
+  page,
+}) => {
   const { row, expectUnmoved } = await lastInterpretation(page);
   await row.click();
   for (const number of [100, 200]) {
@@ -65,7 +79,9 @@ test('a screen too deep to stay mounted comes back with its place and its panel'
   await expectAtTop(page, article(page, 172));
 });
 
-test('a long chain of links keeps three Readers mounted, and Back retraces it all', async ({ page }) => {
+test('a long chain of links keeps three Readers mounted, and Back retraces it all', async ({
+  page,
+}) => {
   const pairs = 6;
   await read(page, 1062);
   await scrollBy(page, 70);
@@ -121,7 +137,9 @@ test('the number shows however deep in an article the page is', async ({ page })
   await expect(shown(page, 'reader-title').getByText('第563条')).toBeInViewport({ ratio: 1 });
 });
 
-test('an article in the lower half stays on screen when its panel opens beside it', async ({ page }) => {
+test('an article in the lower half stays on screen when its panel opens beside it', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 1024, height: 768 });
   await read(page, 583);
   await choose(page, '对照');
@@ -143,7 +161,7 @@ test('a change of language just inside an article keeps to that article', async 
     await shown(page, 'reader-page').hover({ position: { x: 8, y: 8 } });
     await page.mouse.wheel(0, pixels);
     await expect.poll(() => depth(page, article(page, 600))).toBeLessThan(-45);
-    await choose(page, 'English');
+    await choose(page, '英文');
     await expect(article(page, 600).locator('[data-law-lang=zh]')).toHaveCount(0);
     await page.waitForTimeout(300);
     expect(await depth(page, article(page, 600))).toBeLessThanOrEqual(0);
@@ -156,7 +174,9 @@ test('quitting straight after a scroll keeps the place', async ({ context, page 
   await shown(page, 'reader-page').hover();
   await page.mouse.wheel(0, 2000);
   // Far quicker than the page comes to rest, or the database is written.
-  await page.waitForFunction(() => !/cc-2020:700"/.test(localStorage['pending:position'] ?? 'cc-2020:700"'));
+  await page.waitForFunction(
+    () => !/cc-2020:700"/.test(localStorage['pending:position'] ?? 'cc-2020:700"'),
+  );
   const before = await topLine(page);
   await page.close();
 
@@ -169,7 +189,6 @@ test('quitting straight after a scroll keeps the place', async ({ context, page 
 test('quitting with a Book’s title on top comes back to the title', async ({ page }) => {
   await read(page, 1119);
   const title = shown(page, 'division-cc-2020:b6');
-  await scrollBy(page, -150);
   await scrollBy(page, await depth(page, title));
   await expect(page).toHaveURL(/cc-2020:b6$/);
   await page.goto('/');
@@ -178,7 +197,10 @@ test('quitting with a Book’s title on top comes back to the title', async ({ p
   await expectAtTop(page, title);
 });
 
-test('only the user’s own movement sets the place, whatever another window redraws', async ({ context, page }) => {
+test('only the user’s own movement sets the place, whatever another window redraws', async ({
+  context,
+  page,
+}) => {
   await read(page, 100);
   await page.waitForTimeout(500);
   const other = await context.newPage();
@@ -200,7 +222,9 @@ test.describe('on a desktop', () => {
     await expect.poll(async () => (await topLine(page)).article).not.toBe('cc-2020:100');
   });
 
-  test('the contents stand beside the text, follow the reading, and lead to an article', async ({ page }) => {
+  test('the contents stand beside the text, follow the reading, and lead to an article', async ({
+    page,
+  }) => {
     await read(page, 1046);
     await shown(page, 'toggle-contents').click();
     const current = shown(page, 'contents').locator('[aria-current]');

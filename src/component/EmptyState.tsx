@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xxl,
   },
   centred: { textAlign: 'center', maxWidth: '100%' },
-  advice: { maxWidth: 400, marginBottom: SPACE.sm },
+  advice: { width: '100%', maxWidth: 400, marginBottom: SPACE.sm },
 });

@@ -88,6 +88,7 @@ export const ReaderList = memo(function ReaderList({ isFocused }: { isFocused: b
           alwaysRender={held}
           ListFooterComponent={End}
           tabIndex={0}
+          onItemSizeChanged={keeper.onRowResized}
           onScroll={keeper.onScroll}
           onUserScroll={keeper.onUserScroll}
         />

@@ -84,10 +84,10 @@ function Title(): ReactElement {
       <Text variant="strong" lang={title.lang} numberOfLines={1}>
         {number?.text ? (
           <Text variant="strong" tone="accent" lang={number.lang} style={styles.number}>
-            {`${number.text}  `}
+            {number.text}
           </Text>
         ) : null}
-        {title.text}
+        {number?.text ? ` · ${title.text}` : title.text}
       </Text>
     </View>
   );

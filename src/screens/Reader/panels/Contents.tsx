@@ -41,7 +41,13 @@ function ArticleLabel({ article }: { article: OutlineArticle }): ReactElement {
           {number}
         </Text>
       )}
-      <Marked variant="small" tone="muted" numberOfLines={2} style={styles.words} words={words} />
+      <Marked
+        variant="small"
+        tone="muted"
+        numberOfLines={words.isOurs ? undefined : 2}
+        style={styles.words}
+        words={words}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { List, type ListHandle } from '../../../component/List';
 import { useAppStore } from '../../../store/hooks';
@@ -9,6 +9,8 @@ import { useReader } from '../visit';
 /** About the height of a row, and the room held for one that is still being read. */
 export const PANEL_ROW_HEIGHT = 240;
 const REST_MS = 100;
+/** Rows are read and measured over several frames, and each may move the one to come back to. */
+const RETURN_FRAMES = 20;
 
 interface Props {
   total: number;
@@ -28,10 +30,21 @@ export function PanelList({ total, renderRow }: Props): ReactElement {
   const remember = (): void => {
     const first = list.current?.anchorVisibleContent({ hold: false });
     if (first)
-      store.dispatch(panelScrolled({ key, index: Number(first.key), offset: first.offset }));
+      store.dispatch(panelScrolled({ key, index: Number(first.key), offset: -first.offset }));
   };
-  const forget = useEffectEvent(() => clearTimeout(timer.current));
-  useEffect(() => () => forget(), []);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  const frame = useRef(0);
+  useEffect(() => {
+    if (!left) return;
+    const hold = (frames: number): void => {
+      const { index, offset: viewOffset } = left;
+      void list.current?.scrollToIndex({ index, viewOffset, viewPosition: 0, animated: false });
+      if (frames) frame.current = requestAnimationFrame(() => hold(frames - 1));
+    };
+    hold(RETURN_FRAMES);
+    return () => cancelAnimationFrame(frame.current);
+  }, [left]);
 
   return (
     <List
@@ -45,6 +58,7 @@ export function PanelList({ total, renderRow }: Props): ReactElement {
       showImmediately
       initialScrollIndex={left && { index: left.index, viewOffset: left.offset, viewPosition: 0 }}
       tabIndex={0}
+      onUserScroll={() => cancelAnimationFrame(frame.current)}
       onScroll={() => {
         clearTimeout(timer.current);
         timer.current = setTimeout(remember, REST_MS);

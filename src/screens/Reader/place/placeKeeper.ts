@@ -1,4 +1,4 @@
-import type { ViewInstance } from 'react-native';
+import type { ScrollViewInstance, ViewInstance } from 'react-native';
 import type { ListHandle } from '../../../component/List';
 import type { Place } from '../../../store/library/readingPosition';
 import type { Aim } from '../../../store/reader/readerSlice';
@@ -6,7 +6,7 @@ import { indexOfRow, type Row } from '../rows/rows';
 import { Landmarks, placeOf, type Box } from './aim';
 
 /** The list measures rows over several frames, so an aim counts as met once it has held this long. */
-const CALM_FRAMES = 3;
+const CALM_FRAMES = 6;
 const MOST_FRAMES = 40;
 const TOLERANCE = 1;
 const REST_MS = 120;
@@ -110,6 +110,11 @@ export class PlaceKeeper {
     this.settling = null;
   };
 
+  /** Puts the place back before the paint. The list moves its rows in the microtask after this one. */
+  onRowResized = (): void => {
+    if (this.settling) queueMicrotask(() => queueMicrotask(() => this.settling && this.align()));
+  };
+
   onScroll = (): void => {
     this.watchers.forEach((watcher) => watcher());
     if (this.settling || this.isStopped) return;
@@ -175,20 +180,30 @@ export class PlaceKeeper {
     if (moved && place) this.listeners.onRest(place, moved === 'scrolled');
   }
 
+  /** Scrolls to the aim, and says whether the page was there already. */
+  private align(): boolean {
+    const page = this.page?.getBoundingClientRect();
+    if (!page || !this.aim || !this.list) return true;
+    this.width = page.width;
+    const miss = this.miss(page);
+    if (miss?.isMet) return true;
+
+    const key = this.aim.rowKey;
+    const position = this.list.getState().positionByKey(key);
+    if (miss && position !== undefined) {
+      // The list's own commands wait for its rows to settle, which would show as a jump.
+      const scroller = this.list.getNativeScrollRef() as ScrollViewInstance;
+      scroller.scrollTo({ y: position - miss.wanted, animated: false });
+    } else {
+      void this.list.scrollToKey({ key, viewPosition: 0, animated: false });
+    }
+    return false;
+  }
+
   private async settle(): Promise<void> {
     const run = (this.settling = {});
     for (let frame = 0, calm = 0; frame < MOST_FRAMES && calm < CALM_FRAMES; frame++) {
-      const page = this.page?.getBoundingClientRect();
-      if (!page || !this.aim) break;
-      this.width = page.width;
-
-      const miss = this.miss(page);
-      calm = miss?.isMet ? calm + 1 : 0;
-      if (!calm) {
-        const viewOffset = miss?.wanted ?? 0;
-        const key = this.aim.rowKey;
-        await this.list?.scrollToKey({ key, viewOffset, viewPosition: 0, animated: false });
-      }
+      calm = this.align() ? calm + 1 : 0;
       await nextFrame();
       if (this.settling !== run) return;
       if (frame > 0) this.announceRow();

@@ -88,7 +88,7 @@ export function readSelection(page: HTMLElement, { articles }: DocumentText): Pa
     ...(last.row === first.row ? [] : partOf(last.row)),
   ];
   const heading = first.row.firstElementChild;
-  const isHeading = heading?.querySelector('[role=heading]') && range.intersectsNode(heading);
+  const isHeading = heading?.querySelector('h2') && range.intersectsNode(heading);
   if (passages.length || !isHeading) return passages;
   return [{ articleId: first.row.dataset.row ?? '', lang, start: 0, end: 0 }];
 }
