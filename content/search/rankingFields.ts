@@ -49,15 +49,15 @@ export function withHints(
   const headings = new Map(rows.map(({ id, heading }) => [id, heading]));
 
   return rows.map((row) => {
-    const { ask = [], words = '', en = [] } = everyday.get(row.id) ?? {};
+    const { asks = [], words = [] } = everyday.get(row.id) ?? {};
     const authorities = linksTo.all(row.id);
     const linked = authorities
       .filter(({ kind }) => kind === 'interprets')
       .flatMap(({ source }) => [headings.get(String(source)), everyday.get(String(source))?.words]);
     const hints = {
       names: namesOf(row).join('\n'),
-      asks: [...ask, ...en.slice(0, -1)].join('\n'),
-      words: [words, ...en.slice(-1)].join('\n'),
+      asks: asks.join('\n'),
+      words: words.join('\n'),
       context: contexts.get(row.id)?.replace(DIVISION_NUMBER, '') ?? '',
       linked: linked.join('\n'),
     };
