@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { articleId, CODE_ID } from '../../../src/store/law/ids';
@@ -74,7 +73,6 @@ function readLaw(law: Document, library: Library, file: string): Successor[] {
 export function readSuccessors(library: Library, directory = 'successors'): Successor[] {
   return [...library.values()]
     .filter(({ type }) => type === 'repealed')
-    .filter(({ id }) => existsSync(path.resolve('content', directory, `${id}.yaml`))) // STRICT
     .flatMap((law) => readLaw(law, library, path.join(directory, `${law.id}.yaml`)));
 }
 
@@ -88,7 +86,6 @@ export function checkAgainstCase(
   successors: Successor[],
 ): void {
   const isPair = (old: Citation, today: Citation): boolean =>
-    !successors.some(({ oldId }) => oldId === old.toId) || // STRICT
     successors.some(({ oldId, newId }) => oldId === old.toId && newId === today.toId);
 
   for (const row of document.rows) {

@@ -11,7 +11,7 @@ import { selectDocumentsById } from '../../../store/library/librarySlice';
 import type { Succession } from '../../../store/links/history';
 import { useSuccessionsQuery } from '../../../store/links/linksApi';
 import { useStrings } from '../../../theme/i18n';
-import { SPACE } from '../../../theme/metrics';
+import { GUTTER, SPACE } from '../../../theme/metrics';
 import { themedStyles } from '../../../theme/theme';
 import { PanelList } from './PanelList';
 import { Badge, PanelRow, ProvisionTitle, usePreviewSize } from './rowParts';
@@ -73,6 +73,7 @@ function SuccessionRow({
 /** What an old article has become, or what an article of the Code was before. */
 export function SuccessionList({ articleId }: { articleId: string }): ReactElement | null {
   const { t, language } = useStrings();
+  const styles = useStyles();
   const { currentData: pairs, isError, refetch } = useSuccessionsQuery(articleId);
   if (isError) return <ReadFailure onRetry={refetch} />;
   if (!pairs) return null;
@@ -88,12 +89,30 @@ export function SuccessionList({ articleId }: { articleId: string }): ReactEleme
       />
     );
   }
-  const renderRow = (index: number): ReactElement | null =>
-    pairs[index] ? <SuccessionRow pair={pairs[index]} articleId={articleId} /> : null;
+  // An old article that was split has one note for all its parts, which then stands over them.
+  const isSplit = pairs.length > 1 && pairs[0]?.old.id === articleId;
+  const shared = isSplit && pairs.find(({ note }) => note)?.note?.[language];
+  const renderRow = (index: number): ReactElement | null => {
+    const pair = pairs[index];
+    if (!pair) return null;
+    return (
+      <>
+        {index === 0 && shared && (
+          <Marked
+            variant="small"
+            style={styles.note}
+            words={{ lang: language, text: shared, isOurs: true }}
+          />
+        )}
+        <SuccessionRow pair={isSplit ? { ...pair, note: null } : pair} articleId={articleId} />
+      </>
+    );
+  };
   return <PanelList total={pairs.length} renderRow={renderRow} />;
 }
 
 const useStyles = themedStyles((colors) => ({
+  note: { paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
   wording: {
     marginTop: SPACE.xs,
     paddingLeft: SPACE.md,
