@@ -1,6 +1,7 @@
-import { copyFileSync, globSync, readFileSync } from 'node:fs';
-import { DatabaseSync } from 'node:sqlite';
+import { globSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { buildSite } from '../scripts/browser/site';
+import { changedPack } from '../test/smallPack';
 import {
   article,
   button,
@@ -64,7 +65,7 @@ test('can be installed, and downloads the pack once', async ({ launch, site }) =
   expect(sent.filter((status) => status === 200)).toHaveLength(1);
 });
 
-test('takes up a new build with a changed pack, and keeps every record', async ({
+test('takes up a new build with a changed pack, and keeps every record and clip', async ({
   launch,
   site,
 }, testInfo) => {
@@ -77,13 +78,16 @@ test('takes up a new build with a changed pack, and keeps every record', async (
   await writeNote(page, 7, '条文没了，笔记还在');
   await expectSaved(page);
 
-  const changed = testInfo.outputPath('pack.sqlite');
-  copyFileSync('dist/pack.sqlite', changed);
-  const pack = new DatabaseSync(changed, { enableForeignKeyConstraints: false });
-  pack.exec(`UPDATE article SET text_zh = '新' || text_zh WHERE id = 'cc-2020:6';
-             DELETE FROM article WHERE id = 'cc-2020:7'`);
-  pack.close();
+  const changed = changedPack(
+    testInfo.outputPath('pack.sqlite'),
+    `UPDATE article SET text_zh = '新' || text_zh WHERE id = 'cc-2020:6';
+     DELETE FROM article WHERE id = 'cc-2020:7'`,
+  );
+  const clip = testInfo.outputPath('web/audio/clip.m4a');
+  mkdirSync(dirname(clip), { recursive: true });
+  writeFileSync(clip, 'narrated');
   buildSite(changed, testInfo.outputPath('web'));
+  expect(readFileSync(clip, 'utf8')).toBe('narrated');
   site.folder = testInfo.outputPath('web');
 
   await expect(async () => {

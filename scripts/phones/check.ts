@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { PACK_FILE } from '../../content/paths';
 import { checkBundle } from './checkBundle';
 import { checkLinking } from './checkLinking';
+import { checkReleaseGuard } from './checkReleaseGuard';
 import { CHECK_OUTPUT, STAGED_PACK } from './paths';
 import { run } from './run';
 import { stagePack } from './stagePack';
@@ -19,6 +20,7 @@ try {
   console.log(checkLinking());
   console.log(checkBundle('ios', packFileName));
   console.log(checkBundle('android', packFileName));
+  console.log(checkReleaseGuard());
 } catch (error) {
   console.error('The phone check failed.');
   console.error(error instanceof Error ? error.message : error);
