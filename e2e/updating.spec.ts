@@ -38,7 +38,8 @@ const expectVersion = (page, version) =>
 /** Each stored file, as its version and kind. */
 const stored = (page) =>
   page.evaluate(async () => {
-    const result = (request) => new Promise((done) => (request.onsuccess = () => done(request.result)));
+    const result = (request) =>
+      new Promise((done) => (request.onsuccess = () => done(request.result)));
     const database = await result(indexedDB.open('civil-code-packs'));
     const keys = await result(database.transaction('files').objectStore('files').getAllKeys());
     return [...new Set(keys.map(([name]) => name.replace(/.*-(v\d+)-\w+/, '$1')))];
@@ -103,7 +104,6 @@ test('every tab shows the new law in its place, and the changes are listed', asy
   const changes = `
     UPDATE article SET text_zh = text_zh || '新增的一句。' WHERE id IN ('cc-2020:562', 'cc-2020:563');
     UPDATE article SET id = 'cc-2020:1261' WHERE id = 'cc-2020:2';
-    UPDATE search_row SET label = replace(label, (SELECT heading FROM article WHERE id = 'cc-2020:366'), '新标题');
     UPDATE article SET heading = '新标题' WHERE id = 'cc-2020:366';
     UPDATE document SET type = 'repealed' WHERE id = 'lending-2020'`;
   server.publish(changedPack(testInfo.outputPath('pack.sqlite'), changes), 3);
@@ -175,7 +175,9 @@ test('shows size and progress, gives up on silence, resumes after a kill, and se
   await check(page);
   await expectVersion(page, 3);
   const half = Math.floor(server.manifest.size * 0.505);
-  expect(server.packRequests.at(-1).headers.range).toBe(`bytes=${half}-${server.manifest.size - 1}`);
+  expect(server.packRequests.at(-1).headers.range).toBe(
+    `bytes=${half}-${server.manifest.size - 1}`,
+  );
   for (const { headers } of server.requests) {
     expect(Object.keys(headers).filter((name) => /cookie|referer|^if-/.test(name))).toEqual([]);
   }
@@ -193,16 +195,18 @@ test('Cancel stops a download, and leaves nothing behind', async ({ page, server
 });
 
 test('a full disk leaves the old law, and says why', async ({ launch, server, site }) => {
-  const page = await launch();
+  let page = await launch();
   await page.goto('/settings');
   await expectOfflineCopy(page);
   // It compresses to little, so the download fits where the pack does not.
   server.publishSmall(3, 'CREATE TABLE padding AS SELECT zeroblob(30000000)');
   const { usage } = await page.evaluate(() => navigator.storage.estimate());
+  // Chromium remembers for a while how much room there was.
+  page = await launch();
   const devtools = await page.context().newCDPSession(page);
   const origin = site.url;
   await devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + 3e6 });
-  await page.reload();
+  await page.goto('/settings');
   await check(page);
   await expect(status(page)).toContainText('存储空间已满');
   await page.reload();
@@ -210,7 +214,10 @@ test('a full disk leaves the old law, and says why', async ({ launch, server, si
   expect(await stored(page)).toEqual(['v2.sqlite']);
 });
 
-test('looks by itself once a day, and only says that an update exists', async ({ page, server }) => {
+test('looks by itself once a day, and only says that an update exists', async ({
+  page,
+  server,
+}) => {
   server.publishSmall(3);
   for (let start = 0; start < 2; start++) {
     await page.goto('/library');

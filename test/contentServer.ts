@@ -89,7 +89,11 @@ function endless(_, response) {
 
 /** What is done to a server that offers version 3, and what the app must then say. */
 export const FAULTS: [string, (server: ContentServer) => unknown, string][] = [
-  ['signed by another key', (s) => s.resign({}, generateKeyPairSync('ed25519').privateKey), 'invalid'],
+  [
+    'signed by another key',
+    (s) => s.resign({}, generateKeyPairSync('ed25519').privateKey),
+    'invalid',
+  ],
   ['with a short signature', (s) => s.alter({ signature: 'ab' }), 'invalid'],
   ['with no signature', (s) => s.alter({ signature: undefined }), 'invalid'],
   ['with an altered version', (s) => s.alter({ version: 4 }), 'invalid'],

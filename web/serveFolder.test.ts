@@ -35,7 +35,9 @@ test.each([
   ['pages=1-2', 200, null, '0123456789'],
 ])('Range: %s gives %i', async (Range, ...expected) => {
   const answer = await fetch(`${site.url}/audio/clip.m4a`, { headers: { Range } });
-  expect([answer.status, answer.headers.get('Content-Range'), await answer.text()]).toEqual(expected);
+  expect([answer.status, answer.headers.get('Content-Range'), await answer.text()]).toEqual(
+    expected,
+  );
 });
 
 test.each([
@@ -50,5 +52,7 @@ test.each([
   ['/packs/', 404, 'no-store', ''],
 ])('answers address %# as it should', async (address, ...expected) => {
   const answer = await fetch(site.url + address);
-  expect([answer.status, answer.headers.get('Cache-Control'), await answer.text()]).toEqual(expected);
+  expect([answer.status, answer.headers.get('Cache-Control'), await answer.text()]).toEqual(
+    expected,
+  );
 });

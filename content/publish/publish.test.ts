@@ -31,7 +31,9 @@ test('writes a compressed pack under the version asked, and a manifest signed ov
   expect(manifest).toMatchObject({ version: 7, format: 2, lawAsOf: expect.stringMatching(/^20/) });
   expect(manifest).toMatchObject({ sha256: sha256Of(served), size: served.length });
   const signature = Buffer.from(manifest.signature, 'hex');
-  expect(verify(null, Buffer.from(signedText(manifest)), createPublicKey(key), signature)).toBe(true);
+  expect(verify(null, Buffer.from(signedText(manifest)), createPublicKey(key), signature)).toBe(
+    true,
+  );
 
   fs.writeFileSync(join(root, 'served'), gunzipSync(served));
   expect([source, join(root, 'served')].map((file) => readPackFacts(file).version)).toEqual([2, 7]);
@@ -54,7 +56,9 @@ test('leaves the manifest as it was if the pack cannot be written', () => {
 test('refuses a pack that drops a published id, unless it names the successor', () => {
   publish({ pack: pack(2), folder, key });
   const before = files();
-  expect(() => publish({ pack: pack(3, DROP), folder, key })).toThrow('no successor for: cc-2020:2.');
+  expect(() => publish({ pack: pack(3, DROP), folder, key })).toThrow(
+    'no successor for: cc-2020:2.',
+  );
   expect(files()).toEqual(before);
 
   const named = `${DROP}; INSERT INTO successor (old_id, new_id) VALUES ('cc-2020:2', 'cc-2020:3')`;

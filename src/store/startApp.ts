@@ -3,6 +3,8 @@ import { onChangeInOtherTab } from './db/otherTabs';
 import type { Host, Sql } from './db/sql';
 import { untilSuccess } from './db/untilSuccess';
 import { openUserData } from './db/user/userData';
+import { CODE_ID } from './law/ids';
+import { libraryApi } from './library/libraryApi';
 import { recoverDrafts } from './notes/drafts';
 import { purgeTombstones } from './notes/records';
 import { openInstalledPack, swapPack, tidyPacks } from './pack/installedPack';
@@ -28,6 +30,8 @@ async function openPack(dispatch: AppDispatch): Promise<void> {
       shown = percent;
     }),
   );
+  // The Library opens on it, and would otherwise be drawn twice.
+  await dispatch(libraryApi.endpoints.outline.initiate(CODE_ID));
 }
 
 /** What nobody waits for. */

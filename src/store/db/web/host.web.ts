@@ -4,27 +4,14 @@ import type { Host, Sql, SqlValue } from '../sql';
 import { withTransactions } from '../transactions';
 import { StorageError } from '../user/userData';
 import type { ConnectionId, SqliteWorker } from './sqlite.worker';
+import { underLock } from './underLock.web';
 import { webPacks } from './webPacks.web';
-
-/** A closing tab gives up its lock a moment before its files. */
-const HANDOVER_WAITS_MS = [20, 100, 400];
 
 function connection(worker: Remote<SqliteWorker>, id: ConnectionId): Sql {
   return {
     all: <Row>(statement: string, params: readonly SqlValue[] = []) =>
       worker.all(id, statement, params) as Promise<Row[]>,
   };
-}
-
-async function takeUserData(worker: Remote<SqliteWorker>): Promise<void> {
-  for (const wait of HANDOVER_WAITS_MS) {
-    try {
-      return await worker.takeUserData();
-    } catch {
-      await new Promise((resolve) => setTimeout(resolve, wait));
-    }
-  }
-  return worker.takeUserData();
 }
 
 /** A private window, a blocked site or a page without HTTPS is denied locks or files outright. */
@@ -64,17 +51,7 @@ export function webHost(settings: BuildSettings): Host {
 
     async openUserData() {
       await Promise.all([checkStorageIsAllowed(), started]);
-      // The files are held for one statement or transaction, so an idle tab never locks out another.
-      return withTransactions(async (task) =>
-        navigator.locks.request('civil-code-user-data', async () => {
-          try {
-            await takeUserData(worker);
-            return await task(connection(worker, 'user'));
-          } finally {
-            await worker.releaseUserData();
-          }
-        }),
-      );
+      return withTransactions(underLock(worker, connection(worker, 'user')));
     },
   };
 }

@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, delMany, keys, promisifyRequest, set } from 'idb-keyval';
 import type { PackFile } from '../../pack/manifest';
 import { fetchWhole } from '../../pack/server/fetchWhole';
 import type { PackStorage } from '../../pack/storage';
@@ -16,15 +16,16 @@ export interface PackReader {
 /** Packs as Blobs in IndexedDB, where each write is a transaction: whole, or not there. */
 export function webPacks(bundled: PackFile, reader: PackReader): PackStorage {
   const store = createStore('civil-code-packs', 'files');
-  const allKeys = async (): Promise<Key[]> => keys<Key>(store);
   const keysOf = async (name: string): Promise<Key[]> =>
-    (await allKeys()).filter(([owner]) => owner === name);
-  const read = async (name: string): Promise<Blob> =>
-    new Blob((await getMany<Blob>(await keysOf(name), store)).flatMap((blob) => blob ?? []));
+    (await keys<Key>(store)).filter(([owner]) => owner === name);
+  const read = async (name: string): Promise<Blob> => {
+    const range = IDBKeyRange.bound([name, 0], [name, Infinity]);
+    return new Blob(await store('readonly', (files) => promisifyRequest(files.getAll(range))));
+  };
   const write = async (key: Key, blob: Blob): Promise<void> => set(key, blob, store);
 
   return {
-    list: async () => [...new Set((await allKeys()).map(([name]) => name))],
+    list: async () => [...new Set((await keys<Key>(store)).map(([name]) => name))],
     sizeOf: async (name) => (await read(name)).size,
     append: async (name, bytes) => write([name, (await keysOf(name)).length], new Blob([bytes])),
     async sha256(name) {

@@ -41,7 +41,10 @@ describe.each(['ios', 'android'])('an update on %s', (os) => {
   beforeEach(() => setUp(os));
 
   it('is read at once and after a restart, and leaves the user’s file as it was', async () => {
-    const userFile = join(app.phone.data, app.phone.files().find((file) => /user.sq/.test(file)));
+    const userFile = join(
+      app.phone.data,
+      app.phone.files().find((file) => /user.sq/.test(file)),
+    );
     const before = fs.readFileSync(userFile);
     const swapped = jest.fn();
     const actionCreator = app.require('pack/packSlice').packSwapped;
@@ -120,7 +123,9 @@ describe('an update', () => {
   });
 
   it('is found in a manifest saved with a byte-order mark and CRLF', async () => {
-    server.writeManifest(`\uFEFF${JSON.stringify(server.manifest, null, 1).replace(/\n/g, '\r\n')}`);
+    server.writeManifest(
+      `\uFEFF${JSON.stringify(server.manifest, null, 1).replace(/\n/g, '\r\n')}`,
+    );
     expect(await update()).toEqual({ step: 'updated' });
   });
 
