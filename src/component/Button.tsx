@@ -11,6 +11,8 @@ export interface Action {
 
 interface Props extends Action {
   filled?: boolean;
+  disabled?: boolean;
+  testID?: string;
   'aria-label'?: string;
 }
 

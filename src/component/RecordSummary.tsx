@@ -47,13 +47,14 @@ interface Props {
     body: string;
     tags: string[];
     updatedAt: number;
+    copyOf: string | null;
     whereabouts: { state: QuoteState };
   };
 }
 
 /** A note or favourite in a list. */
 export function RecordSummary({ record }: Props): ReactElement {
-  const { language } = useStrings();
+  const { t, language } = useStrings();
   const styles = useStyles();
   const details = [
     formatMoment(language, record.updatedAt),
@@ -64,6 +65,7 @@ export function RecordSummary({ record }: Props): ReactElement {
       <RecordQuote record={record} state={record.whereabouts.state} lines={record.body ? 2 : 4} />
       {record.body !== '' && <Text numberOfLines={4}>{record.body}</Text>}
       <Text variant="caption" tone="muted">
+        {record.copyOf && <Text variant="caption" tone="accent">{`${t('notes.copy')}   `}</Text>}
         {details.join('   ')}
       </Text>
     </View>

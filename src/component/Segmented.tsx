@@ -9,6 +9,7 @@ interface Props<Value> {
   label: string;
   values: readonly Value[];
   labelOf: (value: Value) => string;
+  testIDOf?: (value: Value) => string;
   chosen: Value;
   onChoose: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
@@ -16,13 +17,14 @@ interface Props<Value> {
 
 /** One choice among two or three. */
 export function Segmented<Value extends string>(props: Props<Value>): ReactElement {
-  const { label, values, labelOf, chosen, onChoose, style } = props;
+  const { label, values, labelOf, testIDOf, chosen, onChoose, style } = props;
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {values.map((value) => (
         <Touchable
           key={value}
+          testID={testIDOf?.(value)}
           role="radio"
           aria-checked={value === chosen}
           onPress={() => onChoose(value)}

@@ -15,9 +15,9 @@ export function Touchable({ style, role = 'button', ...rest }: Props): ReactElem
   return (
     <Pressable
       role={role}
-      // Browsers press a button on Space, but leave a radio that is not an <input> to us.
+      // Browsers press a button on Space, but leave a radio or switch that is not an <input> to us.
       onKeyDown={
-        role === 'radio'
+        role === 'radio' || role === 'switch'
           ? (event) => {
               if (event.nativeEvent.key !== ' ') return;
               event.preventDefault();

@@ -39,7 +39,7 @@ const runTask: BaseQueryFn<Task, unknown, QueryFailure> = async (task, { extra }
 /** Each feature adds its endpoints, whose `query` returns a function of the databases. */
 export const api = createApi({
   baseQuery: runTask,
-  tagTypes: ['Records', 'RecentQueries', 'Drafts', 'Changes'],
+  tagTypes: ['Records', 'Edited', 'RecentQueries', 'Drafts', 'Changes'],
   endpoints: () => ({}),
 });
 

@@ -6,12 +6,12 @@ import { openUserData } from './db/user/userData';
 import { CODE_ID } from './law/ids';
 import { libraryApi } from './library/libraryApi';
 import { recoverDrafts } from './notes/drafts';
-import { purgeTombstones } from './notes/records';
+import { purgeTombstones } from './notes/tombstones';
 import { openInstalledPack, swapPack, tidyPacks } from './pack/installedPack';
 import { saveOfflineCopy } from './pack/offlineCopy';
 import { openSearch } from './search/engine';
 import { restoreAppearance } from './settings/lastAppearance';
-import { inBackground, loadPreferences } from './settings/preferences';
+import { inBackground, loadPreferences, recoverPreferences } from './settings/preferences';
 import { startupMoved } from './startupSlice';
 import { createStore, type AppDispatch, type AppStore, type AppThunk } from './store';
 
@@ -70,13 +70,14 @@ export function startApp(host: Host): AppStore {
   const appearance = dispatch(restoreAppearance());
   const preferences = appearance.then(() =>
     // Drafts are recovered before any editor opens, so that it shows their text.
-    Promise.all([dispatch(loadPreferences()), dispatch(inBackground(recoverDrafts))]),
+    Promise.all([dispatch(recoverPreferences()), dispatch(inBackground(recoverDrafts))]),
   );
   // The store holds the failure, for the screen to show.
   services.ready().catch(() => undefined);
 
   onChangeInOtherTab((changed) => {
     if (changed === 'pack') return void dispatch(swapPack());
+    if (changed !== 'user-data') return;
     dispatch(api.util.invalidateTags(['Records', 'Drafts']));
     void dispatch(loadPreferences());
   });

@@ -17,6 +17,7 @@ import { searchSlice } from './search/searchSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { storageSlice } from './settings/storageSlice';
 import { startupSlice } from './startupSlice';
+import { syncSlice } from './sync/syncSlice';
 
 const reducer = combineSlices(
   api,
@@ -28,6 +29,7 @@ const reducer = combineSlices(
   searchSlice,
   settingsSlice,
   storageSlice,
+  syncSlice,
 );
 
 export type RootState = ReturnType<typeof reducer>;

@@ -22,6 +22,15 @@ export function formatMoment(language: Language, milliseconds: number): string {
   return formatDay(language, date.getFullYear(), date.getMonth() + 1, date.getDate());
 }
 
+/** A moment to the minute, where the user is. Today's has no date. */
+export function formatTime(language: Language, milliseconds: number): string {
+  const [day, time] = [
+    formatMoment(language, milliseconds),
+    new Date(milliseconds).toTimeString().slice(0, 5),
+  ];
+  return day === formatMoment(language, Date.now()) ? time : `${day} ${time}`;
+}
+
 export function formatBytes(bytes: number): string {
   return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
 }

@@ -40,7 +40,7 @@ export function NoteForm({ start, address }: Props): ReactElement {
   const { t } = useStrings();
   const navigation = useNavigation();
   const { state: editing, autosave, discard } = useAutosave(start);
-  const { record, typed, status, failure, forked, generation } = editing;
+  const { record, typed, status, failure, forked, replaced, generation } = editing;
   // A conflict copy has an id of its own, and a reload must open that.
   useEffect(() => {
     if (address.id !== record.id) navigation.dispatch(CommonActions.setParams({ id: record.id }));
@@ -77,6 +77,7 @@ export function NoteForm({ start, address }: Props): ReactElement {
             lines={isNote && state === 'found' ? 3 : undefined}
           />
           {forked && <Notice isAlert text={t('editor.forked')} />}
+          {replaced && !forked && <Notice isAlert text={t('editor.replaced')} />}
           {status === 'deleted' && (
             <Notice isAlert text={t('editor.deleted')}>
               <Button label={t('editor.keep')} onPress={() => void autosave.keep(record)} />

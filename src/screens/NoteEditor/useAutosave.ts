@@ -43,7 +43,7 @@ export function useAutosave(start: AutosaveStart): Editing {
     return () => {
       subscription.remove();
       void autosave.flush().then(() => {
-        dispatch(api.util.invalidateTags(['Drafts']));
+        dispatch(api.util.invalidateTags(['Records', 'Drafts']));
         const { record, status, failure } = autosave.getState();
         // The editor has gone, so the app says it. The text waits in Notes as a draft.
         if (failure) dispatch(storageFailed(failure));
@@ -65,6 +65,7 @@ export function useAutosave(start: AutosaveStart): Editing {
     if (!saved) return;
     const undo = async (): Promise<void> => {
       await autosave.keep(saved);
+      dispatch(api.util.invalidateTags(['Records']));
       const { failure } = autosave.getState();
       if (failure) dispatch(storageFailed(failure));
     };

@@ -1,35 +1,46 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ChipGroup } from '../../component/ChipGroup';
 import { EmptyState } from '../../component/EmptyState';
+import { IconButton } from '../../component/IconButton';
 import { List } from '../../component/List';
 import { Column, Page } from '../../component/Page';
 import { Segmented } from '../../component/Segmented';
+import { TextField } from '../../component/TextField';
 import { problemOf } from '../../store/api';
+import { termsOf, type RecordFilter } from '../../store/notes/lists';
 import { useRecordsInfiniteQuery, useTagsQuery } from '../../store/notes/notesApi';
-import type { RecordFilter } from '../../store/notes/records';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
+import { ExportPanel } from './ExportPanel';
 import { RecordRow } from './RecordRow';
 import { useGuardedDelete } from './useGuardedDelete';
 import { WaitingDrafts } from './WaitingDrafts';
 
-const FIRST_TAGS = 12;
 const KINDS = ['note', 'favourite'] as const;
 
 export function NotesScreen(): ReactElement {
   const { t } = useStrings();
-  const [chosen, setChosen] = useState<RecordFilter>({ kind: 'note', tag: null });
-  const { kind } = chosen;
-  const { currentData: allTags } = useTagsQuery(kind);
-  // Hundreds of chips would hold up the list, so those beyond the first screenful follow it.
-  const tags = useDeferredValue(allTags) ?? allTags?.slice(0, FIRST_TAGS) ?? [];
-  // The chosen tag goes when its last record does.
-  const tag = tags.some((other) => other.tag === chosen.tag) ? chosen.tag : null;
-  const { currentData, error, refetch, fetchNextPage } = useRecordsInfiniteQuery({ kind, tag });
+  const [{ kind, tag }, setChosen] = useState<RecordFilter>({ kind: 'note', tag: null });
+  const [typed, setTyped] = useState('');
+  const query = termsOf(useDeferredValue(typed)).join(' ');
+  const [isExporting, setExporting] = useState(false);
+  // What was found stays on screen until the next is, so that typing does not flicker.
+  const { data: offered = [] } = useTagsQuery({ kind, query });
+  const { data, currentData, error, refetch, fetchNextPage } = useRecordsInfiniteQuery({
+    kind,
+    tag,
+    query,
+  });
   const remove = useGuardedDelete();
-  const records = useMemo(() => currentData?.pages.flat(), [currentData]);
+  const records = useMemo(() => data?.pages.flat(), [data]);
+  // The chosen tag goes when its last record does.
+  if (tag !== null && !query && currentData?.pages[0]?.length === 0) setChosen({ kind, tag: null });
+  const tags =
+    tag === null || offered.some((other) => other.tag === tag)
+      ? offered
+      : [{ tag, total: undefined }, ...offered];
 
   const body = (): ReactElement | undefined => {
     if (error) {
@@ -39,6 +50,15 @@ export function NotesScreen(): ReactElement {
           title={t('notes.unreadable')}
           advice={t(`storage.${problemOf(error)}`)}
           action={{ label: t('common.retry'), onPress: () => void refetch() }}
+        />
+      );
+    }
+    if (records?.length === 0 && query) {
+      return (
+        <EmptyState
+          icon="search-outline"
+          title={t('notes.noMatch')}
+          advice={t('notes.noMatchAdvice')}
         />
       );
     }
@@ -55,7 +75,7 @@ export function NotesScreen(): ReactElement {
     return (
       records && (
         <List
-          key={JSON.stringify([kind, tag])}
+          key={JSON.stringify([kind, tag, query])}
           data={records}
           keyExtractor={(record) => record.id}
           estimatedItemSize={150}
@@ -78,6 +98,24 @@ export function NotesScreen(): ReactElement {
           chosen={kind}
           onChoose={(next) => setChosen({ kind: next, tag: null })}
         />
+        <View style={styles.finder}>
+          <TextField
+            testID="notes-search"
+            label={t('notes.search')}
+            placeholder={t('notes.search')}
+            inputMode="search"
+            autoCapitalize="none"
+            clearButtonMode="while-editing"
+            onChangeText={setTyped}
+            style={styles.field}
+          />
+          <IconButton
+            testID="export-notes"
+            icon="share-outline"
+            label={t('digest.title')}
+            onPress={() => setExporting(true)}
+          />
+        </View>
         <WaitingDrafts />
       </Column>
       {tags.length > 0 && (
@@ -95,10 +133,13 @@ export function NotesScreen(): ReactElement {
         </Column>
       )}
       <GestureHandlerRootView>{body()}</GestureHandlerRootView>
+      {isExporting && <ExportPanel tag={tag} onClose={() => setExporting(false)} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  finder: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  field: { flex: 1, minWidth: 0 },
   top: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
 });

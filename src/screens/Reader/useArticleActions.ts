@@ -6,7 +6,7 @@ import type { LawDocument } from '../../store/library/documents';
 import { newRecord } from '../../store/notes/record';
 import { useStrings } from '../../theme/i18n';
 import { useRecordWrites } from '../shared/useRecordWrites';
-import { writeClipboard } from './selection/clipboard';
+import { writeClipboard } from '../shared/clipboard';
 
 export interface ArticleActions {
   copy: (text: string) => void;

@@ -1,9 +1,15 @@
-export type Changed = 'user-data' | 'pack';
+export type Changed = 'user-data' | 'pack' | 'sync';
 
 /** A phone runs one copy of the app, so there is nobody to tell. The web twin has the work. */
 export const tellOtherTabs: (changed?: Changed) => void = () => undefined;
 
 export const onChangeInOtherTab: (listener: (changed: Changed) => void) => void = () => undefined;
+
+/** Runs a task while no other tab runs one of that name. */
+export const inOneTab: <Result>(name: string, task: () => Promise<Result>) => Promise<Result> = (
+  _,
+  task,
+) => task();
 
 /** Marks a draft as an open editor's, until the function returned is called or the tab goes. */
 export const markEditing: (draftKey: string) => () => void = () => () => undefined;

@@ -10,6 +10,10 @@ export function onChangeInOtherTab(listener: (changed: Changed) => void): void {
   channel.addEventListener('message', ({ data }) => listener(data as Changed));
 }
 
+export function inOneTab<Result>(name: string, task: () => Promise<Result>): Promise<Result> {
+  return navigator.locks.request(`civil-code-${name}`, task);
+}
+
 const EDITING = 'editing:';
 
 export function markEditing(draftKey: string): () => void {

@@ -30,6 +30,8 @@ export interface AutosaveState {
   failure: StorageProblem | null;
   /** Another tab changed the note meanwhile, so this text went into a new one. */
   forked: boolean;
+  /** Text typed here has been replaced by a later edit from elsewhere. */
+  replaced: boolean;
   /** Rises when `typed` is replaced from outside, and the fields must show it afresh. */
   generation: number;
 }
@@ -55,6 +57,8 @@ export class Autosave {
   private unerased: Content;
   private isDeleted: boolean;
   private knownVersions: number[];
+  /** Every version that has been in the fields. A clock may be wrong, so later is not greater. */
+  private readonly shownVersions = new Set<number>();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private queue = Promise.resolve();
   private readonly listeners = new Set<() => void>();
@@ -73,8 +77,10 @@ export class Autosave {
       status: draft ? 'unsaved' : status,
       failure: null,
       forked: false,
+      replaced: false,
       generation: 0,
     };
+    this.shownVersions.add(record.updatedAt);
     this.takeTyped();
   }
 
@@ -119,7 +125,9 @@ export class Autosave {
   follow({ record: stored, isDeleted }: StoredRecord): void {
     const { record, status } = this.state;
     if (status === 'unsaved' || stored.id !== record.id) return;
-    if (stored.updatedAt > record.updatedAt) {
+    if (!this.shownVersions.has(stored.updatedAt)) {
+      if (record.body !== this.opened.body && record.body !== stored.body)
+        this.update({ replaced: true });
       this.opened = stored;
       this.show(stored, isDeleted);
     } else if (stored.updatedAt === record.updatedAt && isDeleted !== this.isDeleted) {
@@ -158,7 +166,8 @@ export class Autosave {
   }
 
   private edit({ body, tags }: Content): Edit {
-    const updatedAt = Math.max(Date.now(), this.state.record.updatedAt + 1);
+    let updatedAt = Date.now();
+    while (this.shownVersions.has(updatedAt)) updatedAt++;
     const record = { ...this.state.record, body, tags, updatedAt };
     return { record, knownVersions: this.knownVersions };
   }
@@ -211,6 +220,7 @@ export class Autosave {
 
   private update(changes: Partial<AutosaveState>): void {
     this.state = { ...this.state, ...changes };
+    this.shownVersions.add(this.state.record.updatedAt);
     this.listeners.forEach((listener) => listener());
   }
 }

@@ -28,3 +28,17 @@ test('limits count characters, not UTF-16 units', () => {
   expect(tagsProblem(Array(21).fill('a'))).toBe('tooManyTags');
   expect(tagsProblem(['a'.repeat(31)])).toBe('tagTooLong');
 });
+
+test.each([
+  ['Contract, contract', ['Contract']],
+  ['合同, 合\u200B同, \uFEFF合同', ['合同']],
+  ['#contract#lease', ['contract', 'lease']],
+  ['#C#, #合同#lease', ['C#', '合同', 'lease']],
+])('%j is read as %j', (typed, tags) => {
+  expect(parseTags(typed)).toEqual(tags);
+});
+
+test('a 40-character tag is refused, and not cut', () => {
+  const tags = parseTags('长'.repeat(40));
+  expect([tags[0].length, tagsProblem(tags)]).toEqual([40, 'tagTooLong']);
+});

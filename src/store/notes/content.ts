@@ -13,14 +13,28 @@ export function countCharacters(text: string): number {
 
 // A space separates tags before a hash and between Chinese words, but not in "force majeure".
 const SEPARATOR = /[,，、;；\n]|\s+(?=[#＃])|(?<=[\u3400-\u9FFF])\s+(?=[\u3400-\u9FFF])/;
-const HASH_AFTER_CHINESE = /(?<=[\u3400-\u9FFF])[#＃]/g;
+// A hash parts tags after Chinese, and anywhere in text that opens with one. It stays in "C#".
+const HASH_AFTER_CHINESE = /(?<=[\u3400-\u9FFF])[#＃]/;
+const HASH_BEFORE_WORD = /[#＃](?=\S)/;
+const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF]/g;
+
+/** Tags that differ only in case are one, as they are in the index. The first spelling stands. */
+export function uniteTags(...lists: string[][]): string[] {
+  const united = new Map<string, string>();
+  for (const tag of lists.flat()) {
+    if (!united.has(tag.toLowerCase())) united.set(tag.toLowerCase(), tag);
+  }
+  return [...united.values()];
+}
 
 export function parseTags(typed: string): string[] {
   const tags = typed
-    .replace(HASH_AFTER_CHINESE, ',')
+    .replace(INVISIBLE, '')
     .split(SEPARATOR)
+    .flatMap((part) => (/^\s*[#＃]/.test(part) ? part.split(HASH_BEFORE_WORD) : part))
+    .flatMap((part) => part.split(HASH_AFTER_CHINESE))
     .map((tag) => tag.replace(/^[\s#＃]+/, '').trim());
-  return [...new Set(tags.filter(Boolean))];
+  return uniteTags(tags.filter(Boolean));
 }
 
 export function formatTags(tags: string[]): string {

@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { idsBeingEdited, tellOtherTabs } from '../db/otherTabs';
 import type { Database } from '../db/sql';
-import { storedByPrefix } from '../db/user/storedByPrefix';
+import { aside } from '../db/user/aside';
 import { bodyProblem, tagsProblem } from './content';
 import type { UserRecord } from './record';
 import { saveEdit } from './records';
@@ -12,49 +11,20 @@ export interface Edit {
   knownVersions: number[];
 }
 
-/**
- * Text that is typed but not yet in the database. A closing tab cannot wait for the database's
- * worker, but in a browser this store is localStorage, which is written before the call returns.
- */
+/** Text that is typed but not yet in the database. */
 export interface Draft extends Edit {
   /** Each editor has its own, so that two tabs on one note do not overwrite each other's. */
   key: string;
 }
 
-const PREFIX = 'draft:';
+const drafts = aside<Edit>('draft:');
 
-/** For each key with a write under way, the value that must follow it, if there is one. */
-const underWay = new Map<string, { next?: string | null; done: Promise<void> }>();
-
-/** Android runs AsyncStorage's calls in any order, so a key has one write under way at a time. */
-function store(key: string, value: string | null): Promise<void> {
-  const running = underWay.get(key);
-  if (running) {
-    running.next = value;
-    return running.done;
-  }
-  const write = async (json: string | null): Promise<void> =>
-    json === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, json);
-  const done = write(value).finally(() => {
-    const next = underWay.get(key)?.next;
-    underWay.delete(key);
-    return next === undefined ? undefined : store(key, next);
-  });
-  underWay.set(key, { done });
-  return done;
-}
-
-export function keepDraft({ key, ...edit }: Draft): Promise<void> {
-  return store(PREFIX + key, JSON.stringify(edit));
-}
-
-export function dropDraft(key: string): Promise<void> {
-  return store(PREFIX + key, null);
-}
+export const keepDraft = ({ key, ...edit }: Draft): Promise<void> => drafts.keep(key, edit);
+export const dropDraft = drafts.drop;
 
 /** The drafts that were left behind. One whose editor is still open is that editor's own. */
 export async function listDrafts(): Promise<Draft[]> {
-  const [live, stored] = await Promise.all([idsBeingEdited(), storedByPrefix<Edit>(PREFIX)]);
+  const [live, stored] = await Promise.all([idsBeingEdited(), drafts.list()]);
   return stored.filter(([key]) => !live.includes(key)).map(([key, edit]) => ({ ...edit, key }));
 }
 

@@ -4,22 +4,21 @@ import { askToKeepStorage } from '../db/user/persistence';
 import type { Sql } from '../db/sql';
 import type { QuotedDocument } from '../law/quotation';
 import { readArticles } from '../library/articles';
+import { selectDocumentsById } from '../library/librarySlice';
+import type { RootState } from '../store';
 import type { AutosaveStart } from './autosave';
+import { readDigest, type DigestItem } from './digest';
 import { listDrafts, type Draft, type Edit } from './drafts';
 import { readEditorStart, type EditorAddress } from './opening';
 import { locateRecord, type RecordKind, type UserRecord, type Whereabouts } from './record';
 import {
-  addFavourite,
   listArticleRecords,
   listRecords,
   listTags,
-  readStored,
-  saveEdit,
-  setDeleted,
   type RecordFilter,
-  type StoredRecord,
   type TagCount,
-} from './records';
+} from './lists';
+import { addFavourite, readStored, saveEdit, setDeleted, type StoredRecord } from './records';
 
 const PAGE_SIZE = 40;
 
@@ -63,11 +62,11 @@ export const notesApi = api.injectEndpoints({
           ),
       providesTags: ['Records'],
     }),
-    tags: build.query<TagCount[], RecordKind>({
+    tags: build.query<TagCount[], { kind: RecordKind; query: string }>({
       query:
-        (kind) =>
+        ({ kind, query }) =>
         ({ userData }: Services) =>
-          listTags(userData, kind),
+          listTags(userData, kind, query),
       providesTags: ['Records'],
     }),
     articleRecords: build.query<ListedRecord[], string[]>({
@@ -93,6 +92,17 @@ export const notesApi = api.injectEndpoints({
         (id) =>
         ({ userData }: Services) =>
           readStored(userData, id),
+      providesTags: ['Records', 'Edited'],
+      keepUnusedDataFor: 0,
+    }),
+    digest: build.query<DigestItem[], string | null>({
+      queryFn: (tag, { getState }, _, run) => {
+        const documents = selectDocumentsById(getState() as RootState);
+        // Frozen at the top, so that Immer does not walk every item to freeze it.
+        const read = async (services: Services): Promise<unknown> =>
+          Object.freeze(await readDigest(services, documents, tag));
+        return run(read) as Promise<{ data: DigestItem[] }>;
+      },
       providesTags: ['Records'],
       keepUnusedDataFor: 0,
     }),
@@ -102,7 +112,8 @@ export const notesApi = api.injectEndpoints({
     }),
     saveEdit: build.mutation<UserRecord, Edit>({
       query: ({ record, knownVersions }) => write((sql) => saveEdit(sql, record, knownVersions)),
-      invalidatesTags: ['Records'],
+      // The lists lie under the editor, and are read again when it closes.
+      invalidatesTags: ['Edited'],
     }),
     addFavourite: build.mutation<null, UserRecord>({
       query: (favourite) => write((sql) => addFavourite(sql, favourite)),
@@ -121,5 +132,6 @@ export const {
   useArticleRecordsQuery,
   useEditorStartQuery,
   useRecordQuery,
+  useDigestQuery,
   useDraftsQuery,
 } = notesApi;

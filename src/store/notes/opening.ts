@@ -17,10 +17,11 @@ export interface EditorAddress {
 }
 
 function noteAt(address: EditorAddress, source: QuotedDocument, article: Article): UserRecord {
-  const { id, start = 0, end = 0 } = address;
+  const { start = 0, end = 0 } = address;
   const lang = address.lang === 'en' && article.textEn ? 'en' : 'zh';
   const isSpan = start < end && end <= textIn(lang, article).length;
-  return { ...newRecord('note', source, article, lang, isSpan ? { start, end } : undefined), id };
+  // It takes a fresh id, since an address may hold any.
+  return newRecord('note', source, article, lang, isSpan ? { start, end } : undefined);
 }
 
 /**

@@ -19,14 +19,19 @@ export interface UserRecord extends Content {
   suffix: string;
   reference: string;
   createdAt: number;
+  /** By the clock of the device that edited it, which may have been wrong. */
   updatedAt: number;
+  /** The note that this was split from, when two texts were written unseen by each other. */
+  copyOf: string | null;
 }
 
-/** A version 4 UUID. Hermes has no `crypto`, and an id need not be secret. */
+/** A version 4 UUID. On phones the entry file supplies `getRandomValues`, which Hermes lacks. */
 export function newRecordId(): string {
-  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (place) =>
-    Math.floor(place === 'x' ? Math.random() * 16 : 8 + Math.random() * 4).toString(16),
-  );
+  const random = globalThis.crypto.getRandomValues(new Uint8Array(36));
+  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (place, index: number) => {
+    const digit = (random[index] ?? 0) % 16;
+    return (place === 'x' ? digit : 8 + (digit % 4)).toString(16);
+  });
 }
 
 /** Derived from the article's id, so that a whole article is a favourite once. */
@@ -56,6 +61,7 @@ export function newRecord(
     tags: [],
     createdAt: now,
     updatedAt: now,
+    copyOf: null,
   };
 }
 

@@ -6,6 +6,7 @@ import * as related from './related';
 import * as search from './search';
 import * as settings from './settings';
 import * as startup from './startup';
+import * as sync from './sync';
 import * as updates from './updates';
 
 export const en = {
@@ -17,6 +18,7 @@ export const en = {
   ...search.en,
   ...settings.en,
   ...startup.en,
+  ...sync.en,
   ...updates.en,
 };
 
@@ -29,5 +31,6 @@ export const zh: typeof en = {
   ...search.zh,
   ...settings.zh,
   ...startup.zh,
+  ...sync.zh,
   ...updates.zh,
 };

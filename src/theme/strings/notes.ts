@@ -1,5 +1,9 @@
 export const en = {
   notes: {
+    search: 'Search words, quotations and tags',
+    noMatch: 'Nothing matches',
+    noMatchAdvice: 'Every word must be in the note, its quotation or its tags. Try fewer words.',
+    copy: 'Conflict copy',
     kinds: 'Kind of record',
     note: 'Notes',
     favourite: 'Favourites',
@@ -44,6 +48,8 @@ export const en = {
     forked:
       'This note was also changed in another window. Both texts are kept: yours is now a separate note.',
     deleted: 'This has been deleted. Keep it, or go on typing, to bring it back.',
+    replaced:
+      'This now shows a later edit from another device or window. If that had not seen your text, yours is in Notes as a conflict copy.',
     keep: 'Keep it',
     emptiedDeleted: 'Empty note deleted',
     discarded: 'Changes discarded',
@@ -69,6 +75,10 @@ export const en = {
 
 export const zh: typeof en = {
   notes: {
+    search: '搜索笔记、引文和标签',
+    noMatch: '没有匹配的记录',
+    noMatchAdvice: '每个词都须出现在笔记、引文或标签中。请减少关键词。',
+    copy: '冲突副本',
     kinds: '记录类型',
     note: '笔记',
     favourite: '收藏',
@@ -112,6 +122,8 @@ export const zh: typeof en = {
     failed: '未能保存。您的文字仍在此处，请先复制到别处。',
     forked: '这条笔记也在另一个窗口中被修改。两份内容均已保留，您的内容已另存为一条笔记。',
     deleted: '这条记录已被删除。选择保留或继续输入，即可恢复。',
+    replaced:
+      '现在显示的是其他设备或窗口较晚的修改。如果那次修改未见到您的内容，您的内容已作为冲突副本保留在笔记中。',
     keep: '保留',
     emptiedDeleted: '已删除空笔记',
     discarded: '已放弃修改',

@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppDispatch } from '../../../store/hooks';
 import { readerLeft, rowReached } from '../../../store/reader/readerSlice';
-import { setAside } from '../../../store/settings/pendingPreferences';
-import { changePreferences } from '../../../store/settings/preferences';
+import { changePreferences, setAside } from '../../../store/settings/preferences';
 import type { ReaderParams } from '../../shared/routes';
 import { useAddress } from './address';
 import { PlaceKeeper } from './placeKeeper';
@@ -16,7 +15,7 @@ export function usePlace(key: string, opened: ReaderParams): PlaceKeeper {
       new PlaceKeeper({
         onRow: (rowKey) => dispatch(rowReached({ key, rowKey })),
         // In case the app is closed before the page comes to rest.
-        onMove: (position) => void setAside({ position }).catch(() => undefined),
+        onMove: (position) => void setAside({ position }),
         onRest(position, hasScrolled) {
           void dispatch(changePreferences({ position }));
           if (hasScrolled) address.showPlace(position);

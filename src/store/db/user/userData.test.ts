@@ -3,9 +3,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { PACK } from '../../../../test/pack';
-import { readPosition } from '../../library/readingPosition';
-import { listRecords, listTags } from '../../notes/records';
-import { readSettings, writeSettings } from '../../settings/settings';
+import { listRecords, listTags } from '../../notes/lists';
+import { readPreferences, valuesOf, writePreferences } from '../../settings/storedPreferences';
+import { eachHeld } from '../../sync/engine/ledger';
+import { readEntry } from '../../sync/engine/entry';
 import { nodeHost } from '../host.node';
 import { MIGRATIONS } from './migrations';
 import { openUserData, storageProblemOf } from './userData';
@@ -20,10 +21,13 @@ afterEach(() => rmSync(path.dirname(file), { recursive: true }));
 const open = () => openUserData(nodeHost(PACK, file));
 const tryWrite = (db) =>
   db
-    .transaction((sql) => writeSettings(sql, { theme: 'light' }))
+    .transaction((sql) => writePreferences(sql, { theme: 'light' }))
     .then(() => 'written', storageProblemOf);
 
-test('a format 1 database opens whole', async () => {
+const readSettings = async (db) => valuesOf(await readPreferences(db));
+
+test.each([1, 2])('a format %i database opens whole', async (format) => {
+  copyFileSync(`test/fixtures/user-format-${format}.sqlite`, file);
   const db = open();
   const list = (kind, tag = null) => listRecords(db, { kind, tag }, { limit: 9, offset: 0 });
   expect(await readSettings(db)).toEqual({
@@ -31,8 +35,8 @@ test('a format 1 database opens whole', async () => {
     fontSize: 24,
     readingLanguage: 'both',
     interfaceLanguage: 'en',
+    position: { articleId: 'cc-2020:563', lang: 'en', offset: 42 },
   });
-  expect(await readPosition(db)).toEqual({ articleId: 'cc-2020:563', lang: 'en', offset: 42 });
   expect(await list('note', '担保')).toEqual([
     {
       id: '3f0e8a52-6c1d-4b7e-9a10-2d5c7e4f8b01',
@@ -49,6 +53,7 @@ test('a format 1 database opens whole', async () => {
       tags: ['合同', '担保'],
       createdAt: 1_799_000_000_000,
       updatedAt: 1_799_000_060_000,
+      copyOf: null,
     },
   ]);
   expect(await list('favourite')).toMatchObject([
@@ -59,6 +64,30 @@ test('a format 1 database opens whole', async () => {
     { body: '已删除' },
   ]);
   expect(await tryWrite(db)).toBe('written');
+});
+
+test('all that format 1 held is ready to sync, its tombstone too, but for the font size', async () => {
+  const held = await Array.fromAsync(eachHeld(open(), 'unsent'));
+  expect(held.map(({ entry }) => readEntry(entry))).toEqual(held.map(({ entry }) => entry));
+  expect(
+    held
+      .map(({ entry }) => (entry.record === null ? 'deleted' : (entry.record?.kind ?? entry.key)))
+      .sort(),
+  ).toEqual([
+    'deleted',
+    'favourite',
+    'note',
+    'setting:interfaceLanguage',
+    'setting:position',
+    'setting:readingLanguage',
+    'setting:theme',
+  ]);
+});
+
+test('tags of format 1 that differ by case or an invisible character are one', async () => {
+  const tags = JSON.stringify(['Lease', 'lease', '合\u200B同', '合同']);
+  new DatabaseSync(file).prepare('UPDATE record SET tags = ?').run(tags);
+  expect((await listTags(open(), 'note')).map(({ tag }) => tag)).toEqual(['Lease', '合同']);
 });
 
 test('a new database has the same tables as an old one has after its migrations', async () => {
@@ -97,6 +126,12 @@ test('a migration that fails half way changes nothing', async () => {
 
 test('a stored setting that this release does not know is passed over', async () => {
   const db = open();
-  await db.transaction((sql) => writeSettings(sql, { theme: 'sepia', fontSize: 99, voice: 'x' }));
-  expect(Object.keys(await readSettings(db))).toEqual(['interfaceLanguage', 'readingLanguage']);
+  await db.transaction((sql) =>
+    writePreferences(sql, { theme: 'sepia', fontSize: 99, voice: 'x' }),
+  );
+  expect(Object.keys(await readSettings(db))).toEqual([
+    'interfaceLanguage',
+    'position',
+    'readingLanguage',
+  ]);
 });

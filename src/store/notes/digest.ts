@@ -1,0 +1,102 @@
+import type { Services } from '../api';
+import { documentIdOf } from '../law/ids';
+import { quotation, type QuotedDocument } from '../law/quotation';
+import { readArticles } from '../library/articles';
+import { readFiltered } from './lists';
+import { locateRecord, type UserRecord, type Whereabouts } from './record';
+import { IN_LIST } from './recordTable';
+
+/** A note or favourite, ready to be written out. */
+export interface DigestItem {
+  record: UserRecord;
+  /** The law's words, and then their citation. */
+  quoted: string;
+  state: Whereabouts['state'];
+}
+
+/** The interface's words for what a digest says of itself. */
+export interface DigestWords {
+  title: string;
+  states: Record<Exclude<Whereabouts['state'], 'found'>, string>;
+}
+
+/** Notes and favourites, all or with one tag, in the order of the law. Those of lost articles come last. */
+export async function readDigest(
+  { pack, userData }: Pick<Services, 'pack' | 'userData'>,
+  documents: ReadonlyMap<string, QuotedDocument>,
+  tag: string | null,
+): Promise<DigestItem[]> {
+  const records = [
+    ...(await readFiltered(userData, { kind: 'favourite', tag })),
+    ...(await readFiltered(userData, { kind: 'note', tag })),
+  ];
+  const ids = [...new Set(records.map(({ articleId }) => articleId))];
+  const articles = await readArticles(pack, ids);
+  const inOrder = await pack.all<{ id: string }>(
+    `SELECT id FROM article WHERE id ${IN_LIST} ORDER BY position`,
+    [JSON.stringify(ids)],
+  );
+  const ranks = new Map(inOrder.map(({ id }, rank) => [id, rank]));
+  const rankOf = ({ articleId }: UserRecord): number => ranks.get(articleId) ?? ranks.size;
+
+  return records
+    .sort(
+      (a, b) =>
+        rankOf(a) - rankOf(b) || (a.start ?? -1) - (b.start ?? -1) || a.createdAt - b.createdAt,
+    )
+    .map((record) => {
+      const [source, article] = [
+        documents.get(documentIdOf(record.articleId)),
+        articles[record.articleId],
+      ];
+      const { state, span } = locateRecord(record, article);
+      // Quoted afresh where it can be, so that it says what a copy would say today.
+      const quoted =
+        source && article && state === 'found'
+          ? quotation(source, article, record.lang, span ?? undefined)
+          : `${record.quote}\n${record.reference}`;
+      return { record, quoted, state };
+    });
+}
+
+/** Text that no Markdown reader takes for markup, with its line breaks and indents kept. */
+function literal(text: string): string[] {
+  return text.split(/\r\n?|\n/).map((line) =>
+    line
+      .replace(/[\\`*_[\]<>&#|~$=!]/g, '\\$&')
+      .replace(
+        /^(\s*)([-+:]|\d+[.)])/,
+        (_, indent: string, marker: string) =>
+          `${indent}${marker.slice(0, -1)}\\${marker.slice(-1)}`,
+      )
+      .replace(/^[ \t]+/, (indent) => '\u00A0'.repeat(indent.length)),
+  );
+}
+
+const paragraph = (text: string, prefix = ''): string =>
+  literal(text)
+    .map((line) => prefix + line)
+    .join('  \n');
+const tagsOf = ({ tags }: UserRecord): string => tags.map((tag) => `#${tag}`).join(' ');
+
+export function asMarkdown(items: DigestItem[], { title, states }: DigestWords): string {
+  const sections = items.flatMap(({ record, quoted, state }) => [
+    `## ${literal(record.reference).join(' ')}`,
+    paragraph(quoted, '> '),
+    state !== 'found' && `*${states[state]}*`,
+    paragraph(record.body),
+    paragraph(tagsOf(record)),
+  ]);
+  return `${[`# ${literal(title).join(' ')}`, ...sections].filter(Boolean).join('\n\n')}\n`;
+}
+
+/** A numbered list in plain text, to paste into a brief. */
+export function asList(items: DigestItem[], { states }: DigestWords): string {
+  return items
+    .map(({ record, quoted, state }, index) =>
+      [`${index + 1}. ${quoted}`, state !== 'found' && `[${states[state]}]`, record.body]
+        .filter(Boolean)
+        .join('\n'),
+    )
+    .join('\n\n');
+}
