@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { REPOSITORY_ROOT } from '../content/paths';
+import type { BuildSettings } from '../src/store/buildSettings';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -9,4 +10,11 @@ export function environment(): Environment {
   const file = path.join(REPOSITORY_ROOT, '.env');
   if (existsSync(file)) process.loadEnvFile(file);
   return process.env;
+}
+
+export function iCloudSettings(env: Environment): BuildSettings['iCloud'] {
+  const [container, apiToken] = [env.ICLOUD_CONTAINER?.trim(), env.ICLOUD_API_TOKEN?.trim()];
+  if (!container || !apiToken) return undefined;
+  const url = env.ICLOUD_URL?.trim() || 'https://api.apple-cloudkit.com';
+  return { url, container, apiToken, environment: env.ICLOUD_ENVIRONMENT?.trim() || 'production' };
 }

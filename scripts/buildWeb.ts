@@ -6,7 +6,7 @@ import { PACK_FILE, REPOSITORY_ROOT } from '../content/paths';
 import { publicKeys, signingKey } from '../content/publish/keys';
 import { publish } from '../content/publish/publish';
 import type { BuildSettings } from '../src/store/buildSettings';
-import { environment } from './buildSettings';
+import { environment, iCloudSettings } from './buildSettings';
 
 const SETTINGS_MODULE = 'build-settings';
 /** Narration takes hours to make, and no build can put it back. */
@@ -23,6 +23,7 @@ async function buildWeb(pack: string, folder: string): Promise<void> {
     contentUrl: '',
     contentKeys,
     bundledPack: { version, url, sha256, size },
+    iCloud: iCloudSettings(env),
   };
 
   const { build } = await import('vite');

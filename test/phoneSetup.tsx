@@ -28,3 +28,26 @@ jest.mock('@legendapp/list/react-native', () => {
 
 // Jest's views have no layout.
 jest.requireActual('react-native').View.prototype.getBoundingClientRect = () => undefined;
+
+jest.mock('react-native-keychain', () => {
+  const items = new Map();
+  return {
+    ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+    items,
+    getGenericPassword: async ({ service }) => items.get(service) ?? false,
+    setGenericPassword: async (_, password, options) =>
+      items.set(options.service, { password, ...options }),
+  };
+});
+
+jest.mock('@react-native-documents/picker', () => ({
+  ...jest.requireActual('../node_modules/@react-native-documents/picker/src/errors'),
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  saveDocuments: jest.fn(),
+}));
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  ...jest.requireActual('node:fs/promises'),
+  CachesDirectoryPath: jest.requireActual('node:os').tmpdir(),
+}));

@@ -3,6 +3,7 @@ import { App } from '../src/navigation/App';
 import type { Host } from '../src/store/db/sql';
 import { watchForUpdates } from '../src/store/pack/update/watchForUpdates';
 import { startApp } from '../src/store/startApp';
+import { watchSync } from '../src/store/sync/watchSync';
 import { selectStartup } from '../src/store/startupSlice';
 import type { AppStore } from '../src/store/store';
 
@@ -35,6 +36,7 @@ function restartIfOutdated(): void {
 export async function runApp(host: Host): Promise<void> {
   const store = startApp(host);
   watchForUpdates(store);
+  watchSync(store);
   restartIfOutdated();
   await untilThereIsNews(store);
   const root = document.getElementById('root');

@@ -3,15 +3,21 @@ import { startSite, type Site } from '../../scripts/browser/site';
 
 interface Fixtures {
   site: Site;
+  /** The addresses of remotes that the user has chosen, which the app may then ask. */
+  chosenRemotes: string[];
+  /** Opens another browser, with storage of its own. */
+  otherDevice: () => Promise<Page>;
   /** Starts a browser on one lasting profile, closing the one before: a restart. */
   launch: () => Promise<Page>;
 }
 
 /** Every test also shows that the app throws nothing, and asks nothing of any other origin. */
-function watch(context: BrowserContext, site: Site, faults: string[]) {
+function watch(context: BrowserContext, site: Site, faults: string[], remotes: string[] = []) {
   context.on('weberror', (error) => faults.push(String(error.error().stack)));
   context.on('request', (request) => {
-    if (!request.url().startsWith(`${site.url}/`)) faults.push(`Request to ${request.url()}`);
+    const allowed = [`${site.url}/`, `blob:${site.url}/`, ...remotes];
+    if (!allowed.some((url) => request.url().startsWith(url)))
+      faults.push(`Request to ${request.url()}`);
   });
   context.on('console', (message) => {
     if (message.text().includes('Content Security Policy')) faults.push(message.text());
@@ -26,9 +32,19 @@ export const test = base.extend<Fixtures>({
     site.stop();
   },
   baseURL: ({ site }, use) => use(site.url),
-  context: async ({ context, site }, use) => {
+  // eslint-disable-next-line no-empty-pattern -- as above
+  chosenRemotes: ({}, use) => use([]),
+  otherDevice: async ({ browser, site, chosenRemotes }, use) => {
     const faults = [];
-    watch(context, site, faults);
+    const context = await browser.newContext();
+    watch(context, site, faults, chosenRemotes);
+    await use(() => context.newPage());
+    await context.close();
+    expect(faults).toEqual([]);
+  },
+  context: async ({ context, site, chosenRemotes }, use) => {
+    const faults = [];
+    watch(context, site, faults, chosenRemotes);
     await use(context);
     expect(faults).toEqual([]);
   },

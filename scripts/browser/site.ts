@@ -31,8 +31,15 @@ export async function startSite(folder = WEB_BUILD): Promise<Site> {
   return site;
 }
 
-/** Builds the web app around another pack. */
-export function buildSite(pack: string, folder: string): void {
+/** Builds the web app around another pack, or with other settings. */
+export function buildSite(
+  pack: string,
+  folder: string,
+  settings: Record<string, string> = {},
+): void {
   const command = ['--import', 'tsx', 'scripts/buildWeb.ts', pack, folder];
-  execFileSync(process.execPath, command, { cwd: REPOSITORY_ROOT });
+  execFileSync(process.execPath, command, {
+    cwd: REPOSITORY_ROOT,
+    env: { ...process.env, ...settings },
+  });
 }

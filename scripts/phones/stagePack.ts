@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { publicKeys } from '../../content/publish/keys';
 import { readPackFacts, sha256Of } from '../../content/publish/publish';
 import type { BuildSettings } from '../../src/store/buildSettings';
-import type { Environment } from '../buildSettings';
+import { iCloudSettings, type Environment } from '../buildSettings';
 
 /** Where `npm run web` serves, for a debug build. */
 const LOCAL_SERVER = 'http://127.0.0.1:21260';
@@ -29,6 +29,7 @@ export function stagePack(packPath: string, folder: string, env: Environment): s
     contentUrl: (env.CONTENT_URL?.trim() || LOCAL_SERVER).replace(/\/+$/, ''),
     contentKeys: publicKeys(env),
     bundledPack: { version: readPackFacts(packPath).version, url: name, sha256, size: pack.length },
+    iCloud: iCloudSettings(env),
   };
 
   const assets = join(folder, 'assets/custom');

@@ -1,13 +1,19 @@
-import { NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../component/IconButton';
 import { Notice } from '../component/Notice';
+import { SyncBanner } from '../component/SyncBanner';
 import { ToastProvider } from '../component/Toast';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { stackChanged } from '../store/reader/readerSlice';
 import { problemDismissed, selectUndismissedProblem } from '../store/settings/storageSlice';
+import { selectPause } from '../store/sync/syncSlice';
 import { DARK } from '../theme/colors';
 import { useStrings } from '../theme/i18n';
 import { useColors } from '../theme/theme';
@@ -50,6 +56,8 @@ export const Shell = memo(function Shell(): ReactElement {
   const { t } = useStrings();
   const dispatch = useAppDispatch();
   const colors = useColors();
+  const pause = useAppSelector(selectPause);
+  const navigation = useNavigationContainerRef();
   const theme = useMemo(
     (): Theme => ({
       fonts: FONTS,
@@ -70,6 +78,7 @@ export const Shell = memo(function Shell(): ReactElement {
     <ToastProvider>
       <View role="main" style={styles.screens}>
         <NavigationContainer
+          ref={navigation}
           theme={theme}
           linking={LINKING}
           onStateChange={(stack) =>
@@ -87,6 +96,7 @@ export const Shell = memo(function Shell(): ReactElement {
       </View>
       <OfflineBanner />
       <StorageBanner />
+      {pause && <SyncBanner key={pause} onDetails={() => navigation.navigate('Sync')} />}
     </ToastProvider>
   );
 });

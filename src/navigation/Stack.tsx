@@ -7,6 +7,7 @@ import { READER_HEADER } from '../screens/Reader/bars/ReaderHeader';
 import { ReaderScreen } from '../screens/Reader/ReaderScreen';
 import { useOpenSearch } from '../screens/shared/useOpenSearch';
 import { SourcesScreen } from '../screens/Sources/SourcesScreen';
+import { SyncScreen } from '../screens/Sync/SyncScreen';
 import { useStrings } from '../theme/i18n';
 import { useHeaderOptions } from './header';
 import { Root, screenLayout } from './navigator';
@@ -38,6 +39,7 @@ export function Stack(): ReactElement {
         component={ChangesScreen}
         options={{ title: t('changes.title') }}
       />
+      <Root.Screen name="Sync" component={SyncScreen} options={{ title: t('sync.title') }} />
       <Root.Screen name="NotFound" component={NotFound} />
     </Root.Navigator>
   );

@@ -20,6 +20,7 @@ export type StackParams = {
   Reader: ParamsOf<'Reader'>;
   NoteEditor: ParamsOf<'NoteEditor'>;
   Sources: undefined;
+  Sync: undefined;
   Changes: undefined;
   NotFound: undefined;
 };
@@ -68,6 +69,7 @@ export const LINKING: LinkingOptions<StackParams> = {
       Reader: 'read/:id',
       NoteEditor: 'notes/:id',
       Sources: 'settings/sources',
+      Sync: 'settings/sync',
       Changes: 'settings/changes',
       NotFound: '*',
     },

@@ -1,4 +1,5 @@
 import type { PackFile } from './pack/manifest';
+import type { CloudKitSettings } from './sync/remotes/icloud/cloudKit';
 
 /** What a build fixes. `scripts/phones/stagePack.ts` and `scripts/buildWeb.ts` fill it in. */
 export interface BuildSettings {
@@ -8,4 +9,6 @@ export interface BuildSettings {
   contentKeys: string[];
   /** The pack that ships with the app. On a phone, its `url` is its name among the app's files. */
   bundledPack: PackFile;
+  /** Absent where the build was given no container. */
+  iCloud?: CloudKitSettings;
 }

@@ -3,11 +3,13 @@ import { ScrollingPage } from '../../component/Page';
 import { ContentSection } from './ContentSection';
 import { DisplaySection } from './DisplaySection';
 import { StorageSection } from './StorageSection';
+import { SyncSection } from './SyncSection';
 
 export function SettingsScreen(): ReactElement {
   return (
     <ScrollingPage>
       <DisplaySection />
+      <SyncSection />
       <ContentSection />
       <StorageSection />
     </ScrollingPage>

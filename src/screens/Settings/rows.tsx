@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { Icon } from '../../component/Icon';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/Touchable';
 import { SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/theme';
+import { themedStyles, useColors } from '../../theme/theme';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -76,6 +76,39 @@ export function LinkRow({
   );
 }
 
+interface SwitchProps {
+  label: string;
+  isOn: boolean;
+  testID: string;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the switch, so that it is large enough for a thumb. */
+export function SwitchRow({ label, isOn, testID, onChange }: SwitchProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  // The second is react-native-web's name for the thumb of a switch that is on.
+  const thumb = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      testID={testID}
+      style={styles.row}
+      onPress={() => onChange(!isOn)}
+    >
+      <Text style={styles.words}>{label}</Text>
+      <View aria-hidden style={styles.inert} {...{ inert: true }}>
+        <Switch
+          value={isOn}
+          trackColor={{ false: colors.outline, true: colors.accent }}
+          {...thumb}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
 /** A row that does something at once. */
 export function ActionRow({ label, ...rest }: PressableRow & { testID?: string }): ReactElement {
   return (
@@ -100,6 +133,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.rule,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  inert: { pointerEvents: 'none' },
   words: { flex: 1 },
   remark: { paddingTop: SPACE.sm },
 }));

@@ -1,0 +1,59 @@
+import { useHeaderHeight } from '@react-navigation/elements';
+import { useState, type ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Button } from '../../component/Button';
+import { Notice } from '../../component/Notice';
+import { ScrollingPage } from '../../component/Page';
+import { Text } from '../../component/Text';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { syncNow } from '../../store/sync/connect';
+import { selectSync } from '../../store/sync/syncSlice';
+import { useStrings } from '../../theme/i18n';
+import { SPACE } from '../../theme/metrics';
+import { useSyncSummary } from '../shared/useSyncSummary';
+import { ConnectForm } from './ConnectForm';
+
+/** How sync stands, or the way to turn it on. */
+export function SyncScreen(): ReactElement {
+  const { t } = useStrings();
+  const dispatch = useAppDispatch();
+  const { account, problem, isRunning } = useAppSelector(selectSync);
+  const summary = useSyncSummary();
+  const [isChanging, setChanging] = useState(false);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useHeaderHeight()}
+      style={styles.fills}
+    >
+      <ScrollingPage>
+        <View style={styles.stack}>
+          <Text tone="muted">{t('sync.about')}</Text>
+          {account === null || isChanging ? (
+            <ConnectForm onConnected={() => setChanging(false)} />
+          ) : (
+            <>
+              <View>
+                <Text variant="strong">{account}</Text>
+                <Text tone="muted">{summary}</Text>
+              </View>
+              {problem && <Notice isAlert text={t(`sync.problems.${problem}`)} />}
+              <Button
+                filled
+                label={t(isRunning ? 'sync.running' : 'sync.syncNow')}
+                onPress={() => dispatch(syncNow())}
+              />
+              <Button label={t('sync.reconnect')} onPress={() => setChanging(true)} />
+            </>
+          )}
+        </View>
+      </ScrollingPage>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fills: { flex: 1 },
+  stack: { gap: SPACE.lg, paddingTop: SPACE.lg },
+});

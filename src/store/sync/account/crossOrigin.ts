@@ -1,0 +1,2 @@
+/** Only a browser has such rules. */
+export const isCrossOriginRefusal: (url: string) => Promise<boolean> = async () => false;
