@@ -35,10 +35,10 @@ export function checkBundle(platform: 'ios' | 'android', packFileName: string): 
 
   const compiler = HERMESC[process.platform];
   assert(compiler, `Hermes ships no compiler for ${process.platform}.`);
-  // Gradle moves the debug information out to a source map; Xcode leaves it in.
-  const flags = platform === 'android' ? ['-O', '-output-source-map'] : ['-O'];
+  // Gradle moves the debug information out to a source map, and `ios/.xcode.env` has Xcode do so.
   run(join(ROOT, 'node_modules/hermes-compiler/hermesc', compiler), [
-    ...flags,
+    '-O',
+    '-output-source-map',
     '-w',
     '-emit-binary',
     `-out=${bytecode}`,

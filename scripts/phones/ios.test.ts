@@ -155,3 +155,7 @@ it('gives a reason for each restricted API that its libraries call, and collects
   );
   expect(privacy).toMatchObject({ NSPrivacyCollectedDataTypes: [], NSPrivacyTracking: false });
 });
+
+it('asks for a source map, as the check of the bytecode’s size assumes', () => {
+  expect(read('.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+});
