@@ -21,6 +21,7 @@ test.each([
   [{ provisions: {} }, 'doc:1 is missing'],
   [{ provisions: { 'doc:1': { en: 'Heading' } } }, 'has no heading'],
   [{ provisions: { ...provisions, 'doc:2': {} } }, 'there is no doc:2'],
+  [{ cases: {} }, 'case is missing'],
   [{ handovers: { 'law:1': [1] } }, 'there is no law:1'],
 ])('%j is refused', (data, message) => {
   expect(() => read(data)).toThrow(message);

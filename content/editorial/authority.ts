@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { ContentError } from '../ContentError';
 import type { ParsedDocument } from '../pack/types';
@@ -57,10 +56,8 @@ export function readAuthority(documents: { id: string; type: string }[]): Author
     );
   return {
     provisions: Object.fromEntries(provisions),
-    cases: existsSync('content/' + CASES_FILE) ? readDataFile(CASES_FILE, casesFile) : {},
-    handovers: existsSync('content/authority/handovers.yaml')
-      ? readDataFile('authority/handovers.yaml', z.record(z.string(), codeArticles))
-      : {},
+    cases: readDataFile(CASES_FILE, casesFile),
+    handovers: readDataFile('authority/handovers.yaml', z.record(z.string(), codeArticles)),
   };
 }
 
@@ -81,7 +78,7 @@ function withRowHeadings(parsed: ParsedDocument, { provisions }: Authority): Par
 
 function withCaseSummary(parsed: ParsedDocument, { cases }: Authority): ParsedDocument {
   const entry = cases[parsed.document.id];
-  if (!entry) return parsed; // STRICT throw new ContentError(`${CASES_FILE}: ${parsed.document.id} is missing`);
+  if (!entry) throw new ContentError(`${CASES_FILE}: ${parsed.document.id} is missing`);
   return {
     ...parsed,
     document: { ...parsed.document, titleEn: entry.title, holdingEn: entry.holding },

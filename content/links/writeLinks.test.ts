@@ -204,13 +204,13 @@ describe('the whole pack', () => {
       'regulation cites',
       'repealed cites',
     ]);
-    expect([
+    expect(kinds('editorial')).toEqual([
       'case applies spanless',
       'interpretation interprets spanless',
       'knowledge explains',
       'minutes interprets spanless',
       'regulation supplements spanless',
-    ]).toEqual(expect.arrayContaining(kinds('editorial')));
+    ]);
   });
 
   test('spans lie within one line and do not overlap', () => {

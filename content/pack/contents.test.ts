@@ -37,6 +37,18 @@ describe('the Library', () => {
     ).toEqual({ code: 1260, interpretation: 2020, regulation: 3129, minutes: 130, repealed: 1347 });
   });
 
+  test('names every document in English, and gives every interpretation article both headings', () => {
+    expect(
+      column(
+        'SELECT id FROM document WHERE title_en IS NULL OR short_title_en IS NULL OR subject IS NULL',
+      ),
+    ).toEqual([]);
+    expect(
+      column(`SELECT article.id FROM article JOIN document ON document.id = document_id
+              WHERE type IN ('interpretation', 'minutes') AND number AND (heading IS NULL OR heading_en IS NULL)`),
+    ).toEqual([]);
+  });
+
   test('states its version and the date of its law', () => {
     expect(counts('SELECT key, value FROM meta')).toMatchObject({
       content_version: '2',

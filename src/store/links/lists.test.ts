@@ -37,6 +37,7 @@ test.each([
   [585, 'interpretations', 'housing-sales-2020:12'],
   [585, 'minutes', 'minutes-2019:50'],
   [1179, 'interpretations', 'personal-injury-2022:1'],
+  [1208, 'laws', 'road-safety-law-2021:76'],
   // It stands inside a range.
   [1199, 'referencedBy', 'cc-2020:1176'],
 ])('article %i lists under %s: %s', async (number, group, id) => {
