@@ -3,7 +3,7 @@ import { globSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { ContentError } from '../content/ContentError';
 import { PACK_FILE, REPOSITORY_ROOT } from '../content/paths';
-import { publicKeys, signingKey } from '../content/publish/keys';
+import { publicKeyOf, publicKeys, signingKey } from '../content/publish/keys';
 import { publish } from '../content/publish/publish';
 import type { BuildSettings } from '../src/store/buildSettings';
 import { environment, iCloudSettings } from './buildSettings';
@@ -14,7 +14,9 @@ const KEPT = ['audio'];
 
 async function buildWeb(pack: string, folder: string): Promise<void> {
   const env = environment();
-  const [key, contentKeys] = [signingKey(env), publicKeys(env)];
+  const key = signingKey(env);
+  // A build trusts what it publishes itself, whichever keys the phones are given.
+  const contentKeys = [...new Set([publicKeyOf(key), ...publicKeys(env)])];
   for (const entry of globSync('*', { cwd: folder, exclude: KEPT })) {
     rmSync(path.join(folder, entry), { recursive: true });
   }

@@ -4,7 +4,7 @@ import { readArticles } from '../src/store/library/articles';
 import { readCatalogue } from '../src/store/library/documents';
 
 export const PACK = 'dist/pack.sqlite';
-export const openPack = () => nodeHost(PACK).openPack(() => undefined);
+export const openPack = () => nodeHost(PACK).openPack();
 
 /** An article of the built pack, with its document. */
 export async function provision(id: string) {

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { articleName } from '../../component/articleName';
+import { documentName } from '../../component/documentName';
 import { Icon } from '../../component/Icon';
 import { RecordSummary } from '../../component/RecordSummary';
 import { Text } from '../../component/Text';
@@ -30,29 +32,33 @@ export function AffectedRecord({ record }: { record: ListedRecord }): ReactEleme
   );
 }
 
-export function ChangedText({ change }: { change: Change }): ReactElement {
-  const { t } = useStrings();
+export function ChangedText({ change }: { change: Change }): ReactElement | null {
+  const { t, language } = useStrings();
   const styles = useStyles();
   const openReader = useOpenReader();
-  const { id, kind, title, label } = change;
-  const source = useAppSelector(selectDocumentsById).get(documentIdOf(id));
-  const isGone = !source || (kind === 'repealed' && label !== null);
-  const status = isGone
-    ? t('changes.gone')
-    : source.type === 'repealed' && t('changes.repealedLaw');
+  const { id, kind, article, goneFrom } = change;
+  const source = useAppSelector(selectDocumentsById).get(documentIdOf(id)) ?? goneFrom;
+  if (!source) return null;
 
+  const title = documentName(language, source);
+  const name = article && articleName(language, article);
+  const remark = goneFrom
+    ? t('changes.gone')
+    : kind === 'changed' && !article && t('changes.notice');
   const words = (
     <View style={styles.words}>
-      <Text lang="zh">{label ? `${title} ${label}` : title}</Text>
-      {status && (
+      <Text lang={title.lang}>
+        {title.text} {name && <Text lang={name.lang}>{name.text}</Text>}
+      </Text>
+      {remark && (
         <Text variant="small" tone="muted">
-          {status}
+          {remark}
         </Text>
       )}
     </View>
   );
   const row = { testID: `change-${kind}-${id}`, style: [styles.row, styles.across] };
-  if (isGone) return <View {...row}>{words}</View>;
+  if (goneFrom) return <View {...row}>{words}</View>;
   return (
     <Touchable role="link" {...row} onPress={() => openReader({ id })}>
       {words}

@@ -85,4 +85,6 @@ export function UpdateRow(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ status: { gap: SPACE.sm, paddingBottom: SPACE.md } });
+const styles = StyleSheet.create({
+  status: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+});

@@ -62,7 +62,7 @@ function versionOf(packPath: string): number {
 
 interface NodeHost extends Host {
   /** Opens the bundled pack alone, for what needs no store. */
-  openPack(unused?: () => void): Promise<Sql>;
+  openPack(): Promise<Sql>;
 }
 
 /** The host for tests and benchmarks. It reads `packPath` in place, and has no server unless told. */

@@ -1,5 +1,3 @@
-import type { Sql } from '../db/sql';
-
 /**
  * The layout of the pack's tables and search index, which the builder writes and the app must match
  * exactly. Raise it with any change that a released app could not read.
@@ -22,12 +20,4 @@ export function factsOf(meta: Record<string, unknown>[]): PackFacts {
     version: Number(valueOf('content_version')),
     lawAsOf: String(valueOf('law_as_of')),
   };
-}
-
-/** Throws unless the pack is of this version and our format. SQLite throws if it is cut short. */
-export async function checkPack(pack: Sql, version: number): Promise<void> {
-  const facts = factsOf(await pack.all(META_QUERY));
-  if (facts.format !== PACK_FORMAT || facts.version !== version) {
-    throw new Error(`The pack is version ${facts.version} in format ${facts.format}.`);
-  }
 }

@@ -1,19 +1,17 @@
 import { api, refreshQueries, type Services } from '../api';
 import { oneAtATime } from '../db/transactions';
-import { readCatalogue } from '../library/documents';
 import { catalogueRead } from '../library/librarySlice';
 import { openSearch } from '../search/engine';
 import type { AppThunk } from '../store';
-import { compare, saveChanges, type Edition } from './changes';
+import { recordChanges } from './changes';
 import { packOpened, packSwapped } from './packSlice';
 import { openNewest, openStored, removeOlder, type OpenPack } from './storedPacks';
 
 const inTurn = oneAtATime();
 
-function readFrom(pack: OpenPack): AppThunk {
-  return async (dispatch, _, services) => {
-    const { connection } = pack;
-    const catalogue = await readCatalogue(connection);
+function readFrom(pack: OpenPack): AppThunk<void> {
+  return (dispatch, _, services) => {
+    const { connection, catalogue } = pack;
     Object.assign(services, {
       openPack: pack,
       pack: connection,
@@ -37,19 +35,12 @@ export function swapPack(): AppThunk<Promise<boolean>> {
       const old = services.openPack;
       const newer = old && (await openStored(services.host.packs, (f) => f.version > old.version));
       if (!newer) return false;
-      await dispatch(readFrom(newer));
+      dispatch(readFrom(newer));
       dispatch(packSwapped());
       await dispatch(refreshQueries());
       old.connection.close();
       return true;
     });
-}
-
-/** The report is a courtesy: the law is updated whether or not it can be made. */
-export async function recordChanges(before: Edition, after: Edition): Promise<void> {
-  await compare(before, after)
-    .then(saveChanges)
-    .catch(() => undefined);
 }
 
 /** After a new build, or a kill in mid-update: notes what changed, and removes the older packs. */

@@ -1,5 +1,6 @@
-import type { Connection, Host } from '../db/sql';
-import { checkPack, PACK_FORMAT } from './format';
+import type { Connection, Host, Sql } from '../db/sql';
+import { readCatalogue, type Catalogue } from '../library/documents';
+import { factsOf, META_QUERY, PACK_FORMAT } from './format';
 import { describeName, packName, type StoredFile } from './names';
 import type { PackStorage } from './storage';
 
@@ -7,6 +8,7 @@ export interface OpenPack {
   name: string;
   version: number;
   connection: Connection;
+  catalogue: Catalogue;
 }
 
 /** A storage that cannot be listed, as in some private windows, holds nothing. */
@@ -19,14 +21,27 @@ export async function removeFiles(storage: PackStorage, files: { name: string }[
   for (const { name } of files) await storage.remove(name).catch(() => undefined);
 }
 
+/** Reads what the app needs to start, and throws unless the pack is this version in our format. */
+export async function checkPack(pack: Sql, version: number): Promise<Catalogue> {
+  const [meta, catalogue] = await Promise.all([
+    pack.all<Record<string, unknown>>(META_QUERY),
+    readCatalogue(pack),
+  ]);
+  const facts = factsOf(meta);
+  if (facts.format !== PACK_FORMAT || facts.version !== version) {
+    throw new Error(`The pack is version ${facts.version} in format ${facts.format}.`);
+  }
+  // Frozen at the top, so that Immer does not walk every document to freeze it.
+  return Object.freeze(catalogue);
+}
+
 async function checked(
   { name, version }: Pick<OpenPack, 'name' | 'version'>,
   opening: Promise<Connection>,
 ): Promise<OpenPack> {
   const connection = await opening;
   try {
-    await checkPack(connection, version);
-    return { name, version, connection };
+    return { name, version, connection, catalogue: await checkPack(connection, version) };
   } catch (error) {
     connection.close();
     throw error;

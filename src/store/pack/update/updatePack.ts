@@ -2,12 +2,13 @@ import { tellOtherTabs } from '../../db/otherTabs';
 import type { Sql } from '../../db/sql';
 import { askToKeepStorage } from '../../db/user/persistence';
 import type { AppThunk } from '../../store';
-import { checkPack, PACK_FORMAT } from '../format';
-import { recordChanges, swapPack } from '../installedPack';
+import { recordChanges } from '../changes';
+import { PACK_FORMAT } from '../format';
+import { swapPack } from '../installedPack';
 import type { Manifest } from '../manifest';
 import { packName, partName } from '../names';
 import { selectPackVersion, updateMoved } from '../packSlice';
-import { listFiles, removeFiles, removeOlder } from '../storedPacks';
+import { checkPack, listFiles, removeFiles, removeOlder } from '../storedPacks';
 import { rememberOffer } from './dailyCheck';
 import { download } from './download';
 import { fetchManifest } from './fetchManifest';
@@ -34,8 +35,10 @@ function install(manifest: Manifest, signal: AbortSignal): AppThunk {
       shown = Math.max(shown, step);
     };
     const check = async (pack: Sql): Promise<void> => {
-      await checkPack(pack, version).catch(() => Promise.reject(new UpdateError('invalid')));
-      if (openPack) await recordChanges(openPack, { version, connection: pack });
+      const catalogue = await checkPack(pack, version).catch(() =>
+        Promise.reject(new UpdateError('invalid')),
+      );
+      if (openPack) await recordChanges(openPack, { version, connection: pack, catalogue });
       if (signal.aborted) throw new Error('Cancelled.');
     };
 

@@ -9,7 +9,7 @@ import { referenceLine } from '../../law/quotation';
 import { splitLines } from '../../law/structure';
 import { openSearch } from '../engine';
 
-const opening = nodeHost(PACK_FILE).openPack(() => {});
+const opening = nodeHost(PACK_FILE).openPack();
 const engine = opening.then(openSearch);
 const lookUp = async (query) => (await (await engine).search(query, 'auto')).references;
 const short = ({ id }) => id.replace('cc-2020:', '');
