@@ -1,9 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Cautions } from '../../component/Cautions';
 import { IconButton } from '../../component/IconButton';
 import { Column } from '../../component/Page';
 import { RecordSummary } from '../../component/RecordSummary';
 import { Touchable } from '../../component/Touchable';
+import { useAppSelector } from '../../store/hooks';
+import { documentIdOf } from '../../store/law/ids';
+import { selectDocumentsById } from '../../store/library/librarySlice';
 import type { ListedRecord } from '../../store/notes/notesApi';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
@@ -22,6 +26,7 @@ export const RecordRow = memo(function RecordRow({ record, onDelete }: Props): R
   const push = usePush();
   const openReader = useOpenReader();
   const { id, reference } = record;
+  const source = useAppSelector(selectDocumentsById).get(documentIdOf(record.articleId));
 
   const edit = (): void => push('NoteEditor', { id });
   const remove = (): void => onDelete(id);
@@ -36,6 +41,7 @@ export const RecordRow = memo(function RecordRow({ record, onDelete }: Props): R
           <View testID="note-row" style={styles.row}>
             <Touchable role="link" style={styles.summary} onPress={() => isSwiping || open()}>
               <RecordSummary record={record} />
+              {source && <Cautions source={source} notice={record.notice} />}
             </Touchable>
             <View style={styles.buttons}>
               <IconButton
@@ -66,6 +72,12 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.rule,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  summary: { flex: 1, paddingLeft: GUTTER, paddingRight: SPACE.xs, paddingVertical: SPACE.md },
+  summary: {
+    flex: 1,
+    gap: 6,
+    paddingLeft: GUTTER,
+    paddingRight: SPACE.xs,
+    paddingVertical: SPACE.md,
+  },
   buttons: { paddingRight: SPACE.sm },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { Icon } from '../../component/Icon';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/Touchable';
+import { LIGHT } from '../../theme/colors';
 import { SPACE } from '../../theme/metrics';
 import { themedStyles, useColors } from '../../theme/theme';
 
@@ -88,7 +89,7 @@ export function SwitchRow({ label, isOn, testID, onChange }: SwitchProps): React
   const styles = useStyles();
   const colors = useColors();
   // The second is react-native-web's name for the thumb of a switch that is on.
-  const thumb = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+  const thumb = { thumbColor: LIGHT.surface, activeThumbColor: LIGHT.surface };
   return (
     <Touchable
       role="switch"

@@ -3,7 +3,7 @@ import { tellOtherTabs } from '../db/otherTabs';
 import { askToKeepStorage } from '../db/user/persistence';
 import type { Sql } from '../db/sql';
 import type { QuotedDocument } from '../law/quotation';
-import { readArticles } from '../library/articles';
+import { readArticles, type Article } from '../library/articles';
 import { selectDocumentsById } from '../library/librarySlice';
 import type { RootState } from '../store';
 import type { AutosaveStart } from './autosave';
@@ -22,7 +22,10 @@ import { addFavourite, readStored, saveEdit, setDeleted, type StoredRecord } fro
 
 const PAGE_SIZE = 40;
 
-export type ListedRecord = UserRecord & { whereabouts: Whereabouts };
+export type ListedRecord = UserRecord & {
+  whereabouts: Whereabouts;
+  notice: Article['notice'] | undefined;
+};
 
 async function locateAll(pack: Sql, records: UserRecord[]): Promise<ListedRecord[]> {
   if (!records.length) return [];
@@ -33,6 +36,7 @@ async function locateAll(pack: Sql, records: UserRecord[]): Promise<ListedRecord
   return records.map((record) => ({
     ...record,
     whereabouts: locateRecord(record, articles[record.articleId]),
+    notice: articles[record.articleId]?.notice,
   }));
 }
 

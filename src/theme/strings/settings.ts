@@ -25,7 +25,8 @@ export const en = {
       'browser-evictable':
         'Your notes live in this browser, under this address. The browser may clear them when space runs low; installing the app makes that less likely. Clearing the site’s data deletes them. Your device’s backup includes them if it covers the browser’s profile.',
     },
-    privacy: 'No account and no tracking. Requests for law updates carry no identifier.',
+    privacy:
+      'No account and no tracking. Requests for law updates carry no identifier, and notes leave this device only by your own sync or backup.',
   },
 };
 
@@ -56,6 +57,7 @@ export const zh: typeof en = {
       'browser-evictable':
         '笔记保存在本浏览器的当前网址下。空间不足时浏览器可能将其清除，安装本应用可降低这种可能。清除本站数据会删除笔记。设备备份如涵盖浏览器的用户资料，即包含笔记。',
     },
-    privacy: '无需账号，没有跟踪。检查法律文本更新时不附带任何标识。',
+    privacy:
+      '无需账号，没有跟踪。检查法律文本更新时不附带任何标识；笔记只会通过您自己的同步或备份离开本机。',
   },
 };

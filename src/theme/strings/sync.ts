@@ -85,7 +85,7 @@ export const en = {
     all: 'All notes and favourites',
     tagged: 'Notes and favourites tagged {{tag}}',
     reading: 'Reading…',
-    advice: '{{total}} in the order of the law, each with its quotation and citation.',
+    advice: 'In the order of the law, each with its quotation and citation. Total: {{total}}.',
     markdown: 'Save as Markdown',
     copy: 'Copy as a list',
     saved: 'Exported',
