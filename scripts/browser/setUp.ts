@@ -1,10 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { aptInstall, canUseApt } from '../apt';
-import { findBrowser } from './findBrowser';
+import { findBrowser, findFirefox } from './findBrowser';
 
 const missing = [
   ...(findBrowser() ? [] : ['chromium']),
+  ...(process.env.CI && !findFirefox() ? ['firefox-esr'] : []),
   // Without it Chinese is drawn as empty boxes, whose sizes are not the text's.
   ...(existsSync('/usr/share/fonts/opentype/noto/NotoSerifCJK-Regular.ttc')
     ? []
