@@ -70,8 +70,9 @@ export class Device {
     this.db = openUserData({ openUserData: async () => withTransactions(inTurn({ all })) });
   }
 
-  static async on(cloud) {
+  static async on(cloud, id?) {
     const device = new Device(cloud);
+    if (id) await device.db.all('UPDATE device SET id = ?', [id]);
     device.id = (await readDevice(device.db)).id;
     const account = await cloud.remoteFor(device, cloud.server.send).account();
     await device.db.transaction((sql) => startSyncing(sql, account));

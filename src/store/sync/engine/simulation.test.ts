@@ -21,8 +21,10 @@ async function simulate(cloud, seed) {
   const pick = (things) => things[random(things.length)];
   let time = 1_800_000_000_000;
   cloud.server.pageSize = 1 + random(6);
+  // Ids decide ties and the order of sending, so they too come from the seed.
+  const newId = () => Array.from({ length: 16 }, () => random(16).toString(16)).join('');
   const devices = [];
-  for (let count = 3 + random(3); count; count--) devices.push(await Device.on(cloud));
+  for (let count = 3 + random(3); count; count--) devices.push(await Device.on(cloud, newId()));
   const skews = devices.map(() => pick([0, 0, 5_000, -DAY, 365 * DAY, -365 * DAY]));
   const on = (device) => {
     Date.now = () => time + skews[devices.indexOf(device)];
@@ -51,7 +53,7 @@ async function simulate(cloud, seed) {
     const note = pick(notes);
     const body = `text ${++serial}`;
     const choice = random(20);
-    if (choice < 4 || !note) return write(await device.add({ body }), body);
+    if (choice < 4 || !note) return write(await device.add({ id: newId(), body }), body);
     if (choice < 11) {
       giveUp(note);
       write(note.id, body);
@@ -62,7 +64,8 @@ async function simulate(cloud, seed) {
       deleted.add(note.id);
       await device.remove(note.id);
       if (random(4)) return;
-      write(note.id, note.body);
+      // The same words, brought back on two devices, are one text: deleting either deletes both.
+      if (!undone.has(note.body)) write(note.id, note.body);
       undone.add(note.body);
       return device.remove(note.id, false);
     }
@@ -138,7 +141,7 @@ async function simulate(cloud, seed) {
   }
 
   // A device that joins now has only the remote to go by.
-  devices.push(await Device.on(cloud));
+  devices.push(await Device.on(cloud, newId()));
   await devices.at(-1).sync();
   const states = [];
   for (const device of devices) {
