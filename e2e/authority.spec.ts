@@ -151,3 +151,11 @@ test.describe('in English', () => {
     );
   });
 });
+
+test('a favourite of a repealed article says so in Notes', async ({ page }) => {
+  await read(page, 'contract-law-1999:52');
+  await article(page, 'contract-law-1999:52').getByTestId('favourite').click();
+  await expect(button(page, /^取消收藏/)).toBeVisible();
+  await page.goto('/notes');
+  await expect(shown(page, 'note-row')).toContainText(/（已废止）第五十二条[^]*时间效力规定/);
+});
