@@ -157,5 +157,6 @@ test('a favourite of a repealed article says so in Notes', async ({ page }) => {
   await article(page, 'contract-law-1999:52').getByTestId('favourite').click();
   await expect(button(page, /^取消收藏/)).toBeVisible();
   await page.goto('/notes');
+  await choose(page, '收藏');
   await expect(shown(page, 'note-row')).toContainText(/（已废止）第五十二条[^]*时间效力规定/);
 });
