@@ -132,7 +132,7 @@
 130: { same: [595] }
 131: { same: [596] }
 132: { changed: [597], zh: "删去标的物须属出卖人所有或者有权处分的要求，改为因无处分权致所有权不能转移的，买受人可以解除合同并请求承担违约责任。", en: "The seller need no longer own or be entitled to dispose of the thing; if ownership cannot pass for that reason, the buyer may rescind and claim for breach." }
-133: { same: [224] }
+133: { changed: [224], zh: "交付时转移的规则改就动产物权作出规定，且不再列出当事人另有约定的例外。", en: "The rule that title passes on delivery is now stated for real rights in movable property, and no longer lists an exception for the parties’ agreement." }
 134: { changed: [641], zh: "新增：保留的所有权未经登记，不得对抗善意第三人。", en: "Retained ownership now cannot be asserted against a bona fide third person unless registered." }
 135: { same: [598] }
 136: { same: [599] }

@@ -32,7 +32,7 @@
 30: { same: [1157] }
 31: { changed: [1158], zh: "扶养人的范围改为继承人以外的组织或者个人，组织不再限于集体所有制组织。", en: "The supporter may be any organisation or individual other than a successor, so organisations need no longer be collectives." }
 32: { changed: [1160], zh: "归国家所有的无人继承遗产须用于公益事业。", en: "An estate that passes to the State must now be used for public welfare." }
-33: { same: [1161, 1159] }
+33: { same: [1161], changed: [1159], zh: "新增：清偿税款和债务时，应当为缺乏劳动能力又没有生活来源的继承人保留必要的遗产。", en: "When taxes and debts are paid, a necessary portion of the estate must now be kept for a successor who has neither the ability to work nor a source of income." }
 34: { same: [1162] }
 35: { dropped: true }
 36: { dropped: true, zh: "涉外继承的法律适用见《涉外民事关系法律适用法》第31条至第35条。", en: "Foreign-related succession is governed by Articles 31 to 35 of the Law on Choice of Law for Foreign-Related Civil Relationships." }
