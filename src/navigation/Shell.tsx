@@ -20,6 +20,7 @@ import { useColors } from '../theme/theme';
 import { OfflineBanner } from './OfflineBanner';
 import { LINKING } from './routes';
 import { Stack } from './Stack';
+import { useWarmUp } from './useWarmUp';
 
 /** The same system face as the rest of the interface, which the default is not in a browser. */
 const FONTS: Theme['fonts'] = {
@@ -55,6 +56,7 @@ function StorageBanner(): ReactElement | null {
 export const Shell = memo(function Shell(): ReactElement {
   const { t } = useStrings();
   const dispatch = useAppDispatch();
+  useWarmUp();
   const colors = useColors();
   const pause = useAppSelector(selectPause);
   const navigation = useNavigationContainerRef();

@@ -19,6 +19,7 @@ import { BackButton } from './BackButton';
 import { useHeaderOptions } from './header';
 import { useStaysMounted } from './mounted';
 import type { StackParams, TabParams } from './routes';
+import { TabScene, USES_NAVIGATORS_HEADER, type TabSceneProps } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -42,8 +43,16 @@ function RemainingInsets({ children }: { children: ReactElement }): ReactElement
   return <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>;
 }
 
-const screenLayout = ({ children }: { children: ReactElement }): ReactElement => (
-  <RemainingInsets>{children}</RemainingInsets>
+const screenLayout = ({
+  route,
+  options,
+  children,
+}: Omit<TabSceneProps, 'routeKey'> & { route: { key: string } }): ReactElement => (
+  <RemainingInsets>
+    <TabScene routeKey={route.key} options={options}>
+      {children}
+    </TabScene>
+  </RemainingInsets>
 );
 const emptyLayout = (): ReactElement => <></>;
 
@@ -64,6 +73,7 @@ export function Tabs({
       backBehavior="history"
       screenOptions={{
         ...useHeaderOptions(),
+        headerShown: USES_NAVIGATORS_HEADER,
         headerLeft: isOverReader ? () => <BackButton onPress={navigation.goBack} /> : undefined,
         sceneStyle: isWide && { paddingBottom: bottom },
         headerTitleAlign: isWide ? 'center' : undefined,

@@ -1,4 +1,3 @@
-import { HeaderHeightContext } from '@react-navigation/elements';
 import {
   createNavigatorFactory,
   NavigationProvider,
@@ -15,20 +14,13 @@ import type {
   NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAfterPaint } from '../component/afterPaint';
-import { Text } from '../component/Text';
-import { SPACE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
 import { BackButton } from './BackButton';
+import { Frame, Header } from './Frame.web';
 import { mountedKeys } from './mounted';
 
 // The native stack's own web view draws every route, and hides the covered ones with
 // `display: none`, under which a list measures its rows as empty and loses its place.
-
-/** As high as the tabs' header. */
-const HEADER_HEIGHT = 64;
 
 function useStack(props: NativeStackNavigatorProps) {
   return useNavigationBuilder<
@@ -42,39 +34,29 @@ function useStack(props: NativeStackNavigatorProps) {
 
 type Descriptor = ReturnType<typeof useStack>['descriptors'][string];
 
-const Header = memo(function Header({ options, route, navigation }: Descriptor): ReactElement {
+const StackHeader = memo(function StackHeader({ options, route, navigation }: Descriptor) {
   const { title = '', headerTitle, headerRight } = options;
-  const styles = useStyles();
-  const { top, left, right } = useSafeAreaInsets();
   return (
     <NavigationProvider route={route} navigation={navigation}>
-      <View style={[styles.header, { marginTop: top, paddingLeft: left, paddingRight: right }]}>
-        <BackButton onPress={navigation.goBack} />
-        <View style={styles.title}>
-          {typeof headerTitle === 'function' ? (
-            headerTitle({ children: title })
-          ) : (
-            <Text variant="strong" level={1} numberOfLines={1} style={styles.words}>
-              {title}
-            </Text>
-          )}
-        </View>
-        {headerRight?.({ canGoBack: true })}
-      </View>
+      <Header
+        start={<BackButton onPress={navigation.goBack} />}
+        title={typeof headerTitle === 'function' ? headerTitle({ children: title }) : title}
+        end={headerRight?.({ canGoBack: true })}
+      />
     </NavigationProvider>
   );
 });
 
-const Frame = memo(function Frame({ screen, isTop }: { screen: Descriptor; isTop: boolean }) {
+const Scene = memo(function Scene({ screen, isTop }: { screen: Descriptor; isTop: boolean }) {
   // A screen that is covered from the start is not drawn until it is needed.
   const [hasShown, setShown] = useState(isTop);
   if (isTop && !hasShown) setShown(true);
   if (!hasShown) return null;
   return (
-    <div className="screen" inert={!isTop} aria-hidden={!isTop}>
-      {screen.options.headerShown !== false && <Header {...screen} />}
-      <HeaderHeightContext value={HEADER_HEIGHT}>{screen.render()}</HeaderHeightContext>
-    </div>
+    <Frame isCovered={!isTop}>
+      {screen.options.headerShown !== false && <StackHeader {...screen} />}
+      {screen.render()}
+    </Frame>
   );
 });
 
@@ -87,7 +69,7 @@ function Navigator(props: NativeStackNavigatorProps): ReactElement {
       const screen = descriptors[key];
       // Deep tabs empty themselves, since their navigator holds their state.
       if (!screen || (name !== 'Tabs' && !mounted.includes(key))) return null;
-      return <Frame key={key} screen={screen} isTop={index === state.index} />;
+      return <Scene key={key} screen={screen} isTop={index === state.index} />;
     }),
   );
 }
@@ -96,15 +78,3 @@ export const Root = createNavigatorFactory(Navigator)();
 
 /** This navigator leaves out the deep screens by itself. */
 export const screenLayout = undefined;
-
-const useStyles = themedStyles((colors) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    height: HEADER_HEIGHT,
-    borderBottomColor: colors.rule,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  title: { flex: 1, paddingHorizontal: SPACE.xs },
-  words: { fontSize: 18 },
-}));

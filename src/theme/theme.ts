@@ -19,15 +19,25 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_WIDTH;
 }
 
+const builders: ((colors: Colors) => unknown)[] = [];
+
 /** Makes a hook that returns a style sheet in the current colours, built once for each theme. */
 export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
   const sheets = new Map<Colors, Styles>();
-  return function useStyles() {
-    const colors = useColors();
+  const sheetIn = (colors: Colors): Styles => {
     const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
     sheets.set(colors, sheet);
     return sheet;
   };
+  builders.push(sheetIn);
+  return function useStyles() {
+    return sheetIn(useColors());
+  };
+}
+
+/** Builds every sheet ahead of its first use. In a browser, each new rule restyles the whole page. */
+export function buildStyles(colors: Colors): void {
+  for (const build of builders) build(colors);
 }

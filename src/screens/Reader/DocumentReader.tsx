@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAfterPaint } from '../../component/afterPaint';
 import { Page } from '../../component/Page';
 import { useAppSelector } from '../../store/hooks';
 import { selectShowsContents } from '../../store/reader/readerSlice';
@@ -21,7 +22,8 @@ const LEAST_TEXT_WIDTH = 520;
 /** Lays out the text, its bars, and what stands beside or over it. */
 export const DocumentReader = memo(function DocumentReader(): ReactElement {
   const { source } = useReader();
-  const isFocused = useIsFocused();
+  // The screen that comes or goes is painted before this one takes up or drops its listeners.
+  const isFocused = useAfterPaint(useIsFocused()) ?? false;
   const hasPanel = useVisit(({ panel }) => panel !== undefined);
   const { left, right } = useSafeAreaInsets();
   const { width } = useWindowDimensions();

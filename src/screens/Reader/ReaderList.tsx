@@ -12,7 +12,7 @@ import { useReadingSize } from '../../theme/theme';
 import { ArticleRow } from './rows/ArticleRow';
 import { DivisionRow } from './rows/DivisionRow';
 import { FrontRow } from './rows/FrontRow';
-import { TextWidthContext } from './rows/layout';
+import { IsWholeContext, TextWidthContext } from './rows/layout';
 import { RowData } from './rows/rowData';
 import { indexOfRow, rowsOf, type Row } from './rows/rows';
 import { useSelection } from './selection/selection';
@@ -72,7 +72,7 @@ export const ReaderList = memo(function ReaderList({ isFocused }: { isFocused: b
   useLayoutEffect(() => (isFocused ? keeper.start() : keeper.stop()), [isFocused, keeper]);
 
   return (
-    <>
+    <IsWholeContext value={isWhole}>
       <View ref={page} testID="reader-page" style={styles.page}>
         <List
           ref={keeper.setList}
@@ -94,7 +94,7 @@ export const ReaderList = memo(function ReaderList({ isFocused }: { isFocused: b
         />
       </View>
       {isWhole && <RowData />}
-    </>
+    </IsWholeContext>
   );
 });
 

@@ -7,7 +7,7 @@ import { Text } from '../../component/Text';
 import type { FoundArticle, References } from '../../store/search/types';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
-import type { ReaderParams } from '../shared/routes';
+import { useLikelyReading, type ReaderParams } from '../shared/routes';
 import { CitedList } from './CitedList';
 
 /** The one article that Enter opens, if a query names one and nothing else. */
@@ -27,6 +27,7 @@ interface Props {
 /** The answer to a query that is references and nothing else. */
 export function ReferenceResults({ references, onOpen, onFullText }: Props): ReactElement {
   const { t } = useStrings();
+  useLikelyReading(articleToOpen(references)?.article.id);
   const showsArticles = references.cited.some(
     ({ kind }) => kind === 'found' || kind === 'ambiguous',
   );

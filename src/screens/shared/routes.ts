@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { isSecondClick } from '../../component/secondClick';
 import { useAppDispatch } from '../../store/hooks';
 import type { Place } from '../../store/library/readingPosition';
@@ -47,6 +47,18 @@ export function usePush(): Push {
 export function usePrepareReading(): (id: string) => void {
   const dispatch = useAppDispatch();
   return useCallback((id) => dispatch(prepareReading(id)), [dispatch]);
+}
+
+/** Long enough for a list to have come to rest, and shorter than it takes to choose from it. */
+const LIKELY_AFTER_MS = 200;
+
+/** For a link that is likely to be followed, once it has stayed on screen a moment. */
+export function useLikelyReading(id: string | undefined): void {
+  const prepare = usePrepareReading();
+  useEffect(() => {
+    const timer = setTimeout(() => id && prepare(id), LIKELY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [id, prepare]);
 }
 
 export function useOpenReader(): (params: ReaderParams) => void {

@@ -1,4 +1,4 @@
-import { documentIdOf } from '../law/ids';
+import { CODE_ID, documentIdOf } from '../law/ids';
 import { libraryApi } from '../library/libraryApi';
 import { linksApi } from '../links/linksApi';
 import type { AppThunk } from '../store';
@@ -9,5 +9,14 @@ export function prepareReading(id: string): AppThunk<void> {
     const documentId = documentIdOf(id);
     void dispatch(libraryApi.util.prefetch('documentText', documentId));
     void dispatch(linksApi.util.prefetch('linkCounts', documentId));
+  };
+}
+
+/** Reads the Code, which is the longest text and the one most opened, and keeps it. */
+export function keepCodeAtHand(): AppThunk<void> {
+  return (dispatch) => {
+    void dispatch(libraryApi.endpoints.outline.initiate(CODE_ID));
+    void dispatch(libraryApi.endpoints.documentText.initiate(CODE_ID));
+    void dispatch(linksApi.endpoints.linkCounts.initiate(CODE_ID));
   };
 }

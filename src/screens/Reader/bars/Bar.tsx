@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLUMN_WIDTH, SPACE } from '../../../theme/metrics';
+import { COLUMN_WIDTH, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
 
 /** One line of controls under the text. */
-export function Bar({ children }: { children: ReactNode }): ReactElement {
+export function Bar({ children }: { children?: ReactNode }): ReactElement {
   return <View style={styles.bar}>{children}</View>;
 }
 
@@ -13,6 +13,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     width: '100%',
+    minHeight: TOUCH_TARGET + 2 * SPACE.xs,
     maxWidth: COLUMN_WIDTH,
     paddingLeft: SPACE.sm,
     paddingVertical: SPACE.xs,

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAfterPaint } from '../../../component/afterPaint';
 import { FontSizeStepper } from '../../../component/FontSizeStepper';
 import { IconButton } from '../../../component/IconButton';
 import { Segmented } from '../../../component/Segmented';
@@ -26,6 +27,8 @@ const DisplayBar = memo(function DisplayBar(): ReactElement {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const panel = usePanel();
+  // The text is painted first.
+  if (!useAfterPaint(true)) return <Bar />;
   return (
     <Bar>
       <Segmented
@@ -54,7 +57,7 @@ const DisplayBar = memo(function DisplayBar(): ReactElement {
 });
 
 /** The bars under the text: a search's hits, and the display's controls or a selection's actions. */
-export function Toolbar({
+export const Toolbar = memo(function Toolbar({
   isWide,
   isActive,
 }: {
@@ -76,7 +79,7 @@ export function Toolbar({
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bars: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { articleOf } from '../rows/rows';
 import { useReader, useVisit } from '../visit';
 import { AboutPanel } from './AboutPanel';
@@ -12,7 +12,7 @@ interface Props {
 
 export type PanelFrame = Props & { onClose: () => void };
 
-export function OpenPanel(props: Props): ReactElement {
+export const OpenPanel = memo(function OpenPanel(props: Props): ReactElement {
   const { text } = useReader();
   const panel = useVisit((visit) => visit.panel);
   const frame = { ...props, onClose: usePanel().close };
@@ -21,4 +21,4 @@ export function OpenPanel(props: Props): ReactElement {
   // An update of the library can remove the article from under its panel.
   if (!article) return <AboutPanel {...frame} />;
   return <RelatedPanel article={article} tab={related.tab} {...frame} />;
-}
+});

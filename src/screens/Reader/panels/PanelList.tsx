@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useAfterPaint } from '../../../component/afterPaint';
 import { List, type ListHandle } from '../../../component/List';
 import { useAppStore } from '../../../store/hooks';
 import { panelScrolled, selectVisit } from '../../../store/reader/readerSlice';
@@ -56,6 +57,7 @@ export function PanelList({ total, renderRow }: Props): ReactElement {
       estimatedItemSize={PANEL_ROW_HEIGHT}
       estimatedListSize={{ width: PANEL_WIDTH, height: height / 2 }}
       showImmediately
+      drawDistance={useAfterPaint(true) ? undefined : 0}
       initialScrollIndex={left && { index: left.index, viewOffset: left.offset, viewPosition: 0 }}
       tabIndex={0}
       onUserScroll={() => cancelAnimationFrame(frame.current)}

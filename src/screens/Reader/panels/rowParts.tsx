@@ -11,7 +11,12 @@ import type { LawDocument } from '../../../store/library/documents';
 import { useStrings } from '../../../theme/i18n';
 import { GUTTER, SPACE } from '../../../theme/metrics';
 import { themedStyles, useReadingSize } from '../../../theme/theme';
-import { useOpenReader, usePrepareReading, type ReaderParams } from '../../shared/routes';
+import {
+  useLikelyReading,
+  useOpenReader,
+  usePrepareReading,
+  type ReaderParams,
+} from '../../shared/routes';
 
 // What the rows of the Related panel are made of.
 
@@ -28,6 +33,7 @@ interface RowProps {
 export function PanelRow({ testID, opens, children }: RowProps): ReactElement {
   const openReader = useOpenReader();
   const prepare = usePrepareReading();
+  useLikelyReading(opens.id);
   return (
     <Touchable
       role="link"

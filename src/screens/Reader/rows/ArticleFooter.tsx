@@ -11,7 +11,7 @@ import { useStrings } from '../../../theme/i18n';
 import { GUTTER, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
 import { useArticleActions } from '../useArticleActions';
 import { useReader } from '../visit';
-import { TextWidthContext, useMeasure } from './layout';
+import { IsWholeContext, TextWidthContext, useMeasure } from './layout';
 import { LinkCounts } from './LinkCounts';
 
 /** The buttons at the end of the line. */
@@ -26,7 +26,11 @@ interface Props {
 }
 
 /** How much is linked to an article, and what can be done with it. */
-export function ArticleFooter({ article, languages, records }: Props): ReactElement {
+export function ArticleFooter(props: Props): ReactElement {
+  return useContext(IsWholeContext) ? <Controls {...props} /> : <View style={styles.room} />;
+}
+
+function Controls({ article, languages, records }: Props): ReactElement {
   const { source } = useReader();
   const actions = useArticleActions(source);
   const { t, language } = useStrings();
@@ -78,6 +82,7 @@ export function ArticleFooter({ article, languages, records }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
+  room: { height: TOUCH_TARGET },
   footer: { flexDirection: 'row', marginLeft: -OUTSET.left, marginRight: -OUTSET.right },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
 });

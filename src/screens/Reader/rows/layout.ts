@@ -14,6 +14,9 @@ const TWO_COLUMNS = 64;
 /** The width that the panels leave for the text. */
 export const TextWidthContext = createContext(0);
 
+/** False for the first paint of a Reader, which is of its text alone. */
+export const IsWholeContext = createContext(true);
+
 /** There is room for the two languages side by side. */
 export function useHasColumns(): boolean {
   return useContext(TextWidthContext) >= WIDE_WIDTH;

@@ -110,6 +110,7 @@ export function useSelection(isActive: boolean): string[] {
       publish();
     };
 
+    onChange();
     document.addEventListener('selectionchange', onChange, { signal });
     document.addEventListener('copy', (event) => onCopy(event, page), { signal });
     document.addEventListener('pointerup', onPointerUp, { signal });
