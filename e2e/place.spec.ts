@@ -37,11 +37,14 @@ async function lastInterpretation(page) {
         .sort((a, b) => b.y - a.y)
         .at(0),
     );
+  // Rows are read as they come into view, so the end is reached when a turn of the wheel moves nothing.
   await expect(async () => {
-    await page.mouse.wheel(0, 600);
-    expect((await lowest()).y).toBeLessThan(846);
-  }).toPass({ intervals: [100] });
-  await page.waitForTimeout(400);
+    const before = await lowest();
+    await page.mouse.wheel(0, 1200);
+    await page.waitForTimeout(400);
+    expect(await lowest()).toEqual(before);
+    expect(before.y).toBeLessThan(846);
+  }).toPass({ intervals: [0] });
   const { id, y } = await lowest();
   const bottom = async () => {
     const box = await shown(page, id).boundingBox();

@@ -6,7 +6,7 @@ jest.mock(
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 
 // The real list lays out no rows without a screen. This one draws a few from the row that it was
-// first given or last sent to. `placeKeeper.test.ts` has one that measures its rows.
+// first given or last sent to. `measuredPage.ts` has one that measures its rows.
 jest.mock('@legendapp/list/react-native', () => {
   const { useImperativeHandle, useState } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');

@@ -21,10 +21,10 @@ export function useDismiss(close: (() => void) | null): void {
   }, [isOn]);
 }
 
-/** Gives the scrolling keys to a view's list, when the focus is on nothing that scrolls. */
+/** Gives the scrolling keys to a view's list, when the focus is on nothing that scrolls. Null is off. */
 export const useScrollKeys: (
   view: RefObject<ViewInstance | null>,
-  isActive: boolean,
+  onScrollKey: (() => void) | null,
 ) => void = () => undefined;
 
 /** Moves keyboard focus to the view when `isActive` turns true, and back when it turns false. */

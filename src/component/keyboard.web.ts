@@ -30,20 +30,24 @@ function isInScroller(element: Element | null): boolean {
   );
 }
 
-export function useScrollKeys(view: RefObject<HTMLElement | null>, isActive: boolean): void {
+export function useScrollKeys(
+  view: RefObject<HTMLElement | null>,
+  onScrollKey: (() => void) | null,
+): void {
   useEffect(() => {
-    if (!isActive) return;
+    if (!onScrollKey) return;
     // The browser then scrolls what has the focus, as it would have.
     const listener = (event: KeyboardEvent): void => {
       if (!SCROLL_KEY.test(event.key) || isTyping(event) || isInScroller(document.activeElement))
         return;
+      onScrollKey();
       view.current
         ?.querySelector<HTMLElement>(':scope > [tabindex]')
         ?.focus({ preventScroll: true });
     };
     window.addEventListener('keydown', listener, true);
     return () => window.removeEventListener('keydown', listener, true);
-  }, [isActive, view]);
+  }, [onScrollKey, view]);
 }
 
 /** In a list of articles, Tab enters at the one on screen, and Escape steps back out of them all. */

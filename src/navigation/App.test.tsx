@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { PACK, provision } from '../../test/pack';
 import { nodeHost } from '../store/db/host.node';
 import { splitSentences } from '../store/law/sentences';
@@ -49,6 +50,39 @@ test('a long press selects a sentence, taps extend it, and Copy cites the paragr
     `${sentences[0]}${sentences[1]}\n《中华人民共和国民法典》第一千二百五十四条第一款`,
   );
   expect(selected()).toBe('');
+});
+
+test('Android’s Back closes a selection or a panel before it leaves the Reader', async () => {
+  const listeners = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.unshift(listener);
+    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
+  });
+  const back = () => act(() => [...listeners].some((listener) => listener()));
+  const { row, sentences } = await openArticle(1254);
+  const count = (await row.findAllByTestId(/^related-/))[0];
+
+  await fireEvent(row.getByText(sentences[1]), 'longPress');
+  await back();
+  expect(selected()).toBe('');
+  await fireEvent.press(count);
+  expect(screen.getByTestId('panel')).toBeOnTheScreen();
+  await back();
+  expect(screen.queryByTestId('panel')).toBeNull();
+  expect(screen.getByTestId('reader-page')).toBeOnTheScreen();
+  await back();
+  expect(screen.queryByTestId('reader-page')).toBeNull();
+});
+
+test('selecting a sentence redraws its own article and no other', async () => {
+  const { row, sentences } = await openArticle(1254);
+  await row.findAllByTestId(/^related-/);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  const drawn = (id) => screen.getByTestId(`article-cc-2020:${id}`).props.children;
+  const [own, next] = [drawn(1254), drawn(1255)];
+  await fireEvent(row.getByText(sentences[1]), 'longPress');
+  expect(drawn(1254) === own).toBe(false);
+  expect(drawn(1255) === next).toBe(true);
 });
 
 test('a long press in a later paragraph selects the sentence there', async () => {

@@ -63,12 +63,13 @@ export const ReaderList = memo(function ReaderList({ isFocused }: { isFocused: b
   }, [aim, isWhole, rows]);
 
   const page = useFocusWhile(isFocused && isWhole);
-  useScrollKeys(page, isFocused);
+  useScrollKeys(page, isFocused ? keeper.onUserScroll : null);
   const heldKeys = useSelection(isFocused);
   const held = useMemo(() => ({ keys: heldKeys }), [heldKeys]);
 
   useLayoutEffect(() => keeper.open(aim, page.current), [aim, keeper, page]);
-  useLayoutEffect(() => keeper.reflow(data), [data, keeper, language, size, width]);
+  useLayoutEffect(() => keeper.setRows(data), [data, keeper]);
+  useLayoutEffect(() => keeper.reflow(), [keeper, language, size, width]);
   useLayoutEffect(() => (isFocused ? keeper.start() : keeper.stop()), [isFocused, keeper]);
 
   return (

@@ -36,6 +36,8 @@ export class PlaceKeeper {
   private settling: object | null = null;
   /** Another screen covers the page. */
   private isStopped = true;
+  /** The user has scrolled since the page was last put in place. */
+  private isInUsersHands = false;
   private width = 0;
   private topKey: string | undefined;
   /** A movement of the user's that has not been reported. */
@@ -57,16 +59,22 @@ export class PlaceKeeper {
     this.moved = null;
   }
 
-  /** The rows, or their sizes, have changed. */
-  reflow(rows: Row[]): void {
+  /** More rows have joined the list, or an update has replaced them. */
+  setRows(rows: Row[]): void {
     const lost = indexOfRow(this.rows, this.aim?.rowKey);
     if (indexOfRow(rows, this.aim?.rowKey) < 0) {
       // An update has removed the row: its neighbour takes its place.
       const kept = [...this.rows.slice(lost), ...rows.slice(-1)];
       const next = kept.find(({ key }) => indexOfRow(rows, key) >= 0);
       if (next) this.aim = { rowKey: next.key, y: 0 };
+      this.isInUsersHands = false;
     }
     this.rows = rows;
+    if (!this.isInUsersHands) void this.settle();
+  }
+
+  /** The rows' sizes have changed. */
+  reflow(): void {
     void this.settle();
   }
 
@@ -74,7 +82,7 @@ export class PlaceKeeper {
   start(): void {
     this.isStopped = false;
     this.moved ??= 'arrived';
-    void this.settle();
+    if (!this.isInUsersHands) void this.settle();
   }
 
   /** Stops following, and reports a movement that had not yet come to rest. */
@@ -82,6 +90,7 @@ export class PlaceKeeper {
     this.settling = null;
     this.rest();
     this.isStopped = true;
+    this.isInUsersHands = false;
   }
 
   /** Moves to a place that the user has asked for. `scrolled` puts it in the address as well. */
@@ -108,11 +117,14 @@ export class PlaceKeeper {
 
   onUserScroll = (): void => {
     this.settling = null;
+    this.isStopped = false;
+    this.isInUsersHands = true;
   };
 
   /** Puts the place back before the paint. The list moves its rows in the microtask after this one. */
   onRowResized = (): void => {
-    if (this.settling) queueMicrotask(() => queueMicrotask(() => this.settling && this.align()));
+    const isOurs = (): boolean => this.settling !== null || this.isStopped;
+    if (isOurs()) queueMicrotask(() => queueMicrotask(() => isOurs() && this.align()));
   };
 
   onScroll = (): void => {
@@ -202,6 +214,7 @@ export class PlaceKeeper {
 
   private async settle(): Promise<void> {
     const run = (this.settling = {});
+    this.isInUsersHands = false;
     for (let frame = 0, calm = 0; frame < MOST_FRAMES && calm < CALM_FRAMES; frame++) {
       calm = this.align() ? calm + 1 : 0;
       await nextFrame();
