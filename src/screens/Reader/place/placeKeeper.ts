@@ -36,7 +36,7 @@ export class PlaceKeeper {
   private settling: object | null = null;
   /** Another screen covers the page. */
   private isStopped = true;
-  /** The user has scrolled since the page was last put in place. */
+  /** The user is scrolling, and the page has not come to rest. */
   private isInUsersHands = false;
   private width = 0;
   private topKey: string | undefined;
@@ -141,6 +141,7 @@ export class PlaceKeeper {
     clearTimeout(this.restTimer);
     this.restTimer = setTimeout(() => {
       this.follow();
+      this.isInUsersHands = false;
       if (!this.settling) this.rest();
     }, REST_MS);
   };
