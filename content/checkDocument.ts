@@ -1,3 +1,4 @@
+import { publishedText } from '../src/store/law/corrections';
 import { ContentError } from './ContentError';
 import type { DocumentBody } from './pack/types';
 
@@ -26,8 +27,8 @@ export function checkDocument({ toc, articles }: DocumentBody, expectedArticles:
     checkText(id, labelZh);
     if (labelEn !== undefined) checkText(id, labelEn);
   }
-  for (const { id, textZh, textEn } of articles) {
+  for (const { id, textZh, textEn, corrections = [] } of articles) {
     checkText(id, textZh);
-    if (textEn !== undefined) checkText(id, textEn);
+    if (textEn !== undefined) checkText(id, publishedText(textEn, corrections));
   }
 }

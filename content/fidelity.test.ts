@@ -92,11 +92,15 @@ describe.each(sources.map((source) => [source.id, source]))('%s', (id, source) =
 
 describe('the English', () => {
   const words = (text) => text.match(/[\w'’%]+(-\w+)*/g) ?? [];
+  const published = (row) => {
+    const replaced = JSON.parse(row.corrections ?? '[]').map((each) => each.published);
+    return row.text_en?.replace(/\[.*?\]/g, () => replaced.shift());
+  };
   const sourceText = () => textOf(code.en).split(/^---$/m).at(-1);
 
-  test('has exactly the words of its source', () => {
+  test('has, but for its corrections, exactly the words of its source', () => {
     const { title_en } = db.prepare('SELECT title_en FROM document WHERE id = ?').get(code.id);
-    const rows = readingOrder(code.id).flatMap((row) => [row.label_en, row.text_en]);
+    const rows = readingOrder(code.id).flatMap((row) => [row.label_en, published(row)]);
     expect(words([title_en, ...rows].join(' ')).sort()).toEqual(words(sourceText()).sort());
   });
 
@@ -104,7 +108,9 @@ describe('the English', () => {
     const source = `${words(sourceText()).join(' ')} `;
     const reordered = readingOrder(code.id)
       .filter((row) => row.number)
-      .filter((row) => !source.includes(`${words(`${row.label_en} ${row.text_en}`).join(' ')} `));
+      .filter(
+        (row) => !source.includes(`${words(`${row.label_en} ${published(row)}`).join(' ')} `),
+      );
     expect(reordered.map((row) => row.number)).toEqual([58, 254, 285, 781, 878]);
   });
 });

@@ -6,7 +6,7 @@ import { parseMinutes } from './chinese/parseMinutes';
 import { parseReply } from './chinese/parseReply';
 import { parseStatute } from './chinese/parseStatute';
 import { ContentError } from './ContentError';
-import { readNotices } from './editorial/notices';
+import { readCorrections } from './english/corrections';
 import { parseTranslation } from './english/parseTranslation';
 import { readRepairs } from './english/repairs';
 import { withTranslation } from './english/withTranslation';
@@ -47,7 +47,7 @@ export function parseSource(source: Source, textOf: (file: SourceFile) => string
     let parsed = { document: documentRow(source, body), ...body };
     if (source.en) {
       const translation = parseTranslation(textOf(source.en), readRepairs());
-      parsed = withTranslation(parsed, translation, readNotices().omissions);
+      parsed = withTranslation(parsed, translation, readCorrections());
     }
     checkDocument(parsed, source.articles);
     return parsed;

@@ -24,13 +24,15 @@ test('an article is copied as its official text and its reference, without our h
   expect(await clipboard(page)).toBe(`${packRow(1062).text_zh}\n${CODE}第一千零六十二条`);
 });
 
-test('in both languages: Chinese, then English with its notice', async ({ page }) => {
+test('in both languages: Chinese, then English with a line for its corrections', async ({
+  page,
+}) => {
   await read(page, 1084);
   await choose(page, '对照');
   await article(page, 1084).getByTestId('copy').click();
-  const { text_zh, text_en, translation_notice_en } = packRow(1084);
+  const { text_zh, text_en } = packRow(1084);
   expect(await clipboard(page)).toBe(
-    `${text_zh}\n${CODE}第一千零八十四条\n\n${text_en}\n${CODE_EN}, art. 1084 (translation for reference only)\n[${translation_notice_en}]`,
+    `${text_zh}\n${CODE}第一千零八十四条\n\n${text_en}\n${CODE_EN}, art. 1084 (translation for reference only)\nWords in square brackets are an unofficial, model-written correction, not part of the published translation.`,
   );
 });
 
@@ -108,12 +110,16 @@ test('a selection begun on a screen now scrolled away is copied whole', async ({
   await page.setViewportSize(DESKTOP);
   await read(page, 1062);
   const lines = (id) => article(page, id).locator('[data-law-lang]');
-  await lines(1062).first().click({ position: { x: 1, y: 12 } });
+  await lines(1062)
+    .first()
+    .click({ position: { x: 1, y: 12 } });
   await scrollBy(page, 900);
   // The list puts its rows in order a while after a scroll.
   await page.waitForTimeout(800);
   const last = await lines(1066).last().boundingBox();
-  await lines(1066).last().click({ modifiers: ['Shift'], position: { x: last.width - 1, y: last.height - 8 } });
+  await lines(1066)
+    .last()
+    .click({ modifiers: ['Shift'], position: { x: last.width - 1, y: last.height - 8 } });
   const expected = [1062, 1063, 1064, 1065, 1066]
     .map((number) => `${packRow(number).text_zh}\n${CODE}${packRow(number).number_label}`)
     .join('\n\n');
@@ -136,9 +142,13 @@ test('a selection stays while the page scrolls far away', async ({ page }) => {
   expect(await clipboard(page)).toBe(`${item}\n${CODE}第五百六十三条第一款第二项`);
 });
 
-test('a heading alone gives the citation, and a triple click keeps an item’s marker', async ({ page }) => {
+test('a heading alone gives the citation, and a triple click keeps an item’s marker', async ({
+  page,
+}) => {
   await read(page, 563);
-  await article(page, 563).getByText(String(packRow(563).heading)).click({ clickCount: 3 });
+  await article(page, 563)
+    .getByText(String(packRow(563).heading))
+    .click({ clickCount: 3 });
   await page.keyboard.press('ControlOrMeta+c');
   expect(await clipboard(page)).toBe(`${CODE}第五百六十三条`);
 

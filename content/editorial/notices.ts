@@ -14,23 +14,12 @@ const noticesFile = z.strictObject({
       repealed: z.boolean().optional(),
     }),
   ),
-  omissions: z.record(z.string(), notice.extend({ lines: z.int().nonnegative() })),
-  departures: z.record(z.string(), notice),
 });
 
 export type Notices = z.infer<typeof noticesFile>;
 
 export function readNotices(): Notices {
   return readDataFile('notices.yaml', noticesFile);
-}
-
-/** A notice that misquotes its article would be worse than none. */
-function checkQuotations(article: ParsedDocument['articles'][number], wording: string): void {
-  for (const [, words = ''] of wording.matchAll(/“([^”]+)”/g)) {
-    if (!article.textZh.includes(words) && !article.textEn?.includes(words)) {
-      throw new ContentError(`notices.yaml: ${article.id} does not say “${words}”`);
-    }
-  }
 }
 
 export function withNotices(library: ParsedDocument[], notices: Notices): ParsedDocument[] {
@@ -45,12 +34,11 @@ export function withNotices(library: ParsedDocument[], notices: Notices): Parsed
     { ...notices.documents, ...Object.fromEntries(pointedTo) },
     library.map(({ document }) => document.id),
   );
-  const onTranslation = { ...notices.omissions, ...notices.departures };
   const onProvision = Object.fromEntries(
     notices.provisions.flatMap(({ on, ...wording }) => on.map((id) => [id, wording])),
   );
   checkTargets(
-    { ...onTranslation, ...onProvision },
+    onProvision,
     library.flatMap(({ articles }) => articles.map(({ id }) => id)),
   );
 
@@ -63,18 +51,11 @@ export function withNotices(library: ParsedDocument[], notices: Notices): Parsed
     },
     toc,
     articles: articles.map((article) => {
-      const found = onTranslation[article.id];
-      if (found) checkQuotations(article, found.zh + found.en);
       const own = onProvision[article.id];
       if (own?.paragraph && !linesAt(article.textZh, own).length) {
         throw new ContentError(`notices.yaml: ${article.id} has no paragraph ${own.paragraph}`);
       }
-      return {
-        ...article,
-        notice: own,
-        translationNoticeZh: found?.zh,
-        translationNoticeEn: found?.en,
-      };
+      return { ...article, notice: own };
     }),
   }));
 }

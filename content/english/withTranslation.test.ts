@@ -26,9 +26,9 @@ See
 
 Last.`;
 
-function translate(markdown, { omissions = {}, articles = {} } = {}) {
+function translate(markdown, { corrections = {}, articles = {} } = {}) {
   const translation = parseTranslation(markdown, { markdown: [], articles });
-  return withTranslation(chinese, translation, omissions);
+  return withTranslation(chinese, translation, corrections);
 }
 
 test('joins wrapped lines and false breaks, and tells a citation from a marker', () => {
@@ -51,10 +51,14 @@ test.each([
   expect(() => translate(ENGLISH.replace(from, to))).toThrow(message);
 });
 
-test('accepts a missing paragraph only while a notice declares it', () => {
-  const omissions = { 'doc:2': { lines: 1 } };
-  expect(() => translate(ENGLISH.replace('Last.', ''), { omissions })).not.toThrow();
-  expect(() => translate(ENGLISH, { omissions })).toThrow('doc:2');
+test('accepts a missing paragraph only while a correction supplies it', () => {
+  const corrections = { 2: [{ at: 'above.{}', say: 'Ours.', ownLine: true, chinese: '戊' }] };
+  expect(() => translate(ENGLISH.replace('Last.', ''), { corrections })).not.toThrow();
+  expect(() => translate(ENGLISH, { corrections })).toThrow('doc:2');
+});
+
+test('refuses a correction of an article that does not exist', () => {
+  expect(() => translate(ENGLISH, { corrections: { 3: [] } })).toThrow('article 3');
 });
 
 test('refuses a repair of an article that does not exist', () => {

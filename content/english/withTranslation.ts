@@ -1,10 +1,8 @@
 import { lineUnits } from '../../src/store/law/structure';
 import { ContentError } from '../ContentError';
 import type { ArticleRow, ParsedDocument, TocKind, TocNodeRow } from '../pack/types';
+import { applyCorrections, correctionError, type Corrections } from './corrections';
 import type { Translation } from './parseTranslation';
-
-/** By article id: how many lines the translation is known to lack at the article's end. */
-type Omissions = Record<string, { lines: number }>;
 
 const FIRST_WORD: Record<TocKind, string> = {
   book: 'Book',
@@ -15,9 +13,8 @@ const FIRST_WORD: Record<TocKind, string> = {
 };
 
 /** Paragraphs must stand beside paragraphs, and each item beside the item of the same number. */
-function checkAlignment({ id, textZh }: ArticleRow, textEn: string, omittedLines: number): void {
-  const units = lineUnits(textZh);
-  const chinese = units.slice(0, units.length - omittedLines).map(({ item }) => item ?? '¶');
+function checkAlignment({ id, textZh }: ArticleRow, textEn: string): void {
+  const chinese = lineUnits(textZh).map(({ item }) => item ?? '¶');
   const english = textEn.split('\n').map((line) => /^\((\d+)\) /.exec(line)?.[1] ?? '¶');
   if (chinese.join() !== english.join()) {
     throw new ContentError(
@@ -49,11 +46,11 @@ function translateDivisions(parsed: ParsedDocument, { divisions }: Translation):
   });
 }
 
-/** Sets the English beside the Chinese, and fails wherever the two do not line up. */
+/** Sets the corrected English beside the Chinese, and fails wherever the two do not line up. */
 export function withTranslation(
   parsed: ParsedDocument,
   translation: Translation,
-  omissions: Omissions,
+  corrections: Corrections,
 ): ParsedDocument {
   const count = parsed.articles.at(-1)?.number;
   if (translation.articles.length !== count) {
@@ -61,12 +58,16 @@ export function withTranslation(
       `Found ${count} articles in Chinese but ${translation.articles.length} in English`,
     );
   }
+  const stray = Object.keys(corrections).find((number) => Number(number) > count);
+  if (stray) throw correctionError(stray, `the translation ends at ${count}`);
 
   const articles = parsed.articles.map((article) => {
-    const { id, number } = article;
+    const { number = 0, textZh } = article;
     const textEn = number ? (translation.articles[number - 1] ?? '') : translation.opening;
-    checkAlignment(article, textEn, omissions[id]?.lines ?? 0);
-    return { ...article, textEn, labelEn: number ? `Article ${number}` : undefined };
+    const entries = corrections[number];
+    const english = entries ? applyCorrections({ number, textZh, textEn }, entries) : { textEn };
+    checkAlignment(article, english.textEn);
+    return { ...article, ...english, labelEn: number ? `Article ${number}` : undefined };
   });
   return {
     document: { ...parsed.document, titleEn: translation.title },

@@ -62,13 +62,18 @@ function resolveMembers(
 
 function readRow(document: Document, names: Names, row: Row, lang: Language): Finding[] {
   const text = (lang === 'zh' ? row.textZh : row.textEn) ?? '';
-  return splitLines(text).flatMap(({ text: line, start: offset }) => {
+  return splitLines(text).flatMap(({ text: written, start: offset }) => {
+    // A reference is read straight through the brackets of a correction.
+    const brackets = lang === 'en' ? [...written.matchAll(/[[\]]/g)] : [];
+    const line = brackets.length ? written.replace(/[[\]]/g, '') : written;
+    const inText = (at: number): number =>
+      offset + brackets.reduce((moved, { index }) => moved + Number(index <= moved), at);
     const context: Context = { document, row, names, line, earlier: [] };
     const place = ({ start, end }: Span): Passage => ({
       articleId: row.id,
       lang,
-      start: offset + start,
-      end: offset + end,
+      start: inText(start),
+      end: inText(end - 1) + 1,
     });
     const references =
       lang === 'zh' ? findChineseReferences(line, names) : findEnglishReferences(line);

@@ -66,8 +66,7 @@ export function insertDocument(db: DatabaseSync, parsed: ParsedDocument): void {
       aliases: article.aliases?.join('\n'),
       text_zh: article.textZh,
       text_en: article.textEn,
-      translation_notice_zh: article.translationNoticeZh,
-      translation_notice_en: article.translationNoticeEn,
+      corrections: JSON.stringify(article.corrections),
     });
   }
 }

@@ -72,8 +72,7 @@ CREATE TABLE article (
   notice TEXT, -- JSON: our own caution about it, a ProvisionNotice
   aliases TEXT, -- one a line
   text_zh TEXT NOT NULL, -- one paragraph or item a line, without the label
-  text_en TEXT, -- line for line beside text_zh
-  translation_notice_zh TEXT, -- our own notice of what the translation omits or gets wrong
-  translation_notice_en TEXT
+  text_en TEXT, -- line for line beside text_zh, with our corrections in square brackets
+  corrections TEXT -- JSON: a Correction for each pair of brackets
 );
 CREATE INDEX article_by_document ON article (document_id);

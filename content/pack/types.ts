@@ -1,3 +1,4 @@
+import type { Correction } from '../../src/store/law/corrections';
 import type { DocumentType, ProvisionNotice } from '../../src/store/law/types';
 
 // These mirror texts.sql. A field that is left out is stored as null.
@@ -52,8 +53,7 @@ export interface ArticleRow {
   /** One paragraph or item a line, without the label. */
   textZh: string;
   textEn?: string;
-  translationNoticeZh?: string;
-  translationNoticeEn?: string;
+  corrections?: Correction[];
 }
 
 /** A document's divisions and rows, each in reading order. */

@@ -5,11 +5,13 @@ import { SPACE } from '../theme/metrics';
 import { Text, type Props as TextProps } from './Text';
 import { useToast } from './Toast';
 
+export const MODEL_MARK = '✦';
+
 /** The mark that follows model-written words. A `ModelLegend` nearby explains it. */
 export function ModelMark(): ReactElement {
   return (
     <Text variant="caption" tone="muted" aria-hidden style={styles.mark}>
-      ✦
+      {MODEL_MARK}
     </Text>
   );
 }
@@ -32,7 +34,7 @@ export function Marked({
 export function ModelWords({ children, ...props }: TextProps): ReactElement {
   const { t } = useStrings();
   const toast = useToast();
-  const explain = (): void => toast({ message: `✦ ${t('editorial.short')}` });
+  const explain = (): void => toast({ message: `${MODEL_MARK} ${t('editorial.short')}` });
   return (
     // Text that can be pressed is otherwise announced as a link.
     <Text tone="muted" accessibilityRole="text" suppressHighlighting onPress={explain} {...props}>

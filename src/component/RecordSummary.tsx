@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { findBracketed } from '../store/law/corrections';
 import type { Language } from '../store/law/types';
 import { formatMoment } from '../theme/format';
 import { useStrings } from '../theme/i18n';
 import { SPACE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
+import { LawWords } from './LawWords';
+import { ModelLegend } from './ModelWritten';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
@@ -14,19 +17,24 @@ interface Quoted {
   lang: Language;
 }
 
-type QuoteState = 'found' | 'text-changed' | 'article-gone';
+interface Whereabouts {
+  state: 'found' | 'text-changed' | 'article-gone';
+  corrected?: { words: string };
+}
 
 interface QuoteProps {
   record: Quoted;
-  state: QuoteState;
+  whereabouts: Whereabouts;
   /** The most lines of the quote to show; all of them if absent. */
   lines?: number;
 }
 
-/** The law that a note or favourite was made on, as it read then. */
-export function RecordQuote({ record, state, lines }: QuoteProps): ReactElement {
+/** The law that a note or favourite was made on, as it read then but for our corrections. */
+export function RecordQuote({ record, whereabouts, lines }: QuoteProps): ReactElement {
   const { t } = useStrings();
   const styles = useStyles();
+  const { state, corrected } = whereabouts;
+  const words = corrected?.words ?? record.quote;
   return (
     <View style={styles.stack}>
       <Text variant="small" tone="accent" lang={record.lang}>
@@ -34,9 +42,12 @@ export function RecordQuote({ record, state, lines }: QuoteProps): ReactElement 
       </Text>
       <View style={styles.quote}>
         <Text lang={record.lang} lawSize={15} tone="muted" numberOfLines={lines}>
-          {record.quote}
+          <LawWords text={words} lang={record.lang} />
         </Text>
       </View>
+      {findBracketed(record.lang, words).length > 0 && (
+        <ModelLegend text={t('correction.legend')} />
+      )}
       {state !== 'found' && <Notice icon="alert-circle-outline" text={t(`notes.${state}`)} />}
     </View>
   );
@@ -48,7 +59,7 @@ interface Props {
     tags: string[];
     updatedAt: number;
     copyOf: string | null;
-    whereabouts: { state: QuoteState };
+    whereabouts: Whereabouts;
   };
 }
 
@@ -62,7 +73,7 @@ export function RecordSummary({ record }: Props): ReactElement {
   ];
   return (
     <View style={styles.stack}>
-      <RecordQuote record={record} state={record.whereabouts.state} lines={record.body ? 2 : 4} />
+      <RecordQuote record={record} whereabouts={record.whereabouts} lines={record.body ? 2 : 4} />
       {record.body !== '' && <Text numberOfLines={4}>{record.body}</Text>}
       <Text variant="caption" tone="muted">
         {record.copyOf && <Text variant="caption" tone="accent">{`${t('notes.copy')}   `}</Text>}

@@ -129,3 +129,17 @@ test('a pack that fails to open is reported, and can be tried again', async () =
   await fireEvent.press(screen.getByText('Try again'));
   expect(await screen.findByTestId('tree-cc-2020', {}, SLOW)).toBeOnTheScreen();
 });
+
+test('a tap explains a correction, unless it extends a selection', async () => {
+  const { row } = await openArticle(1084);
+  const [age, supplied] = row.getAllByTestId('correction');
+  await fireEvent(age, 'longPress');
+  await fireEvent.press(supplied);
+  await fireEvent.press(screen.getByText('Copy'));
+  expect(Clipboard.setString).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Where parents fail.*respected\.\]\n.*1084\(3\).*\n.*model-written/),
+  );
+
+  await fireEvent.press(row.getAllByTestId('correction')[0]);
+  expect(screen.getByText('over the age of two')).toBeTruthy();
+});

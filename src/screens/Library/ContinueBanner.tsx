@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { articleName } from '../../component/articleName';
 import { documentName } from '../../component/documentName';
 import { Icon } from '../../component/Icon';
+import { LawWords } from '../../component/LawWords';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/Touchable';
@@ -50,7 +51,7 @@ export function ContinueBanner(): ReactElement | null {
             {title} {articleName(language, article).text}
           </Text>
           <Text lang={opening.lang} lawSize={14} tone="muted" numberOfLines={1}>
-            {opening.text.split('\n', 1)[0]}
+            <LawWords lang={opening.lang} text={opening.text.split('\n', 1).join()} />
           </Text>
         </View>
         <Icon name="arrow-forward" tone="accent" />

@@ -61,7 +61,9 @@ export function NoteForm({ start, address }: Props): ReactElement {
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(isBlocked, ({ data }) => setLeaving(data.action));
   const { data: articles } = useArticlesQuery([record.articleId]);
-  const state = articles ? locateRecord(record, articles[record.articleId]).state : 'found';
+  const whereabouts = articles
+    ? locateRecord(record, articles[record.articleId])
+    : ({ state: 'found' } as const);
 
   return (
     <KeyboardAvoidingView
@@ -73,8 +75,8 @@ export function NoteForm({ start, address }: Props): ReactElement {
         <View style={styles.form}>
           <RecordQuote
             record={record}
-            state={state}
-            lines={isNote && state === 'found' ? 3 : undefined}
+            whereabouts={whereabouts}
+            lines={isNote && whereabouts.state === 'found' ? 3 : undefined}
           />
           {forked && <Notice isAlert text={t('editor.forked')} />}
           {replaced && !forked && <Notice isAlert text={t('editor.replaced')} />}

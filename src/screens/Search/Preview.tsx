@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Highlighted } from '../../component/Highlighted';
+import { LawWords } from '../../component/LawWords';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/Touchable';
 import { useAppSelector } from '../../store/hooks';
@@ -51,7 +51,7 @@ export function Preview({ article, pinpoints = [], isBrief, onOpen }: Props): Re
     >
       <ResultTitle article={article} />
       <Text lang={lang} lawSize={isBrief ? 15 : 16} numberOfLines={isBrief ? 2 : undefined}>
-        <Highlighted text={text} highlights={highlights} />
+        <LawWords text={text} lang={lang} highlights={highlights} />
       </Text>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Highlighted } from '../../component/Highlighted';
+import { LawWords } from '../../component/LawWords';
 import { ModelMark } from '../../component/ModelWritten';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
@@ -63,7 +64,7 @@ export const ResultView = memo(function ResultView({
         )}
         <Text lang={snippet.lang} lawSize={15} numberOfLines={isBrief ? 2 : 3}>
           {snippet.cutBefore && '…'}
-          {marked(snippet)}
+          <LawWords text={snippet.text} lang={snippet.lang} highlights={snippet.hits} />
           {snippet.cutAfter && '…'}
         </Text>
       </Touchable>

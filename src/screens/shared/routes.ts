@@ -23,7 +23,8 @@ export function placeParams({ articleId: id, lang, offset }: Place): ReaderParam
 }
 
 export function recordParams({ articleId, lang, whereabouts }: ListedRecord): ReaderParams {
-  return whereabouts.span ? { id: articleId, lang, ...whereabouts.span } : { id: articleId };
+  const span = whereabouts.corrected?.address ?? whereabouts.span;
+  return span ? { id: articleId, lang, ...span } : { id: articleId };
 }
 
 type Push = <Screen extends keyof ReactNavigation.RootParamList>(

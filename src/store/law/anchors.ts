@@ -1,3 +1,4 @@
+import { fromPublished, publishedText, type Correction } from './corrections';
 import type { Span } from './types';
 
 /** What lets a saved excerpt find its words again after the text around them has changed. */
@@ -42,4 +43,20 @@ export function findAnchor(
   const [best, rival] = candidates.sort((a, b) => b.evidence - a.evidence);
   if (!best || best.evidence < LEAST_EVIDENCE || best.evidence === rival?.evidence) return null;
   return { start: best.start, end: best.end };
+}
+
+/** As `findAnchor`, for an excerpt that may have been made before the text was corrected. */
+export function findCorrectedAnchor(
+  text: string,
+  corrections: Correction[],
+  anchor: Anchor,
+): Span | null {
+  const { start, quote, prefix, suffix } = anchor;
+  const published = publishedText(text, corrections);
+  // Asked first, since a correction may have moved a twin of the quote to its old offsets.
+  const isUnmoved = published.startsWith(prefix + quote + suffix, start - prefix.length);
+  const found = isUnmoved ? null : findAnchor(text, anchor);
+  if (found) return found;
+  const before = findAnchor(published, anchor);
+  return before && fromPublished(before, corrections);
 }

@@ -68,12 +68,40 @@ test('the line break before an item does not widen the reference', async () => {
   );
 });
 
-test.each(['cc-2020:1084', 'cc-2020:1105'])('the English of %s keeps its notice', async (id) => {
-  const { source, article } = await provision(id);
-  expect(quotation(source, article, 'en')).toMatch(/only\)\n\[The translation omits .*\]$/);
-  expect(quotation(source, article, 'zh')).toBe(
-    `${article.textZh}\n${referenceLine(source, article, 'zh')}`,
-  );
+describe('a copy of corrected English', () => {
+  const OURS = /\nWords in square brackets are an unofficial, model-written correction[^\n]*$/;
+  const copy = async (number, words?) => {
+    const { source, article } = await provision(`cc-2020:${number}`);
+    const start = article.textEn.indexOf(words);
+    return quotation(source, article, 'en', words && { start, end: start + words.length });
+  };
+
+  test.each([525, 1084, 1105])('names the correction in %i as ours, once', async (number) => {
+    expect(await copy(number)).toMatch(new RegExp(`\\[.*only\\)${OURS.source}`, 's'));
+  });
+
+  test('is the words and their citation alone where they hold none', async () => {
+    const { source, article } = await provision('cc-2020:563');
+    const item = article.textEn.split('\n')[4];
+    expect(await copy(563, item)).toBe(`${item}\n${english('art. 563(1)(4)')}`);
+    expect(await copy(525, 'and there is ')).not.toMatch(OURS);
+    expect(await copy(525, ' of performance of')).not.toMatch(OURS);
+    expect(quotation(source, article, 'zh')).not.toMatch(OURS);
+  });
+
+  test.each([
+    ['there is [no', 'there is [no order]'],
+    ['order] of performance', '[no order] of performance'],
+    ['no ord', '[no order]'],
+  ])('of “%s” takes in the whole correction', async (words, copied) => {
+    const text = await copy(525, words);
+    expect(text.split('\n')[0]).toBe(copied);
+    expect(text).toMatch(OURS);
+  });
+
+  test('cites a supplied paragraph by its number', async () => {
+    expect(await copy(1105, 'adoption assessment')).toContain(english('art. 1105(5)'));
+  });
 });
 
 test('words copied from a knowledge point say that a model wrote them', async () => {

@@ -1,3 +1,4 @@
+import { correctionsIn, withWholeCorrections, type Corrected } from './corrections';
 import { NUMERAL_CHARACTERS, toChineseNumeral } from './numerals';
 import { formatProvision } from './provisionLabel';
 import { lineUnits, splitLines } from './structure';
@@ -11,13 +12,12 @@ export interface QuotedDocument {
   edition: string | null;
 }
 
-export interface QuotedArticle {
+export interface QuotedArticle extends Corrected {
   number: number | null;
   numberLabel: string;
   textZh: string;
   textEn: string | null;
   notice: ProvisionNotice | null;
-  translationNoticeEn: string | null;
 }
 
 export function textIn(lang: Language, article: Pick<QuotedArticle, 'textZh' | 'textEn'>): string {
@@ -88,17 +88,20 @@ export function referenceLine(
   return `${[title, provision].filter(Boolean).join(', ')} (translation for reference only)`;
 }
 
-/** What goes to the clipboard: the text alone, then its reference line. */
+const CORRECTED =
+  'Words in square brackets are an unofficial, model-written correction, not part of the published translation.';
+
+/** What goes to the clipboard: the text alone, its reference line, and a line for any words of ours. */
 export function quotation(
   source: QuotedDocument,
   article: QuotedArticle,
   lang: Language,
   span?: Span,
 ): string {
-  const lines = [
-    textIn(lang, article).slice(span?.start, span?.end),
-    referenceLine(source, article, lang, span),
-  ];
-  if (lang === 'en' && article.translationNoticeEn) lines.push(`[${article.translationNoticeEn}]`);
+  const text = textIn(lang, article);
+  const corrections = correctionsIn(lang, article);
+  const { start, end } = withWholeCorrections(span ?? { start: 0, end: text.length }, corrections);
+  const lines = [text.slice(start, end), referenceLine(source, article, lang, span)];
+  if (corrections.some((each) => each.start < end && each.end > start)) lines.push(CORRECTED);
   return lines.join('\n');
 }

@@ -6,6 +6,7 @@ test.each([
     'It is 1.5 m. See art. 5 of it. “Yes.” No\n(1) an item;',
     ['It is 1.5 m.', 'See art. 5 of it.', '“Yes.”', 'No', '(1) an item;'],
   ],
+  ['It is. [So is this.] And [no] more.', ['It is.', '[So is this.]', 'And [no] more.']],
 ])('splits %j', (text, sentences) => {
   expect(splitSentences(text).map(({ start, end }) => text.slice(start, end))).toEqual(sentences);
 });

@@ -1,6 +1,6 @@
 import type { Span } from './types';
 
-const SENTENCE_END = /[。！？][”’）]*|[.!?][”’)]*(?= [A-Z“])|\n|$/g;
+const SENTENCE_END = /[。！？][”’）]*|[.!?][”’)\]]*(?= \[?[A-Z“])|\n|$/g;
 
 /** Narrows a span so that it neither starts nor ends with white space. */
 function trimSpan(text: string, { start, end }: Span): Span {

@@ -1,5 +1,6 @@
 import { selectAsJson } from '../db/json';
 import type { Sql } from '../db/sql';
+import type { Correction } from '../law/corrections';
 import type { ProvisionNotice } from '../law/types';
 
 /** What an article is called, and where it stands. */
@@ -21,8 +22,7 @@ export interface Article extends ArticleNames {
   aliases: string | null;
   textZh: string;
   textEn: string | null;
-  translationNoticeZh: string | null;
-  translationNoticeEn: string | null;
+  corrections: Correction[] | null;
 }
 
 export const NAME_COLUMNS: Record<keyof ArticleNames, string> = {
@@ -42,8 +42,7 @@ const ARTICLE_COLUMNS: Record<keyof Article, string> = {
   aliases: 'aliases',
   textZh: 'text_zh',
   textEn: 'text_en',
-  translationNoticeZh: 'translation_notice_zh',
-  translationNoticeEn: 'translation_notice_en',
+  corrections: 'json(corrections)',
 };
 
 export function readDocumentArticles(pack: Sql, documentId: string): Promise<Article[]> {

@@ -5,5 +5,6 @@ export interface Place {
   /** A division's or a document's id, where its title is at the top of the page. */
   articleId: string;
   lang: Language;
+  /** In English it counts in the published text, without our corrections. */
   offset: number;
 }

@@ -1,4 +1,10 @@
-import { createAnchor, findAnchor } from '../law/anchors';
+import { createAnchor, findCorrectedAnchor } from '../law/anchors';
+import {
+  correctionsIn,
+  publishedText,
+  toPublished,
+  withWholeCorrections,
+} from '../law/corrections';
 import { referenceLine, textIn, type QuotedArticle, type QuotedDocument } from '../law/quotation';
 import type { Language, Span } from '../law/types';
 import type { Content } from './content';
@@ -54,7 +60,7 @@ export function newRecord(
     articleId: article.id,
     lang,
     ...(span
-      ? createAnchor(text, span)
+      ? createAnchor(text, withWholeCorrections(span, correctionsIn(lang, article)))
       : { start: null, end: null, quote: text, prefix: '', suffix: '' }),
     reference: referenceLine(source, article, lang, span),
     body: '',
@@ -65,17 +71,25 @@ export function newRecord(
   };
 }
 
-export type Whereabouts =
-  { state: 'found'; span: Span | null } | { state: 'text-changed' | 'article-gone'; span: null };
+export interface Whereabouts {
+  state: 'found' | 'text-changed' | 'article-gone';
+  span: Span | null;
+  /** Only in corrected English: the words as they read now, and the span that an address gives. */
+  corrected?: { words: string; address: Span | null };
+}
 
 /** Looks for a record's words in today's pack. A record on a whole article has no span. */
 export function locateRecord(record: UserRecord, article: QuotedArticle | undefined): Whereabouts {
   if (!article) return { state: 'article-gone', span: null };
   const text = textIn(record.lang, article);
-  const { start, end } = record;
-  if (start === null || end === null) {
-    return { state: text === record.quote ? 'found' : 'text-changed', span: null };
-  }
-  const span = findAnchor(text, { ...record, start, end });
-  return span ? { state: 'found', span } : { state: 'text-changed', span: null };
+  const corrections = correctionsIn(record.lang, article);
+  const { start, end, quote } = record;
+  const isWhole = start === null || end === null;
+  const span = isWhole ? null : findCorrectedAnchor(text, corrections, { ...record, start, end });
+  const isFound = isWhole ? text === quote || publishedText(text, corrections) === quote : span;
+  if (!isFound) return { state: 'text-changed', span: null };
+  if (!corrections.length) return { state: 'found', span };
+  const words = text.slice(span?.start, span?.end);
+  const address = span && toPublished(span, corrections);
+  return { state: 'found', span, corrected: { words, address } };
 }

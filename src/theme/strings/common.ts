@@ -24,13 +24,12 @@ export const en = {
     knowledge: 'Knowledge points',
   },
   editorial: {
-    headings: 'Model-written heading: unofficial, not reviewed by a lawyer',
+    headings: 'Headings and bracketed corrections are model-written: unofficial, not reviewed by a lawyer',
     short: 'marks unofficial model text, not lawyer-reviewed',
     library:
       'Headings, English titles and knowledge points are written by a model: unofficial, and not reviewed by a lawyer.',
     knowledge:
       'Written by a model: unofficial, and not reviewed by a lawyer. Rely on the provisions that it cites.',
-    notice: 'Noted by a model, not reviewed by a lawyer. The Chinese text prevails.',
     alias: 'Also called',
   },
   notFound: {
@@ -68,11 +67,10 @@ export const zh: typeof en = {
     knowledge: '知识点',
   },
   editorial: {
-    headings: '条文标题由模型撰写，非官方，未经律师审核',
+    headings: '条文标题和方括号内的英译更正由模型撰写，非官方，未经律师审核',
     short: '表示模型撰写，非官方，未经律师审核',
     library: '条文标题、英文标题和知识点由模型撰写，非官方，未经律师审核。',
     knowledge: '由模型撰写，非官方，未经律师审核。请以所引条文为准。',
-    notice: '由模型提示，未经律师审核。以中文文本为准。',
     alias: '又称',
   },
   notFound: {

@@ -1,4 +1,5 @@
 import * as common from './common';
+import * as correction from './correction';
 import * as library from './library';
 import * as notes from './notes';
 import * as reader from './reader';
@@ -11,6 +12,7 @@ import * as updates from './updates';
 
 export const en = {
   ...common.en,
+  ...correction.en,
   ...library.en,
   ...notes.en,
   ...reader.en,
@@ -24,6 +26,7 @@ export const en = {
 
 export const zh: typeof en = {
   ...common.zh,
+  ...correction.zh,
   ...library.zh,
   ...notes.zh,
   ...reader.zh,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Cautions } from '../../../component/Cautions';
-import { Highlighted } from '../../../component/Highlighted';
+import { LawWords } from '../../../component/LawWords';
 import { Marked } from '../../../component/ModelWritten';
 import { Text } from '../../../component/Text';
 import { useAppSelector } from '../../../store/hooks';
@@ -77,8 +77,8 @@ export function LinkRow({ link, group, other }: Props): ReactElement {
           lawSize={size}
           numberOfLines={sentence ? undefined : PREVIEW_LINES}
         >
-          <Highlighted
-            text={preview.text}
+          <LawWords
+            {...preview}
             span={sentence}
             highlights={citation ? [{ ...citation, kind: 'excerpt' }] : []}
           />

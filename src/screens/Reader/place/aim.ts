@@ -1,4 +1,5 @@
 import type { ViewInstance } from 'react-native';
+import { correctionsIn, toPublished } from '../../../store/law/corrections';
 import { documentIdOf } from '../../../store/law/ids';
 import { textIn } from '../../../store/law/quotation';
 import { splitLines } from '../../../store/law/structure';
@@ -26,7 +27,9 @@ export function placeOf({ kind, key, article }: Row, point: LinePoint | undefine
   const line = point && splitLines(textIn(point.lang, article))[point.index];
   if (!point || !line) return { articleId: article.id, lang: 'zh', offset: 0 };
   const within = Math.min(Math.round(point.fraction * line.text.length), line.text.length - 1);
-  return { articleId: article.id, lang: point.lang, offset: line.start + within };
+  const at = line.start + within;
+  const { start } = toPublished({ start: at, end: at }, correctionsIn(point.lang, article));
+  return { articleId: article.id, lang: point.lang, offset: start };
 }
 
 export interface Box {

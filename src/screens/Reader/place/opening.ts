@@ -1,3 +1,4 @@
+import { correctionsIn, fromPublished } from '../../../store/law/corrections';
 import { linesAt, splitLines } from '../../../store/law/structure';
 import type { Passage, ReadingLanguage } from '../../../store/law/types';
 import type { LawDocument } from '../../../store/library/documents';
@@ -40,9 +41,10 @@ function placeAt(row: Row, params: ReaderParams): Omit<Opening, 'search'> {
   }
   if (start === undefined) return { ...opening, aim: { rowKey: row.key, y: 0 } };
 
-  const aim = { rowKey: article.id, point: pointAt(article, lang, start) };
+  const span = fromPublished({ start, end: end ?? start }, correctionsIn(lang, article));
+  const aim = { rowKey: article.id, point: pointAt(article, lang, span.start) };
   if (end === undefined) return { ...opening, aim: { ...aim, y: 0 } };
-  const passage = { articleId: article.id, lang, start, end };
+  const passage = { articleId: article.id, lang, ...span };
   return { ...opening, passage, aim: { ...aim, y: 'in-view' } };
 }
 

@@ -1,15 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Highlight } from '../../../component/Highlighted';
-import { ModelLegend } from '../../../component/ModelWritten';
 import { Notice } from '../../../component/Notice';
+import type { Correction } from '../../../store/law/corrections';
 import { textIn } from '../../../store/law/quotation';
 import { lineUnits, splitLines } from '../../../store/law/structure';
 import type { Language } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';
-import { useStrings, worded } from '../../../theme/i18n';
+import { useStrings } from '../../../theme/i18n';
 import { SPACE } from '../../../theme/metrics';
 import { themedStyles, useReadingSize } from '../../../theme/theme';
+import { CorrectionSheet } from './CorrectionSheet';
 import { useParallel } from './layout';
 import { useReader } from '../visit';
 import { TextLine } from './TextLine';
@@ -23,7 +24,7 @@ interface Props {
 /** An article's lines, each English one beside or under its Chinese one. */
 export function ArticleText({ article, languages, highlights }: Props): ReactElement {
   const { opening } = useReader();
-  const { t, language } = useStrings();
+  const { language } = useStrings();
   const styles = useStyles();
   const gap = useReadingSize() * 0.45;
   const parallel = useParallel(languages);
@@ -33,10 +34,7 @@ export function ArticleText({ article, languages, highlights }: Props): ReactEle
     lines: splitLines(textIn(lang, article)),
     highlights: highlights.filter((highlight) => highlight.lang === lang),
   }));
-  const notice =
-    languages.includes('en') &&
-    article.translationNoticeZh &&
-    worded(language, article.translationNoticeZh, article.translationNoticeEn);
+  const [explained, explain] = useState<Correction>();
 
   // Our caution stands before the words that it concerns, so that they are not read without it.
   const units = lineUnits(article.textZh);
@@ -62,17 +60,18 @@ export function ArticleText({ article, languages, highlights }: Props): ReactEle
               if (!line) return <View key={lang} style={parallel[lang]} />;
               const isItem = unit.item !== undefined;
               const props = { article, lang, line, index, isItem, ...rest };
-              return <TextLine key={lang} {...props} style={parallel[lang]} />;
+              return <TextLine key={lang} {...props} onExplain={explain} style={parallel[lang]} />;
             })}
           </View>
         );
         return index === cautionAt ? [caution, row] : row;
       })}
-      {notice && (
-        <View style={styles.notice}>
-          <Notice text={notice.text} lang={notice.lang} />
-          <ModelLegend text={t('editorial.notice')} />
-        </View>
+      {explained && (
+        <CorrectionSheet
+          text={textIn('en', article)}
+          correction={explained}
+          onClose={() => explain(undefined)}
+        />
       )}
     </View>
   );
@@ -88,5 +87,4 @@ const useStyles = themedStyles((colors) => ({
     paddingLeft: SPACE.md - 2,
     paddingRight: SPACE.md,
   },
-  notice: { gap: SPACE.xs },
 }));

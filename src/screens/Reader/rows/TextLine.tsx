@@ -4,6 +4,7 @@ import { Text as NativeText, View, type StyleProp, type ViewStyle } from 'react-
 import { Highlighted, type Highlight } from '../../../component/Highlighted';
 import { inlineLink } from '../../../component/inlineLink';
 import { Text } from '../../../component/Text';
+import { correctionsIn, type Correction } from '../../../store/law/corrections';
 import { textIn } from '../../../store/law/quotation';
 import { splitSentences } from '../../../store/law/sentences';
 import { cutSpan } from '../../../store/law/spans';
@@ -15,6 +16,7 @@ import { themedStyles, useReadingSize } from '../../../theme/theme';
 import { useOpenReader, usePrepareReading } from '../../shared/routes';
 import { useReader } from '../visit';
 import { selectableLine, useSentenceSelection } from '../selection/selection';
+import { CorrectedWords } from './CorrectedWords';
 
 const ITEM_MARKER = /^[（(][^）)]{1,4}[）)] ?/;
 
@@ -49,10 +51,11 @@ interface Props {
   index: number;
   isItem: boolean;
   highlights: Highlight[];
+  onExplain: (correction: Correction) => void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** One paragraph or item in one language, with its links and highlights. */
+/** One paragraph or item in one language, with its links, corrections and highlights. */
 export function TextLine({
   article,
   lang,
@@ -60,6 +63,7 @@ export function TextLine({
   index,
   isItem,
   highlights,
+  onExplain,
   style,
 }: Props): ReactElement {
   const { text: documentText, keeper } = useReader();
@@ -68,6 +72,7 @@ export function TextLine({
   const size = useReadingSize();
   const text = textIn(lang, article);
   const citations = documentText.citations[article.id]?.filter((cite) => cite.lang === lang) ?? [];
+  const corrections = correctionsIn(lang, article);
 
   const linked = (span: Span, onLongPress?: () => void): ReactNode =>
     cutSpan(span, citations).map((piece) => {
@@ -82,6 +87,24 @@ export function TextLine({
       );
     });
 
+  const corrected = (span: Span, onLongPress?: () => void, extend?: () => void): ReactNode => {
+    if (!corrections.length) return linked(span, onLongPress);
+    return cutSpan(span, corrections).map((piece) => {
+      const [correction] = piece.marks;
+      if (!correction) return <Fragment key={piece.start}>{linked(piece, onLongPress)}</Fragment>;
+      return (
+        <CorrectedWords
+          key={piece.start}
+          words={text.slice(piece.start, piece.end)}
+          onPress={extend ?? (() => onExplain(correction))}
+          onLongPress={onLongPress}
+        >
+          <Highlighted text={text} span={piece} highlights={highlights} />
+        </CorrectedWords>
+      );
+    });
+  };
+
   // No sentence crosses a line, so a long section need not be split again for each of its lines.
   const sentences = (bySentence ? splitSentences(line.text) : []).map(({ start, end }) => ({
     start: line.start + start,
@@ -89,12 +112,13 @@ export function TextLine({
   }));
 
   const pressable = (span: Span): ReactNode => {
-    if (!bySentence) return linked(span);
+    if (!bySentence) return corrected(span);
     return cutSpan(span, sentences).map((piece) => {
       const [found] = piece.marks;
-      if (!found) return <Fragment key={piece.start}>{linked(piece)}</Fragment>;
+      if (!found) return <Fragment key={piece.start}>{corrected(piece)}</Fragment>;
       const sentence = { ...found, articleId: article.id, lang };
       const select = (): void => bySentence.select(sentence);
+      const extend = bySentence.extend && (() => bySentence.extend?.(sentence));
       return (
         <NativeText
           key={piece.start}
@@ -102,9 +126,9 @@ export function TextLine({
           accessibilityRole="text"
           suppressHighlighting
           onLongPress={select}
-          onPress={bySentence.extend && (() => bySentence.extend?.(sentence))}
+          onPress={extend}
         >
-          {linked(piece, select)}
+          {corrected(piece, select, extend)}
         </NativeText>
       );
     });

@@ -1,3 +1,4 @@
+import { MODEL_MARK } from '../../../component/ModelWritten';
 import { textIn } from '../../../store/law/quotation';
 import type { Language, Passage } from '../../../store/law/types';
 import type { DocumentText } from '../../../store/library/documentText';
@@ -21,7 +22,8 @@ function offsetIn(line: HTMLElement, [node, offset]: Point): number {
   const side = before.comparePoint(node, offset);
   if (side < 0) return 0;
   if (side === 0) before.setEnd(node, offset);
-  return before.toString().length;
+  // The mark after a correction is drawn, but is no part of the text.
+  return before.toString().replaceAll(MODEL_MARK, '').length;
 }
 
 /** What lies between two points in each of a row's lines. */
