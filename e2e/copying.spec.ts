@@ -86,14 +86,14 @@ test('a drag down the English column takes no Chinese', async ({ page }) => {
   const lines = packLines(1063, 'en');
   const box = (index) => article(page, 1063).locator('[data-law-lang=en]').nth(index).boundingBox();
   await expect.poll(async () => (await box(2)).x).toBeGreaterThan(500);
-  const [from, to] = [await box(2), await box(3)];
+  const [from, to] = [await box(3), await box(4)];
   await page.mouse.move(from.x + 1, from.y + 10);
   await page.mouse.down();
   await page.mouse.move(to.x + to.width - 1, to.y + to.height - 8, { steps: 5 });
   await page.mouse.up();
   await page.keyboard.press('ControlOrMeta+c');
   expect(await clipboard(page)).toBe(
-    `${lines[2]}\n${lines[3]}\n${CODE_EN}, art. 1063 (translation for reference only)`,
+    `${lines[3]}\n${lines[4]}\n${CODE_EN}, art. 1063 (translation for reference only)`,
   );
 });
 

@@ -65,7 +65,8 @@ test('an address of 0.1.0 finds its words', async ({ page }) => {
 test('a favourite is marked in Notes, and leads back to its words', async ({ page }) => {
   await read(page, 724);
   await selectText(article(page, 724), 'see]', 'rescind');
-  await button(shown(page, 'selection-actions'), 'Favourite').click();
+  await button(page, 'Save to favourites').click();
+  await expect(page.getByText('Saved to favourites')).toBeVisible();
   await page.goto('/notes');
   await choose(page, 'Favourites');
   await correction(page).click();

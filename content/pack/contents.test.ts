@@ -96,15 +96,15 @@ describe('the Code', () => {
     expect(article('cc-2020:172').aliases.split('\n').length).toBeGreaterThan(1);
   });
 
-  test('has an English line for each Chinese one, except in 1105', () => {
+  test('has an English line for each Chinese one', () => {
     const lineCount = (text) => text.split('\n').length;
     const short = codeArticles.filter((row) => lineCount(row.text_en) !== lineCount(row.text_zh));
-    expect(short.map((row) => row.number)).toEqual([1105]);
+    expect(short.map((row) => row.number)).toEqual([]);
   });
 
   test('has English lines that are whole, and of a length that fits their Chinese', () => {
     const odd = codeArticles.flatMap((row) =>
-      row.text_en.split('\n').filter((line, index) => {
+      row.text_en.replace(/[[\]]/g, '').split('\n').filter((line, index) => {
         const { length } = row.text_zh.split('\n')[index];
         const fits = length < 15 || (line.length > 2 * length && line.length < 10 * length);
         const isWhole = /^([A-Z“]|\(\d+\) ).*([.:;]”?|[;,] (and|or))$/.test(line);
