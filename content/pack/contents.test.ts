@@ -104,12 +104,15 @@ describe('the Code', () => {
 
   test('has English lines that are whole, and of a length that fits their Chinese', () => {
     const odd = codeArticles.flatMap((row) =>
-      row.text_en.replace(/[[\]]/g, '').split('\n').filter((line, index) => {
-        const { length } = row.text_zh.split('\n')[index];
-        const fits = length < 15 || (line.length > 2 * length && line.length < 10 * length);
-        const isWhole = /^([A-Z“]|\(\d+\) ).*([.:;]”?|[;,] (and|or))$/.test(line);
-        return !fits || !isWhole || /[^ -~’“”]| [ .,;:]|[.,]\./.test(line);
-      }),
+      row.text_en
+        .replace(/[[\]]/g, '')
+        .split('\n')
+        .filter((line, index) => {
+          const { length } = row.text_zh.split('\n')[index];
+          const fits = length < 15 || (line.length > 2 * length && line.length < 10 * length);
+          const isWhole = /^([A-Z“]|\(\d+\) ).*([.:;]”?|[;,] (and|or))$/.test(line);
+          return !fits || !isWhole || /[^ -~’“”]| [ .,;:]|[.,]\./.test(line);
+        }),
     );
     expect(odd).toEqual([]);
   });

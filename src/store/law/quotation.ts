@@ -1,4 +1,4 @@
-import { correctionsIn, withWholeCorrections, type Corrected } from './corrections';
+import { correctionsIn, findBracketed, withWholeCorrections, type Corrected } from './corrections';
 import { NUMERAL_CHARACTERS, toChineseNumeral } from './numerals';
 import { formatProvision } from './provisionLabel';
 import { lineUnits, splitLines } from './structure';
@@ -91,7 +91,12 @@ export function referenceLine(
 const CORRECTED =
   'Words in square brackets are an unofficial, model-written correction, not part of the published translation.';
 
-/** What goes to the clipboard: the text alone, its reference line, and a line for any words of ours. */
+/** The words alone, their reference line, and a line for any of them that are ours. */
+export function citedWords(lang: Language, words: string, reference: string): string {
+  return [words, reference, ...(findBracketed(lang, words).length ? [CORRECTED] : [])].join('\n');
+}
+
+/** What goes to the clipboard. */
 export function quotation(
   source: QuotedDocument,
   article: QuotedArticle,
@@ -99,9 +104,7 @@ export function quotation(
   span?: Span,
 ): string {
   const text = textIn(lang, article);
-  const corrections = correctionsIn(lang, article);
-  const { start, end } = withWholeCorrections(span ?? { start: 0, end: text.length }, corrections);
-  const lines = [text.slice(start, end), referenceLine(source, article, lang, span)];
-  if (corrections.some((each) => each.start < end && each.end > start)) lines.push(CORRECTED);
-  return lines.join('\n');
+  const whole = { start: 0, end: text.length };
+  const { start, end } = withWholeCorrections(span ?? whole, correctionsIn(lang, article));
+  return citedWords(lang, text.slice(start, end), referenceLine(source, article, lang, span));
 }

@@ -1,6 +1,6 @@
 import type { Services } from '../api';
 import { documentIdOf } from '../law/ids';
-import { quotation, type QuotedDocument } from '../law/quotation';
+import { citedWords, quotation, type QuotedDocument } from '../law/quotation';
 import { readArticles } from '../library/articles';
 import { readFiltered } from './lists';
 import { locateRecord, type UserRecord, type Whereabouts } from './record';
@@ -54,7 +54,7 @@ export async function readDigest(
       const quoted =
         source && article && state === 'found'
           ? quotation(source, article, record.lang, span ?? undefined)
-          : `${record.quote}\n${record.reference}`;
+          : citedWords(record.lang, record.quote, record.reference);
       return { record, quoted, state };
     });
 }

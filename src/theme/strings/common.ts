@@ -24,7 +24,8 @@ export const en = {
     knowledge: 'Knowledge points',
   },
   editorial: {
-    headings: 'Headings and bracketed corrections are model-written: unofficial, not reviewed by a lawyer',
+    headings:
+      'Headings and bracketed corrections are model-written: unofficial, not reviewed by a lawyer',
     short: 'marks unofficial model text, not lawyer-reviewed',
     library:
       'Headings, English titles and knowledge points are written by a model: unofficial, and not reviewed by a lawyer.',
