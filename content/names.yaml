@@ -52,7 +52,7 @@ documents:
     subject: property
     short: Real Rights Interpretation (I)
     en: Interpretation (I) on the Real Rights Book of the Civil Code
-    also: [物权编解释, 物权解释一, 物编解释一, Property Interpretation]
+    also: [物权编解释, 物编解释一, Property Interpretation]
   security-2020:
     subject: security
     short: Security Interpretation
@@ -62,7 +62,7 @@ documents:
     subject: contract
     short: Contracts Interpretation
     en: Interpretation on the General Provisions of the Contracts Book of the Civil Code
-    also: [合通解释, 合同通则解释, 合同编解释, Contract Interpretation]
+    also: [合通解释, 合同通则解释, 合同编解释]
   family-1-2020:
     subject: family
     short: Marriage and Family Interpretation (I)
@@ -90,7 +90,7 @@ documents:
     also: [诉讼时效制度规定, 诉讼时效若干规定]
   iou-reply-2020:
     subject: general
-    short: Reply on Limitation for Undated IOUs
+    short: Reply on Limitation for IOUs with No Due Date
     en: Reply on When Limitation Runs for an IOU Given after Default with No Repayment Date
     also: [欠款条批复, 欠条时效批复]
   condominium-2020:
@@ -162,7 +162,7 @@ documents:
     subject: consumer
     short: Online Consumer Provisions (I)
     en: Provisions (I) on Online Consumer Disputes
-    also: [网络消费规定, 网络消费纠纷规定一, 网购规定]
+    also: [网络消费规定, 网络消费纠纷规定一]
   pay-when-paid-reply-2024:
     subject: contract
     short: Reply on Pay-When-Paid Clauses
@@ -177,7 +177,7 @@ documents:
     subject: personality
     short: Online Personal Rights Provisions
     en: Provisions on Infringement of Personal Rights and Interests through Information Networks
-    also: [信息网络侵权规定, 信息网络侵害人身权益规定, 网络人身权益规定]
+    also: [信息网络侵害人身权益规定, 网络人身权益规定]
   face-recognition-2021:
     subject: personality
     short: Facial Recognition Provisions
@@ -252,7 +252,7 @@ documents:
     subject: environment
     short: Forest Resources Interpretation
     en: Interpretation on Civil Disputes over Forest Resources
-    also: [森林资源民事纠纷解释, 森林解释]
+    also: [森林资源民事纠纷解释]
   mining-2026:
     subject: environment
     short: Mineral Resources Interpretation
@@ -267,7 +267,7 @@ documents:
     subject: tort
     short: Notarisation Provisions
     en: Provisions on Civil Cases Involving Notarisation
-    also: [公证规定, 公证活动规定]
+    also: [公证活动规定]
   insurance-2-2020:
     subject: business
     short: Insurance Law Interpretation (II)
@@ -351,7 +351,6 @@ documents:
     subject: family
     short: Adoption Registration Measures
     en: Measures for Registering the Adoption of Children by Chinese Citizens
-    also: [收养子女登记办法]
   procedure-law-2023:
     subject: procedure
     short: Civil Procedure Law
@@ -365,7 +364,7 @@ documents:
     subject: consumer
     short: Consumer Protection Regulations
     en: Regulations Implementing the Law on the Protection of Consumer Rights and Interests
-    also: [消法实施条例, 消保法实施条例, 消保条例]
+    also: [消法实施条例, 消保法实施条例]
   product-quality-law-2018:
     subject: consumer
     short: Product Quality Law

@@ -7,25 +7,25 @@
 5: { zh: "劳务分包合同的效力", en: "Validity of labour subcontracts", code: [791] }
 6: { zh: "施工合同无效的损失赔偿", en: "Proving and measuring loss under a void construction contract", code: [157, 793] }
 7: { zh: "出借资质的连带赔偿责任", en: "Joint and several liability for lending a qualification", code: [791, 801] }
-8: { zh: "开工日期的认定", en: "Determining the date on which work began", code: [795] }
-9: { zh: "实际竣工日期的认定", en: "Determining the actual completion date", code: [799, 795] }
-10: { zh: "工期顺延的认定", en: "Extensions of time for completion", code: [803, 795] }
-11: { zh: "质量鉴定期间顺延工期", en: "Extension of time during a quality appraisal", code: [795] }
+8: { zh: "开工日期的认定", en: "Determining the date on which work began", none: procedure }
+9: { zh: "实际竣工日期的认定", en: "Determining the actual completion date", code: [799] }
+10: { zh: "工期顺延的认定", en: "Extensions of time for completion", code: [803] }
+11: { zh: "质量鉴定期间顺延工期", en: "Extension of time during a quality appraisal", none: other-law }
 12: { zh: "承包人拒绝修复时减少工程价款", en: "Reducing the price where the contractor refuses to repair", code: [801, 582] }
 13: { zh: "发包人对质量缺陷的过错责任", en: "Contract-offering party’s fault for quality defects", code: [793, 592, 801] }
 14: { zh: "未经验收擅自使用工程的后果", en: "Using a project before inspection and acceptance", code: [799, 802] }
 15: { zh: "工程质量争议的共同被告", en: "Co-defendants in a dispute over quality", code: [791] }
 16: { zh: "发包人就工程质量提出反诉", en: "Counterclaims over quality in the contractor’s suit", code: [801] }
-17: { zh: "工程质量保证金的返还", en: "Return of quality retention money", code: [795] }
+17: { zh: "工程质量保证金的返还", en: "Return of quality retention money", none: other-law }
 18: { zh: "未及时履行保修义务的责任", en: "Liability for failing to make warranty repairs promptly", code: [802] }
-19: { zh: "工程价款的计价与设计变更", en: "Pricing the works, and changes of design", code: [799, 795, 577] }
-20: { zh: "工程量的确认", en: "Establishing the quantity of work done", code: [795] }
+19: { zh: "工程价款的计价与设计变更", en: "Pricing the works, and changes of design", code: [799, 577] }
+20: { zh: "工程量的确认", en: "Establishing the quantity of work done", none: procedure }
 21: { zh: "逾期不答复视为认可结算文件", en: "Agreed acceptance of a final account by silence", code: [140, 799] }
-22: { zh: "合同与招投标文件不一致时的结算", en: "Settlement where the contract differs from the bidding documents", code: [790] }
+22: { zh: "合同与招投标文件不一致时的结算", en: "Settling the price where contract and bidding documents differ", code: [790] }
 23: { zh: "非必须招标工程招标后另订合同", en: "A later contract after voluntary bidding", code: [790] }
 24: { zh: "数份合同均无效时的折价补偿", en: "Compensation where several contracts are all void", code: [793] }
-25: { zh: "垫资及其利息", en: "Contractor’s advance funding and interest on it", code: [807, 680] }
-26: { zh: "欠付工程价款的利率", en: "Rate of interest on unpaid construction price", code: [807, 584] }
+25: { zh: "垫资及其利息", en: "Contractor’s advance funding and interest on it", none: other-law }
+26: { zh: "欠付工程价款的利率", en: "Rate of interest on the unpaid construction price", code: [807] }
 27: { zh: "欠付工程价款利息的起算", en: "When interest on the construction price starts", code: [807, 799, 511] }
 28: { zh: "固定价结算不予造价鉴定", en: "No cost appraisal under a fixed-price contract", none: procedure }
 29: { zh: "诉前达成结算协议不予造价鉴定", en: "No cost appraisal after an agreed settlement", none: procedure }

@@ -1,11 +1,11 @@
 # A heading for each provision of family-2-2025, and the Code articles that it interprets or applies.
 # Model-written from the texts: unofficial, and not reviewed by a lawyer.
 1: { zh: "重婚不因前婚终止而转为有效", en: "A bigamous marriage stays void when the first ends", code: [1051] }
-2: { zh: "登记离婚不因意思表示虚假而无效", en: "A registered divorce is not void as a sham", code: [1080, 1076, 146] }
+2: { zh: "登记离婚不因意思表示虚假而无效", en: "A registered divorce is not void for being a sham", code: [1080, 1076, 146] }
 3: { zh: "债权人撤销离婚协议财产分割条款", en: "Creditor’s revocation of a divorce property settlement", code: [538, 539, 1076] }
 4: { zh: "同居期间所得财产的分割", en: "Dividing property between unmarried cohabitants", code: [308, 309] }
 5: { zh: "夫妻间给予房屋在离婚时的处理", en: "A home given by one spouse to the other", code: [1087, 1065, 658, 663] }
-6: { zh: "以共同财产直播打赏构成挥霍", en: "Tipping live-streamers as squandering community property", code: [1066, 1092] }
+6: { zh: "以共同财产直播打赏构成挥霍的情形", en: "When tipping live-streamers squanders community property", code: [1066, 1092] }
 7: { zh: "违反忠实义务赠与或处分共同财产", en: "Giving away community property in breach of marital loyalty", code: [153, 1043, 157, 1066, 1092] }
 8: { zh: "婚后父母出资购房的分割", en: "Dividing a home that parents funded during the marriage", code: [1087, 1062, 1063] }
 9: { zh: "一方转让以共同财产出资的股权", en: "One spouse’s transfer of equity bought with community property", code: [1062, 154] }

@@ -8,7 +8,7 @@
 6: { zh: "食品经营者“明知”的认定", en: "When a trader knowingly sells unsafe food", none: other-law }
 7: { zh: "两种惩罚性赔偿的选择", en: "Choosing between food safety and consumer fraud punitive damages", none: other-law }
 8: { zh: "高于法定标准的赔偿承诺", en: "Promises of compensation above the statutory level", code: [585] }
-9: { zh: "食品安全但未达到承诺的质量标准", en: "Safe food that falls short of the promised quality", code: [615, 617] }
+9: { zh: "食品符合安全标准但未达承诺质量", en: "Safe food that falls short of the promised quality", code: [615, 617] }
 10: { zh: "惩罚性赔偿不以人身损害为前提", en: "Punitive damages do not require personal injury", none: other-law }
 11: { zh: "预包装食品标签缺项的惩罚性赔偿", en: "Punitive damages for missing label information on prepackaged food", none: other-law }
 12: { zh: "进口食品不符合我国标准的责任", en: "Imported food that fails China’s standards", none: other-law }

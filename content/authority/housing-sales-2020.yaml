@@ -2,10 +2,10 @@
 # Model-written from the texts: unofficial, and not reviewed by a lawyer.
 1: { zh: "商品房买卖合同的定义", en: "Definition of a contract for the sale of commodity housing", none: scope }
 2: { zh: "未取得预售许可的预售合同", en: "Pre-sale contracts made without a pre-sale permit", code: [153] }
-3: { zh: "销售广告和宣传资料构成要约", en: "When sales advertisements become terms of the contract", code: [473] }
+3: { zh: "销售广告和宣传资料构成要约的情形", en: "When sales advertisements become terms of the contract", code: [473] }
 4: { zh: "认购定金的处理", en: "Earnest money paid to reserve a home", code: [587, 586, 495] }
 5: { zh: "认购协议认定为商品房买卖合同", en: "When a reservation agreement is the contract of sale", code: [495] }
-6: { zh: "预售合同登记备案与合同效力", en: "Filing of a pre-sale contract and its validity", code: [502, 215] }
+6: { zh: "预售合同登记备案与合同效力", en: "Filing of a pre-sale contract and its validity", code: [502] }
 7: { zh: "恶意串通另行出卖房屋", en: "Malicious collusion to sell the home to someone else", code: [154] }
 8: { zh: "房屋的交付使用与风险负担", en: "Handover of the home and passing of risk", code: [604, 605, 598] }
 9: { zh: "主体结构质量不合格的解除与赔偿", en: "Rescission and damages for a substandard main structure", code: [610, 563, 617] }

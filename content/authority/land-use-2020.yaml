@@ -7,7 +7,7 @@
 5: { zh: "经同意改变土地用途后调整出让金", en: "Adjusting the grant fee after an approved change of use", code: [350, 351] }
 6: { zh: "擅自改变土地用途的解除", en: "Rescission for an unauthorised change of land use", code: [350] }
 7: { zh: "土地使用权转让合同的定义", en: "Definition of a contract transferring land-use rights", code: [353, 354] }
-8: { zh: "未办变更登记不影响转让合同效力", en: "A transfer contract is valid without registration", code: [215, 355] }
+8: { zh: "未办变更登记不影响转让合同效力", en: "Failure to register does not void a transfer contract", code: [215, 355] }
 9: { zh: "一地数转的履行顺序", en: "Priority among several transfers of the same land", code: [353, 355] }
 10: { zh: "转让划拨土地后办理出让手续", en: "Transfer of allocated land followed by a grant", code: [353] }
 11: { zh: "转让划拨土地后直接划拨给受让方", en: "Transfer of allocated land followed by reallocation to the transferee", code: [353] }
@@ -20,8 +20,8 @@
 18: { zh: "违法建筑被责令拆除的损失分担", en: "Sharing the loss when unlawful buildings must be demolished", none: other-law }
 19: { zh: "未足额出资时的利润分配", en: "Sharing profit where a contribution is not paid in full", code: [972] }
 20: { zh: "房屋预售款不得充抵投资", en: "Pre-sale receipts do not count as investment", none: other-law }
-21: { zh: "名为合作开发实为土地使用权转让", en: "Joint development that is really a transfer of land-use rights", code: [353, 146] }
-22: { zh: "名为合作开发实为房屋买卖", en: "Joint development that is really a sale of housing", code: [595, 146] }
-23: { zh: "名为合作开发实为借款", en: "Joint development that is really a loan", code: [667, 146] }
-24: { zh: "名为合作开发实为房屋租赁", en: "Joint development that is really a lease", code: [703, 146] }
+21: { zh: "名为合作开发实为土地使用权转让", en: "Joint development that is really a transfer of land-use rights", code: [353] }
+22: { zh: "名为合作开发实为房屋买卖", en: "Joint development that is really a sale of housing", code: [595] }
+23: { zh: "名为合作开发实为借款", en: "Joint development that is really a loan", code: [667] }
+24: { zh: "名为合作开发实为房屋租赁", en: "Joint development that is really a lease", code: [703] }
 25: { zh: "施行日期与适用案件", en: "Commencement and the cases covered", none: commencement }

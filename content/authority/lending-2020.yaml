@@ -15,12 +15,12 @@
 13: { zh: "民间借贷合同无效的情形", en: "When a private lending contract is void", code: [153] }
 14: { zh: "债权凭证源于其他法律关系", en: "IOUs that arise from something other than a loan", none: procedure }
 15: { zh: "仅有债权凭证时的举证责任", en: "Burden of proof where the lender has only an IOU", code: [679, 667] }
-16: { zh: "仅有转账凭证时的举证责任", en: "Burden of proof where there is only a transfer record", code: [679, 667] }
+16: { zh: "仅有转账凭证时的举证责任", en: "Burden of proof where there is only a transfer record", code: [667, 679] }
 17: { zh: "原告拒不到庭的后果", en: "A plaintiff’s refusal to appear", none: procedure }
 18: { zh: "虚假借贷诉讼的审查", en: "Signs of a sham lending suit", none: procedure }
 19: { zh: "虚假借贷诉讼的处理与制裁", en: "Disposal of, and sanctions for, a sham lending suit", none: procedure }
 20: { zh: "在借据上签章但未表明保证人身份", en: "Signing an IOU without saying that one is a surety", code: [685] }
-21: { zh: "网络贷款平台的担保责任", en: "When an online lending platform is liable as security provider", code: [685, 961] }
+21: { zh: "网络贷款平台的担保责任", en: "When an online lending platform is liable as security provider", code: [685] }
 22: { zh: "法定代表人借款的责任主体", en: "Who answers for a loan taken by a legal representative", code: [61] }
 23: { zh: "以买卖合同担保民间借贷", en: "A contract of sale used to secure a loan", code: [146, 388, 401] }
 24: { zh: "利息没有约定或约定不明", en: "Interest that is not agreed, or not clearly agreed", code: [680] }

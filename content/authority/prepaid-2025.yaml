@@ -3,7 +3,7 @@
 1: { zh: "适用范围", en: "Disputes covered", none: scope }
 2: { zh: "持卡人等消费者起诉的受理", en: "Suits by cardholders and other prepaid consumers", none: procedure }
 3: { zh: "监护人为被监护人订约时的原告", en: "Who sues where a guardian contracted for a ward", code: [522] }
-4: { zh: "出借营业执照或名义的责任", en: "Liability for lending a business licence or name", code: [172] }
+4: { zh: "出借营业执照或名义的责任", en: "Liability for lending a business licence or name", none: other-law }
 5: { zh: "特许人与被特许人的责任", en: "Liability of franchisors and franchisees", code: [552, 522, 172] }
 6: { zh: "商场场地出租者的过错责任", en: "Fault liability of a shopping centre’s lessor", code: [1165] }
 7: { zh: "经营者未及时清算的责任", en: "Liability for failing to liquidate promptly", code: [70] }
@@ -22,7 +22,7 @@
 20: { zh: "按原价计算超出预付款部分不予支持", en: "No extra charge where full prices exceed the prepayment", code: [566, 157] }
 21: { zh: "退款时赠送商品或服务的处理", en: "Free goods or services when a prepayment is refunded", code: [566, 157] }
 22: { zh: "不限次数服务的退款计算", en: "Refunds under contracts for unlimited use", code: [566] }
-23: { zh: "经营者停业逃避退款的惩罚性赔偿", en: "Punitive damages for closing down and evading refunds", code: [179] }
+23: { zh: "经营者停业逃避退款的惩罚性赔偿", en: "Punitive damages for closing down and evading refunds", none: other-law }
 24: { zh: "预付卡的激活、换卡与挂失补办", en: "Reactivating, exchanging and replacing prepaid cards", code: [509] }
 25: { zh: "经营者拒不提交所控制证据的后果", en: "Business’s refusal to produce records that it controls", none: procedure }
 26: { zh: "预付卡的含义与多用途卡的排除", en: "Meaning of prepaid card; multi-purpose cards excluded", none: scope }

@@ -1,8 +1,8 @@
 # A heading for each provision of protection-order-2022, and the Code articles that it interprets or applies.
 # Model-written from the texts: unofficial, and not reviewed by a lawyer.
-1: { zh: "申请保护令不以起诉离婚为条件", en: "Applying for a protection order without suing for divorce", code: [1042, 997] }
+1: { zh: "申请保护令不以起诉离婚为条件", en: "Applying for a protection order without suing for divorce", code: [1042] }
 2: { zh: "代为申请人身安全保护令", en: "Applying for a protection order on another’s behalf", none: other-law }
-3: { zh: "冻饿、辱骂、跟踪等构成家庭暴力", en: "Deprivation, insults, threats and stalking as domestic violence", code: [1042] }
+3: { zh: "冻饿或经常性侮辱、跟踪等构成家庭暴力", en: "Deprivation, or frequent insults, threats or stalking, as domestic violence", code: [1042] }
 4: { zh: "“家庭成员以外共同生活的人”的范围", en: "People living together who are not family members", none: other-law }
 5: { zh: "法院调查收集证据", en: "Court’s own collection of evidence", none: procedure }
 6: { zh: "作出保护令的证明标准与证据", en: "Standard of proof and evidence for a protection order", none: procedure }

@@ -6,7 +6,7 @@
 4: { zh: "多次转让拼装、报废等机动车的责任", en: "Repeated transfers of illegally assembled, scrap or banned vehicles", code: [1214] }
 5: { zh: "驾驶培训中发生事故的责任", en: "Accidents during driving lessons", code: [1208] }
 6: { zh: "试乘中发生事故的责任", en: "Injury to a passenger on a test ride", code: [1208, 1173] }
-7: { zh: "道路管理者的责任与擅入高速公路", en: "Road manager’s liability, and unlawful entry onto expressways", code: [1256, 1243] }
+7: { zh: "道路管理者的责任与擅入高速公路", en: "Road manager’s liability, and unlawful entry onto expressways", code: [1243, 1256] }
 8: { zh: "道路设计、施工缺陷致事故的责任", en: "Accidents caused by defective road design or construction", code: [1208] }
 9: { zh: "机动车产品缺陷致事故的责任", en: "Accidents caused by a defective vehicle", code: [1202, 1203] }
 10: { zh: "多辆机动车致第三人损害的责任", en: "Several vehicles that harm a third person", code: [1170, 1171, 1172] }
@@ -20,7 +20,7 @@
 18: { zh: "多车事故中交强险的分担", en: "Sharing among compulsory insurers in multi-vehicle accidents", code: [1213] }
 19: { zh: "多个被侵权人的交强险分配", en: "Dividing compulsory insurance among several victims", code: [1213] }
 20: { zh: "车辆过户、改装等不免除交强险赔偿", en: "Compulsory cover after a vehicle is transferred or modified", code: [1213] }
-21: { zh: "交强险人身伤亡保险金请求权不得转让", en: "No assigning or charging compulsory insurance injury claims", code: [545] }
+21: { zh: "交强险人身伤亡保险金请求权不得转让", en: "Injury claims under compulsory insurance cannot be assigned or pledged", code: [545] }
 22: { zh: "保险公司列为共同被告", en: "Insurers as co-defendants", code: [1213] }
 23: { zh: "死者无近亲属或近亲属不明时的请求权", en: "Claims where the deceased has no known close relatives", code: [1181] }
 24: { zh: "交通事故认定书的证明力", en: "Evidential weight of the police accident report", none: procedure }

@@ -12,13 +12,13 @@
 10: { zh: "自愿交回承包地的认定", en: "Whether contracted land was returned voluntarily", none: other-law }
 11: { zh: "土地经营权流转中成员的优先权", en: "Members’ priority when the right to manage land is transferred", code: [339] }
 12: { zh: "发包方胁迫或阻碍土地经营权流转", en: "Coercing or obstructing a transfer of the right to manage land", code: [339, 150] }
-13: { zh: "未经发包方同意转让承包经营权", en: "Transferring contractual management without the contract-offering party’s consent", code: [334] }
-14: { zh: "未备案不影响流转合同效力", en: "A transfer contract is valid without filing", code: [339] }
+13: { zh: "未经发包方同意转让承包经营权", en: "Transferring contracted land without the contract-offering party’s consent", code: [334] }
+14: { zh: "未备案不影响流转合同效力", en: "Failure to file does not void a transfer contract", code: [339] }
 15: { zh: "零流转价款或倒贴约定的变更", en: "Adjusting transfers made for no fee or a reverse payment", code: [533] }
-16: { zh: "流转期限不明与地力投入的补偿", en: "Unclear lease terms, and compensation for improving the land", code: [730, 339] }
+16: { zh: "流转期限不明与地力投入的补偿", en: "Leases of unclear duration, and compensation for improving land", code: [730, 339] }
 17: { zh: "截留、扣缴承包或流转收益", en: "Withholding the proceeds of contracted or transferred land", code: [331, 339] }
 18: { zh: "其他方式承包中成员的优先承包权", en: "Members’ priority in contracts other than household contracts", none: other-law }
-19: { zh: "一地数包时土地经营权的归属", en: "Priority among several contracts for the same land", code: [341, 342] }
+19: { zh: "一地数包时土地经营权的归属", en: "Priority among several contracts for the same land", code: [342, 341] }
 20: { zh: "地上附着物和青苗补偿费的归属", en: "Who receives compensation for fixtures and young crops", code: [338, 243] }
 21: { zh: "安置补助费的给付", en: "Payment of resettlement subsidies", code: [338, 243] }
 22: { zh: "土地补偿费在集体内部的分配", en: "Distributing land compensation within the collective", code: [261, 243] }

@@ -48,7 +48,7 @@
 46: { zh: "不动产抵押未办理登记的责任", en: "Liability where a mortgage of immovables is not registered", code: [402, 215] }
 47: { zh: "登记簿与抵押合同不一致", en: "Where the register and the mortgage contract differ", code: [216, 402, 389] }
 48: { zh: "登记机构过错致不能办理抵押登记", en: "Registration authority’s fault that prevents registering a mortgage", code: [222] }
-49: { zh: "违法建筑物与抵押合同的效力", en: "Unlawful buildings and the validity of a mortgage contract", code: [399, 395] }
+49: { zh: "违法建筑物与抵押合同的效力", en: "Unlawful buildings and the validity of a mortgage contract", code: [399, 397] }
 50: { zh: "划拨建设用地及其上建筑物的抵押", en: "Mortgaging allocated land or the buildings on it", code: [395, 397] }
 51: { zh: "房地抵押与在建建筑物抵押的效力范围", en: "Reach of mortgages on land and unfinished buildings", code: [397, 417, 414] }
 52: { zh: "抵押预告登记的效力", en: "Effect of a priority notice of mortgage", code: [221, 402] }

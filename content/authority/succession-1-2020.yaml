@@ -25,7 +25,7 @@
 23: { zh: "共同生活而不尽扶养义务者的份额", en: "Share of a co-resident successor who gave no support", code: [1130] }
 24: { zh: "不能作遗嘱见证人的利害关系人", en: "Interested persons who may not witness a will", code: [1140] }
 25: { zh: "遗嘱未保留必要份额的处理", en: "A will that omits a dependent successor’s necessary share", code: [1141] }
-26: { zh: "遗嘱处分他人财产的部分无效", en: "A will is void as to other people’s property", code: [1133, 1122] }
+26: { zh: "遗嘱处分他人财产的部分无效", en: "A will is void as to other people’s property", code: [1133, 1143, 1122] }
 27: { zh: "遗书按自书遗嘱对待", en: "A last letter treated as a holographic will", code: [1134] }
 28: { zh: "遗嘱能力以立遗嘱时为准", en: "Capacity is judged when the will is made", code: [1143] }
 29: { zh: "不履行遗嘱所附义务的后果", en: "Failure to perform an obligation attached to a will", code: [1144] }
@@ -42,6 +42,6 @@
 40: { zh: "不履行遗赠扶养协议的后果", en: "Breach of an agreement on testamentary gift for support", code: [1158] }
 41: { zh: "无人继承遗产的酌情分给", en: "A non-successor’s share in an estate without successors", code: [1160, 1131] }
 42: { zh: "房屋、生产资料等遗产的分割", en: "Partitioning houses, means of production and occupational property", code: [1156] }
-43: { zh: "隐匿、侵吞或争抢遗产者少分", en: "Reduced share for concealing, misappropriating or seizing the estate", code: [1151] }
+43: { zh: "隐匿、侵吞或争抢遗产者可酌情少分", en: "Reduced share for concealing, misappropriating or seizing the estate", code: [1151] }
 44: { zh: "继承诉讼中追加共同原告", en: "Joining successors and donees in a succession suit", none: procedure }
 45: { zh: "施行日期", en: "Commencement", none: commencement }

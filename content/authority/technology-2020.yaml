@@ -45,5 +45,5 @@
 43: { zh: "技术合同纠纷的管辖", en: "Jurisdiction over technology contract disputes", none: procedure }
 44: { zh: "涉嫌侵害他人技术成果时通知利害关系人", en: "Notifying those whose technology a contract may infringe", code: [850] }
 45: { zh: "权属、侵权或专利无效争议与合同诉讼", en: "Title, infringement and patent validity issues in contract suits", none: procedure }
-46: { zh: "软件开发等合同的法律适用", en: "Law applicable to software development and similar contracts", code: [851, 876] }
+46: { zh: "软件开发等合同的法律适用", en: "Law applicable to software development and similar contracts", code: [851, 467, 876] }
 47: { zh: "施行日期", en: "Commencement", none: commencement }

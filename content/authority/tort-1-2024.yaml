@@ -19,7 +19,7 @@
 17: { zh: "工作人员犯罪时用人单位的民事责任", en: "Employer’s civil liability for an employee’s crime", code: [1191, 187] }
 18: { zh: "承揽人与定作人对第三人的责任", en: "Contractor’s and client’s liability to third persons", code: [1193, 1165] }
 19: { zh: "缺陷产品本身损害的赔偿", en: "Compensation for damage to the defective product itself", code: [1202, 1203] }
-20: { zh: "转让拼装、报废车不以知情为要件", en: "Ignorance is no defence for illegally assembled or scrap vehicles", code: [1214] }
+20: { zh: "转让拼装、报废车不以知情为要件", en: "Transferring illegally assembled or scrap vehicles: ignorance is no defence", code: [1214] }
 21: { zh: "未投保交强险时投保义务人的责任", en: "Liability of the person who failed to buy compulsory insurance", code: [1213, 1209] }
 22: { zh: "驾驶人离车后被本车碰撞碾压", en: "A driver struck by their own vehicle after leaving it", code: [1213] }
 23: { zh: "禁养危险动物致害不得减免责任", en: "No defence for harm by prohibited dangerous animals", code: [1247] }
