@@ -61,13 +61,16 @@ export function merge(ours: Entry | undefined, theirs: Entry, now: () => Version
     copy,
   });
 
-  // One side knew the other's words when it replaced or deleted them.
+  const [later, earlier] = isLater(ours, theirs) ? [ours, theirs] : [theirs, ours];
+  if (!later.record || !earlier.record) {
+    const [deleted, other] = later.record ? [earlier, later] : [later, earlier];
+    // An edit beats a delete that had not seen it.
+    return settle(other.record && !hasSeen(deleted, other) ? other : deleted);
+  }
+  // One side knew the other's words when it replaced them.
   if (hasSeen(ours, theirs) !== hasSeen(theirs, ours))
     return settle(hasSeen(ours, theirs) ? ours : theirs);
 
-  const [later, earlier] = isLater(ours, theirs) ? [ours, theirs] : [theirs, ours];
-  // An edit beats a delete that had not seen it.
-  if (!later.record || !earlier.record) return settle(earlier.record ? earlier : later);
   const { body, tags } = earlier.record;
   if (body.trim() && body !== later.record.body) return settle(later, conflictCopy(earlier));
 
