@@ -1,8 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/navigation/App';
-import type { Host } from '../src/store/db/sql';
 import { watchForUpdates } from '../src/store/pack/update/watchForUpdates';
-import { startApp } from '../src/store/startApp';
 import { watchSync } from '../src/store/sync/watchSync';
 import { selectStartup } from '../src/store/startupSlice';
 import type { AppStore } from '../src/store/store';
@@ -16,12 +14,14 @@ const restart = (): void => location.reload();
 function untilThereIsNews(store: AppStore): Promise<void> {
   return new Promise((resolve) => {
     setTimeout(resolve, SPLASH_MS);
-    const stop = store.subscribe(() => {
+    const look = (): void => {
       const startup = selectStartup(store.getState());
       if (startup.phase === 'waking' || (startup.phase === 'opening' && !startup.percent)) return;
       stop();
       resolve();
-    });
+    };
+    const stop = store.subscribe(look);
+    look();
   });
 }
 
@@ -33,8 +33,7 @@ function restartIfOutdated(): void {
   });
 }
 
-export async function runApp(host: Host): Promise<void> {
-  const store = startApp(host);
+export async function runApp(store: AppStore): Promise<void> {
   watchForUpdates(store);
   watchSync(store);
   restartIfOutdated();

@@ -1,10 +1,11 @@
 import settings from 'build-settings';
 import { webHost } from '../src/store/db/web/host.web';
+import { startApp } from '../src/store/startApp';
 
-// The database's worker starts first, and gets ready while the app's script is loaded.
-const host = webHost(settings);
+// The store starts first, and opens the databases while the screens' script is loaded.
+const store = startApp(webHost(settings));
 
 import('./app').then(
-  ({ runApp }) => runApp(host),
+  ({ runApp }) => runApp(store),
   () => document.documentElement.toggleAttribute('data-broken', true),
 );
