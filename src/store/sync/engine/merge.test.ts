@@ -1,7 +1,6 @@
 import { merge } from './merge';
 
 let time = 100;
-const now = () => ({ device: 'c', time: ++time });
 const entry = (device, at, seen, body) => ({
   key: 'note',
   device,
@@ -9,7 +8,9 @@ const entry = (device, at, seen, body) => ({
   seen: { ...seen, [device]: at },
   record: body ? { id: 'note', body, tags: [] } : null,
 });
-const combine = (ours, theirs) => merge(ours, theirs, now).entry;
+/** Each merge is made on a device of its own. */
+const combine = (ours, theirs) =>
+  merge(ours, theirs, () => ({ device: `merger ${++time}`, time })).entry;
 
 test('a text that beat one unseen delete does not outlive another that had seen it', () => {
   const edit = entry('a', 2, {}, '改');
