@@ -6,7 +6,7 @@ guiding-1:
   code: [965, 961]
 guiding-24:
   title: "Rong Baoying v Wang Yang and Yongcheng Property Insurance Co Ltd, Jiangyin Sub-branch (motor vehicle accident dispute)"
-  holding: "The victim of a traffic accident may be without fault even though their physical condition affects the harm suffered. Where the victim is not at fault, that effect is not a statutory ground for mitigating the tortfeasor’s liability."
+  holding: "The physical condition of a traffic accident victim may affect the harm suffered. Where the victim is not at fault, that effect is not a statutory ground for mitigating the tortfeasor’s liability."
   code: [1173, 1208]
 guiding-25:
   title: "Huatai Property Insurance Co Ltd, Beijing Branch v Li Zhigui and Tian’an Property Insurance Co Ltd, Zhangjiakou Sub-branch (insurer’s subrogation dispute)"
@@ -22,16 +22,16 @@ guiding-33:
   code: [154, 157]
 guiding-35:
   title: "Guangdong Longzheng Investment Development Co Ltd and Guangdong Jingmao Auction Co Ltd (enforcement review of a court-commissioned auction)"
-  holding: "A court may treat an auction house and a buyer affiliated with it as having colluded maliciously, and rule the auction void, where its conduct harms the lawful interests of those with rights relating to the lot. That conduct is shown where no unaffiliated bidder took part or other bidders did not fully compete, and the lot was sold at an appraised price obviously below its actual price."
+  holding: "A court may treat an auction house and a buyer affiliated with it as having colluded maliciously, and rule the auction void, where the conduct of the auction harms the lawful interests of those with rights relating to the lot. That conduct is shown where no unaffiliated bidder took part or other bidders did not fully compete, and the lot was sold at an appraised price obviously below its actual price."
   code: [154]
 guiding-50:
   title: "Li and Guo X-yang v Guo X-he and Tong (succession dispute)"
-  holding: "Where spouses agree to artificial insemination with another man’s sperm and the husband changes his mind after conception, the child whom the wife insists on bearing is deemed the child of both, born in wedlock, whether or not born during the marriage. A spouse’s will that reserves no share for the foetus is void to that extent, and a share must be reserved for the foetus when the estate is partitioned."
+  holding: "Where spouses agree during their marriage to artificial insemination with another man’s sperm and the husband changes his mind after conception, the child whom the wife insists on bearing is deemed the child of both, born in wedlock, whether or not born during the marriage. A spouse’s will that reserves no share for the foetus is void to that extent, and a share must be reserved for the foetus when the estate is partitioned."
   code: [1155, 1141, 136]
 guiding-51:
   title: "Abdul Waheed v China Eastern Airlines Co Ltd (air passenger transport contract dispute)"
   holding: "A passenger may sue the actual carrier, the contracting carrier or both, and the court decides on the facts whether to join the other carrier at the defendant’s request. Where force majeure delays a flight, the airline must promptly tell connecting passengers whether it will endorse their tickets to another flight and, if not, how to arrange onward travel, or else compensate their loss; “no refund, no endorsement” on a discounted ticket restricts only changes for the passenger’s own reasons and does not take away the right to arrive on time."
-  code: [820]
+  none: other-law
 guiding-52:
   title: "Hainan Fenghai Grain and Oil Industry Co Ltd v PICC Property and Casualty Co Ltd, Hainan Branch (marine cargo insurance contract dispute)"
   holding: "“All risks” marine cargo insurance covers, beyond the free-from-particular-average and with-average cover, total or partial loss of the goods in transit from external causes. Where the insured acted neither intentionally nor negligently, a cause not listed in the exclusions may be found to be an external cause, and the insurer bears all loss that it causes in transit."
@@ -223,7 +223,7 @@ guiding-206:
 guiding-207:
   title: "Nanjing People’s Procuratorate, Jiangsu v Wang Yulin (civil public interest action for ecological damage)"
   holding: "Environmental damage from illegal mining must be determined as a whole, covering not only the hillside and its minerals but also the woods and grass, water and soil, living resources and their habitats. To make restoration targeted and effective, a court ordering payment of its cost may direct how the money is used, by reference to the plans for basic restoration and for restoring biodiversity."
-  code: [1165, 1235, 1234]
+  code: [1165, 1235]
 guiding-210:
   title: "Jiujiang People’s Government v Jiangxi Zhengpeng Environmental Protection Technology Co Ltd, Hangzhou Lianxin Building Materials Co Ltd, Li De and others (action for ecological and environmental damages)"
   holding: "An authorised organ that reaches a compensation agreement with some of those liable in pre-action consultation may seek its judicial confirmation, and may sue the others. Although a tortfeasor is suspected of a crime for the same conduct, the civil court must proceed to judgment on restoration and compensation without awaiting the criminal outcome if the evidence of the tort is sufficient."

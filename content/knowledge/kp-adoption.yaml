@@ -6,7 +6,7 @@ rule:
     en: "An adoption must be registered with the civil affairs department at or above county level, and is established on registration."
     cites: [cc-2020:1105(1)]
 elements:
-  - zh: "孤儿、查找不到生父母的未成年人、生父母有特殊困难无力抚养的子女，可以被收养。"
+  - zh: "未成年人丧失父母、查找不到生父母，或者生父母有特殊困难无力抚养的，可以被收养。"
     en: "A minor may be adopted if orphaned, if the natural parents cannot be traced, or if unusual difficulties leave them unable to raise the child."
     cites: [cc-2020:1093]
   - zh: "收养人须年满三十周岁，无子女或者只有一名子女，有抚养教育保护能力，且无不应收养的疾病和不利于被收养人的违法犯罪记录。"
@@ -26,6 +26,6 @@ effect:
     en: "An adopter cannot dissolve the adoption during minority except by agreement with the person who placed the child, and with the child’s consent from age eight."
     cites: [cc-2020:1114(1)]
 exceptions:
-  - zh: "收养三代以内旁系同辈血亲的子女，或者经生父母同意收养继子女的，部分条件可以放宽。"
-    en: "Some conditions are relaxed for adopting the child of a same-generation collateral blood relative within three generations, or a stepchild with the natural parents’ consent."
-    cites: [cc-2020:1099(1), cc-2020:1103]
+  - zh: "收养三代以内旁系同辈血亲的子女，或者经生父母同意收养继子女的，部分条件可以放宽；收养孤儿、残疾未成年人或者儿童福利机构抚养的查找不到生父母的未成年人，可以不受子女人数的限制。"
+    en: "Some conditions are relaxed for adopting the child of a same-generation collateral blood relative within three generations, or a stepchild with the natural parents’ consent; the limits on the number of children need not apply to adopting an orphan, a minor with a disability or a minor in a welfare institution whose natural parents cannot be traced."
+    cites: [cc-2020:1099(1), cc-2020:1103, cc-2020:1100(2)]

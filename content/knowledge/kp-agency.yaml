@@ -16,8 +16,8 @@ effect:
   - zh: "无权代理未经追认的，对被代理人不发生效力。"
     en: "An unauthorised act does not bind the principal unless ratified."
     cites: [cc-2020:171(1)]
-  - zh: "相对人可以催告被代理人在三十日内追认，未作表示视为拒绝；追认前善意相对人可以撤销。"
-    en: "The counterparty may demand ratification within 30 days, silence being refusal, and if in good faith may revoke before ratification."
+  - zh: "相对人可以催告被代理人自收到通知之日起三十日内追认，未作表示视为拒绝；追认前善意相对人可以撤销。"
+    en: "The counterparty may demand ratification within 30 days of the principal’s receipt of the notice, silence being refusal, and if in good faith may revoke before ratification."
     cites: [cc-2020:171(2)]
   - zh: "被代理人开始履行或者接受履行的，视为追认合同。"
     en: "A principal that begins to perform or accepts performance is deemed to ratify the contract."
@@ -26,6 +26,6 @@ effect:
     en: "Without ratification, a bona fide counterparty may claim performance or damages from the actor, damages being capped at what ratification would have brought."
     cites: [cc-2020:171(3)]
 exceptions:
-  - zh: "未经同意或者追认，不得自己代理或者双方代理。"
-    en: "An agent may not deal with itself, or act for both sides, without consent or ratification."
+  - zh: "未经被代理人同意或者追认，不得自己代理；未经被代理的双方同意或者追认，不得双方代理。"
+    en: "An agent may not deal with itself without the principal’s consent or ratification, or act for both sides without that of both."
     cites: [cc-2020:168]

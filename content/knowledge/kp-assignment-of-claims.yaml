@@ -16,8 +16,8 @@ effect:
   - zh: "受让人取得非专属于债权人的从权利，不因未办理转移登记或者未转移占有而受影响。"
     en: "The assignee acquires accessory rights not personal to the creditor, even without re-registration or transfer of possession."
     cites: [cc-2020:547]
-  - zh: "债务人对让与人的抗辩可以向受让人主张。"
-    en: "The debtor may raise against the assignee its defences against the assignor."
+  - zh: "债务人接到转让通知后，其对让与人的抗辩可以向受让人主张。"
+    en: "Once notified, the debtor may raise against the assignee its defences against the assignor."
     cites: [cc-2020:548]
   - zh: "债务人接到通知时对让与人享有不晚于转让债权到期的债权，或者两债权基于同一合同的，可以向受让人主张抵销。"
     en: "The debtor may set off a claim against the assignor held at the time of notice and due no later than the assigned claim, or one arising from the same contract."

@@ -22,8 +22,8 @@ effect:
   - zh: "新债务人承担非专属于原债务人的从债务。"
     en: "The new debtor takes on accessory obligations not personal to the original debtor."
     cites: [cc-2020:554]
-  - zh: "加入人履行后可以依约追偿；没有约定的，可以依不当得利等规定请求，但知道或者应当知道加入会损害债务人利益的除外。"
-    en: "One who joins and performs has recourse as agreed or else under rules such as unjust enrichment, unless it knew or should have known that joining would harm the debtor."
+  - zh: "加入人履行后可以依约追偿；没有约定的，可以依不当得利等规定在已履行的范围内请求，但知道或者应当知道加入会损害债务人利益的除外。"
+    en: "One who joins and performs has recourse as agreed or else, up to what it performed, under rules such as unjust enrichment, in the latter case unless it knew or should have known that joining would harm the debtor."
     cites: [contract-2023:51(1)]
 exceptions:
   - zh: "难以确定第三人的承诺是保证还是债务加入的，认定为保证。"

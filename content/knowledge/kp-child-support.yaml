@@ -13,12 +13,12 @@ elements:
     en: "An adult child qualifies if still in senior secondary or lower education, or unable to maintain a normal life for reasons beyond their will, such as incapacity for work."
     cites: [family-1-2020:41]
 effect:
-  - zh: "有固定收入的，一般按月总收入的百分之二十至三十给付；负担两个以上子女的，一般不超过百分之五十。"
-    en: "A parent with a fixed income generally pays 20% to 30% of total monthly income, and generally no more than 50% for two or more children."
-    cites: [family-1-2020:49(2)]
-  - zh: "抚养费一般给付至子女十八周岁。"
-    en: "Support is generally payable until the child is 18."
-    cites: [family-1-2020:53(1)]
+  - zh: "有固定收入的，一般可以按月总收入的百分之二十至三十给付；负担两个以上子女的，一般不超过百分之五十；有特殊情况的，可以适当提高或者降低。"
+    en: "A parent with a fixed income generally pays 20% to 30% of total monthly income, and generally no more than 50% for two or more children; special circumstances may raise or lower these proportions."
+    cites: [family-1-2020:49(2), family-1-2020:49(4)]
+  - zh: "抚养费一般给付至子女十八周岁；子女十六周岁以上，以劳动收入为主要生活来源并能维持当地一般生活水平的，可以停止给付。"
+    en: "Support is generally payable until the child is 18, but may stop from 16 if the child lives mainly on their own earnings at the ordinary local standard."
+    cites: [family-1-2020:53]
   - zh: "原定数额不足以维持当地生活水平，或者因患病、上学需要增加的，子女可以要求有负担能力的父或母增加。"
     en: "The child may seek more from a parent able to pay if the sum falls short of local living standards or of needs from illness or schooling."
     cites: [cc-2020:1085(2), family-1-2020:58]

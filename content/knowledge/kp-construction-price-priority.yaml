@@ -2,8 +2,8 @@
 # Model-written from the texts: unofficial, and not reviewed by a lawyer.
 title: { zh: "建设工程价款优先受偿权", en: "Contractor’s priority for the project price" }
 rule:
-  - zh: "发包人经催告逾期仍不付款的，承包人可以协议折价或者请求法院拍卖工程，并就所得优先受偿。"
-    en: "If the price is unpaid after demand, the contractor may agree to an appraisal of the project or have it auctioned by a court, and be paid first from the proceeds."
+  - zh: "发包人经催告逾期仍不付款的，除工程依其性质不宜折价、拍卖外，承包人可以协议折价或者请求法院拍卖工程，并就所得优先受偿。"
+    en: "If the price is still unpaid a reasonable time after demand, the contractor may agree to an appraisal of the project or have it auctioned by a court, and be paid first from the proceeds, unless the project is by nature unsuited to appraisal or auction."
     cites: [cc-2020:807]
 elements:
   - zh: "权利人是与发包人订立施工合同的承包人。"

@@ -6,8 +6,8 @@ rule:
     en: "Under an entrustment contract an agent handles the principal’s affairs."
     cites: [cc-2020:919]
 elements:
-  - zh: "受托人应当按指示亲自处理事务；经同意可以转委托。"
-    en: "The agent must act personally and as instructed, and may sub-entrust with consent."
+  - zh: "受托人应当按指示亲自处理事务；变更指示或者转委托须经同意，紧急情况下难以联系委托人而妥善处理，或者为维护其利益需要转委托的除外。"
+    en: "The agent must act personally and as instructed, and needs consent to depart from instructions or sub-entrust, except in an emergency where the principal is hard to reach and the matter is properly handled, or sub-entrusting is needed to protect the principal."
     cites: [cc-2020:922, cc-2020:923]
 effect:
   - zh: "委托人应当预付费用并偿还垫付的必要费用及利息；受托人应当转交取得的财产。"

@@ -16,8 +16,8 @@ effect:
   - zh: "违法故意污染环境、破坏生态造成严重后果的，可以请求惩罚性赔偿。"
     en: "Punitive damages lie for unlawful, intentional pollution or damage with serious consequences."
     cites: [cc-2020:1232]
-  - zh: "违反国家规定损害生态环境的，法定机关或者组织可以请求修复，并索赔服务功能损失、永久性损害及调查、清污等费用。"
-    en: "For damage to the environment contrary to State regulations, authorised organs or organisations may require restoration and claim for lost service functions, permanent damage and costs such as investigation and clean-up."
+  - zh: "违反国家规定损害生态环境的，法定机关或者组织可以请求修复能够修复的生态环境，并索赔服务功能损失、永久性损害及调查、清污等费用。"
+    en: "For damage to the environment contrary to State regulations, authorised organs or organisations may require restoration where it is possible, and claim for lost service functions, permanent damage and costs such as investigation and clean-up."
     cites: [cc-2020:1234, cc-2020:1235]
   - zh: "因第三人过错造成的，可以向侵权人或者第三人索赔；侵权人赔偿后可以追偿。"
     en: "Where a third person’s fault is the cause, the victim may claim against either, and the tortfeasor has recourse after paying."

@@ -14,7 +14,7 @@ elements:
     cites: [cc-2020:707]
 effect:
   - zh: "除另有约定或者因承租人过错外，由出租人维修；出租人不修的，承租人可以自行维修，费用由出租人负担。"
-    en: "The lessor must repair unless otherwise agreed or the lessee is at fault; if it does not, the lessee may repair at its expense."
+    en: "The lessor must repair unless otherwise agreed or the lessee is at fault; if it does not, the lessee may repair at the lessor’s expense."
     cites: [cc-2020:712, cc-2020:713]
   - zh: "承租人无正当理由欠租，经请求在合理期限内仍不支付的，出租人可以解除合同。"
     en: "The lessor may rescind if rent withheld without just cause is not paid within a reasonable time after demand."

@@ -16,8 +16,8 @@ effect:
   - zh: "未尽到与当时医疗水平相应的诊疗义务造成损害的，应当赔偿。"
     en: "The institution is liable for harm from care below the medical standard of the time."
     cites: [cc-2020:1221]
-  - zh: "手术、特殊检查或治疗未说明风险和替代方案并取得明确同意，造成损害的，应当赔偿。"
-    en: "It is liable for harm caused by not explaining the risks of and alternatives to surgery or special examination or treatment and obtaining express consent."
+  - zh: "手术、特殊检查或治疗未说明风险和替代方案并取得明确同意，造成损害的，应当赔偿；不能或者不宜向患者说明的，应当向其近亲属说明并取得明确同意。"
+    en: "It is liable for harm caused by not explaining the risks of and alternatives to surgery or special examination or treatment and obtaining express consent, from the patient or, where telling the patient is impossible or inappropriate, close relatives."
     cites: [cc-2020:1219]
   - zh: "因药品、医疗器械缺陷或者不合格血液受损害的，患者可以向上市许可持有人、生产者、血液提供机构或者医疗机构索赔。"
     en: "For defective drugs or devices or substandard blood, the patient may claim against the marketing licence holder, manufacturer, blood supplier or institution."

@@ -9,8 +9,8 @@ elements:
   - zh: "要约须内容具体确定，并表明一经承诺即受约束。"
     en: "An offer must be specific and definite, and show that the offeror will be bound on acceptance."
     cites: [cc-2020:472]
-  - zh: "招标公告、商业广告、价目表等是要约邀请；广告符合要约条件的构成要约。"
-    en: "Bidding announcements, advertisements and price lists are invitations to offer, but an advertisement meeting the conditions is an offer."
+  - zh: "招标公告、商业广告、寄送的价目表等是要约邀请；广告符合要约条件的构成要约。"
+    en: "Bidding announcements, commercial advertisements and mailed price lists are invitations to offer, but an advertisement meeting the conditions is an offer."
     cites: [cc-2020:473]
   - zh: "承诺应当在要约确定的期限内到达；未定期限的，对话要约应当即时承诺，其他的在合理期限内到达。"
     en: "Acceptance must arrive within the time fixed or, if none, at once in real-time communication and otherwise within a reasonable time."

@@ -17,7 +17,7 @@ elements:
     cites: [personal-information-law-2021:28, personal-information-law-2021:29]
 effect:
   - zh: "个人可以查阅、复制、请求更正其信息；对违法或者违约的处理，可以请求删除。"
-    en: "A person may consult, copy and correct their information, and have it deleted if processed contrary to law or agreement."
+    en: "A person may consult and copy their information, request correction of errors, and have it deleted if processed contrary to law or agreement."
     cites: [cc-2020:1037]
   - zh: "处理者应当确保信息安全；发生或者可能发生泄露的，应当及时补救并按规定告知、报告。"
     en: "A processor must keep information secure and, on an actual or possible leak, promptly remedy it, notify and report as required."

@@ -9,8 +9,8 @@ elements:
   - zh: "买受人应当在约定的检验期限内通知数量或者质量不符，否则视为符合约定。"
     en: "The buyer must notify a discrepancy in quantity or quality within the agreed inspection period, or the goods are deemed to conform."
     cites: [cc-2020:621(1)]
-  - zh: "未约定检验期限的，应当在合理期限内且自收货起二年内通知；有质量保证期的，以其代替二年。"
-    en: "If none is agreed, notice must be given within a reasonable time and within two years of receipt, or within the warranty period if there is one."
+  - zh: "未约定检验期限的，应当在发现或者应当发现不符后的合理期限内且自收货起二年内通知；有质量保证期的，以其代替二年。"
+    en: "If none is agreed, notice must be given within a reasonable time of when the discrepancy was or should have been found, and within two years of receipt; a warranty period, if there is one, replaces the two years."
     cites: [cc-2020:621(2)]
   - zh: "约定期限过短而难以全面检验的，仅视为对外观瑕疵的异议期限。"
     en: "An agreed period too short for full inspection applies only to apparent defects."

@@ -9,9 +9,9 @@ rule:
     en: "A legal person or unincorporated organisation may lawfully determine, use, change, transfer or license its name."
     cites: [cc-2020:1013]
 elements:
-  - zh: "自然人应当随父姓或者母姓，但可以选取其他直系长辈血亲、法定扶养人以外的扶养人的姓氏，或者因不违背公序良俗的正当理由另选。"
-    en: "A person takes a parent’s surname, but may take that of another lineal ancestor or of a supporter not legally bound to support them, or another for a legitimate reason consistent with public order and good morals."
-    cites: [cc-2020:1015(1)]
+  - zh: "自然人应当随父姓或者母姓，但可以选取其他直系长辈血亲、法定扶养人以外的扶养人的姓氏，或者因不违背公序良俗的正当理由另选；少数民族自然人可以遵从本民族的传统和习惯。"
+    en: "A person takes a parent’s surname, but may take that of another lineal ancestor or of a supporter not legally bound to support them, or another for a legitimate reason consistent with public order and good morals; a member of an ethnic minority may follow its traditions and customs."
+    cites: [cc-2020:1015]
   - zh: "有一定知名度、被他人使用足以造成混淆的笔名、艺名、网名、字号、简称等，参照保护。"
     en: "A pen name, stage name, screen name, trade name or abbreviation is likewise protected if it has some renown and another’s use would confuse the public."
     cites: [cc-2020:1017]

@@ -23,8 +23,8 @@ exceptions:
   - zh: "依性质、约定或者法律不得抵销的债务，不得抵销。"
     en: "There is no set-off where the obligation’s nature, an agreement or the law forbids it."
     cites: [cc-2020:568(1)]
-  - zh: "侵害人身权益，或者故意、重大过失侵害财产权益的侵权人，不得就赔偿债务主张抵销。"
-    en: "A tortfeasor cannot set off its liability for infringing personal rights, or for infringing property intentionally or with gross negligence."
+  - zh: "侵害自然人人身权益，或者故意、重大过失侵害财产权益的侵权人，不得就赔偿债务主张抵销。"
+    en: "A tortfeasor cannot set off its liability for infringing a natural person’s personal rights, or for infringing property intentionally or with gross negligence."
     cites: [contract-2023:57]
   - zh: "以已过诉讼时效的债权主张抵销的，对方可以提出时效抗辩。"
     en: "Limitation may be pleaded against a time-barred claim asserted by way of set-off."

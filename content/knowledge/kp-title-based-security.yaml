@@ -16,8 +16,8 @@ elements:
     en: "A transferee by way of security has priority only once the transfer has been publicised."
     cites: [security-2020:68(1)]
 effect:
-  - zh: "买受人经催告仍不付款、未完成特定条件或者不当处分，造成出卖人损害的，除另有约定外出卖人可以取回。"
-    en: "Unless otherwise agreed, a seller harmed by non-payment after demand, an unmet condition or improper disposal may take the thing back."
+  - zh: "买受人经催告在合理期限内仍不付款、未完成特定条件或者不当处分，造成出卖人损害的，除另有约定外出卖人可以取回。"
+    en: "Unless otherwise agreed, a seller harmed by non-payment within a reasonable time after demand, an unmet condition or improper disposal may take the thing back."
     cites: [cc-2020:642(1)]
   - zh: "买受人未在回赎期内回赎的，出卖人可以合理价格转卖，扣除欠款和必要费用后多退少补。"
     en: "If it is not redeemed in time, the seller may resell at a reasonable price, returning any surplus over the debt and necessary costs and recovering any shortfall."

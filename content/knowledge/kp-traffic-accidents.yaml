@@ -13,14 +13,14 @@ elements:
     en: "Against a pedestrian or non-motor rider, the vehicle’s side bears that excess, reduced for the other’s fault, and at most 10% if itself without fault."
     cites: [road-safety-law-2021:76(1)(2)]
 effect:
-  - zh: "租赁、借用的机动车由使用人赔偿，所有人、管理人有过错的承担相应责任。"
-    en: "The user of a hired or borrowed vehicle is liable, and its owner or manager bears corresponding liability if at fault."
+  - zh: "租赁、借用的机动车一方有责任的，由使用人赔偿，所有人、管理人有过错的承担相应责任。"
+    en: "Where the side of a hired or borrowed vehicle is liable, its user pays, and its owner or manager bears corresponding liability if at fault."
     cites: [cc-2020:1209]
-  - zh: "已转让交付但未登记的，由受让人赔偿；挂靠经营的，挂靠人与被挂靠人承担连带责任。"
-    en: "The transferee is liable for a vehicle delivered but not re-registered; for one operated under affiliation, both parties to it are jointly and severally liable."
+  - zh: "属于机动车一方责任，车辆已转让交付但未登记的，由受让人赔偿；挂靠经营的，挂靠人与被挂靠人承担连带责任。"
+    en: "Where the vehicle’s side is liable, the transferee pays for a vehicle delivered but not re-registered; for one operated under affiliation, both parties to it are jointly and severally liable."
     cites: [cc-2020:1210, cc-2020:1211]
   - zh: "无证或者醉酒驾驶致第三人人身损害的，交强险仍在限额内赔偿，保险公司可以向侵权人追偿。"
-    en: "Compulsory insurance still covers a third person’s injury by an unlicensed or drunk driver, with recourse against the tortfeasor."
+    en: "Compulsory insurance still covers a third person’s personal injury by an unlicensed or drunk driver, up to its limit, with recourse against the tortfeasor."
     cites: [road-traffic-2020:15]
 exceptions:
   - zh: "非营运机动车造成无偿搭乘人损害的，应当减轻责任，使用人有故意或者重大过失的除外。"

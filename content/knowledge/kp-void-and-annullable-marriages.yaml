@@ -19,8 +19,8 @@ effect:
   - zh: "婚姻自始没有法律约束力，但所生子女适用父母子女的规定；无过错方可以请求损害赔偿。"
     en: "The marriage has no force from the outset, though its children fall under the rules on parents and children, and the party without fault may claim damages."
     cites: [cc-2020:1054]
-  - zh: "同居期间所得财产，除证明为一方所有的外按共同共有处理；协议不成的，按照顾无过错方的原则判决。"
-    en: "Property acquired in cohabitation is jointly owned unless proved to be one party’s; failing agreement, the court divides it favouring the party without fault."
+  - zh: "同居期间所得财产，除证明为一方所有的外按共同共有处理；协议不成的，按照顾无过错方的原则判决；因重婚无效的，不得侵害合法婚姻当事人的财产权益。"
+    en: "Property acquired in cohabitation is jointly owned unless proved to be one party’s; failing agreement, the court divides it favouring the party without fault, and in a case of bigamy without harming the lawful spouse’s property rights."
     cites: [family-1-2020:22, cc-2020:1054(1)]
 exceptions:
   - zh: "起诉时无效情形已经消失的，不予确认无效；但重婚不因前婚离婚或者配偶死亡而转为有效。"
