@@ -1,7 +1,7 @@
 # Headings and the Code articles applied, for each provision of 最高人民法院关于适用《中华人民共和国企业破产法》若干问题的规定（二）.
 # Model-written from the texts: unofficial, and not reviewed by a lawyer.
 1: { zh: "债务人财产的范围", en: "What the debtor’s property includes", none: other-law }
-2: { zh: "不属于债务人财产的财产", en: "What is not the debtor’s property", none: other-law }
+2: { zh: "不属于债务人财产的财产", en: "What is not the debtor’s property", code: [641] }
 3: { zh: "已设定担保物权的财产", en: "Property subject to a security interest", none: other-law }
 4: { zh: "债务人共有财产的认定与分割", en: "The debtor’s co-owned property and its partition", code: [303] }
 5: { zh: "执行未中止的纠正与执行回转", en: "Reversing enforcement that should have been stayed", none: procedure }
@@ -37,7 +37,7 @@
 35: { zh: "出卖人破产且继续履行保留买卖", en: "Retained ownership: seller bankrupt, contract continued", code: [642, 641] }
 36: { zh: "出卖人破产且解除保留买卖", en: "Retained ownership: seller bankrupt, contract rescinded", code: [641] }
 37: { zh: "买受人破产且继续履行保留买卖", en: "Retained ownership: buyer bankrupt, contract continued", code: [641, 642] }
-38: { zh: "买受人破产且解除保留买卖", en: "Retained ownership: buyer bankrupt, contract rescinded", code: [641, 642] }
+38: { zh: "买受人破产且解除保留买卖", en: "Retained ownership: buyer bankrupt, contract rescinded", code: [641] }
 39: { zh: "在途标的物的取回", en: "Reclaiming goods in transit", code: [829] }
 40: { zh: "重整期间取回权的限制", en: "Limits on reclaiming property during reorganisation", none: other-law }
 41: { zh: "破产抵销权的行使", en: "Who may claim an offset in bankruptcy", code: [568] }

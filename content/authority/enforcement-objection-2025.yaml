@@ -10,12 +10,12 @@
 8: { zh: "执行依据被再审时的处理", en: "Where the judgment being enforced is retried", none: procedure }
 9: { zh: "被执行人破产时的处理", en: "Where the judgment debtor enters bankruptcy", none: procedure }
 10: { zh: "排除执行的判决错误时的处理", en: "Where enforcement was wrongly excluded", none: procedure }
-11: { zh: "商品房消费者排除执行", en: "Consumer homebuyers’ right to exclude enforcement", code: [807, 394, 209] }
+11: { zh: "商品房消费者排除执行", en: "Consumer homebuyers’ right to exclude enforcement", code: [807, 394] }
 12: { zh: "解除合同的购房人对购房款排除执行", en: "Homebuyers’ refunds protected from enforcement after rescission", code: [566] }
 13: { zh: "买受人以价款代为清偿而排除执行", en: "Buyer excluding enforcement by paying off the secured debt", code: [524, 406, 807] }
-14: { zh: "一般不动产买受人排除执行", en: "Ordinary buyers of immovable property against unsecured creditors", code: [209] }
-15: { zh: "以不动产抵债的受让人排除执行", en: "Creditors who took immovable property in payment", code: [209] }
-16: { zh: "非因自身原因未过户的认定", en: "When non-registration is not the buyer’s fault", code: [209] }
+14: { zh: "一般不动产买受人排除执行", en: "Ordinary buyers of immovable property against unsecured creditors", none: procedure }
+15: { zh: "以不动产抵债的受让人排除执行", en: "Creditors who took immovable property in payment", none: procedure }
+16: { zh: "非因自身原因未过户的认定", en: "When non-registration is not the buyer’s fault", none: procedure }
 17: { zh: "以不动产折抵工程款排除执行", en: "Contractors who took property in payment for works", code: [807] }
 18: { zh: "被征收人对产权调换房屋排除执行", en: "Replacement property promised as compensation for expropriation", code: [243] }
 19: { zh: "预告登记权利人停止处分或排除执行", en: "Buyers who have registered a priority notice", code: [221] }

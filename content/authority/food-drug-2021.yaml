@@ -17,5 +17,5 @@
 15: { zh: "食品药品的惩罚性赔偿", en: "Punitive damages for unsafe food and fake or substandard drugs", none: other-law }
 16: { zh: "不公平格式条款无效", en: "Unfair standard clauses and notices are void", code: [497] }
 17: { zh: "化妆品、保健食品等的参照适用", en: "Application to cosmetics, health foods and public interest actions", none: scope }
-18: { zh: "药品生产者、销售者的含义", en: "Who counts as a drug manufacturer or seller", code: [1223] }
+18: { zh: "药品生产者、销售者的含义", en: "Who counts as a drug manufacturer or seller", none: scope }
 19: { zh: "对未决与再审案件的适用", en: "Application to pending cases and retrials", none: commencement }

@@ -7,12 +7,12 @@
 5: { zh: "违反民主议定程序的承包合同", en: "Forest land contracts made without the required collective decision", code: [261, 153] }
 6: { zh: "转让林地承包经营权的限制", en: "Limits on transferring contractual management of forest land", code: [334] }
 7: { zh: "同一林地多次流转的权利归属", en: "Priority among several transferees of the same forest land", code: [341, 339] }
-8: { zh: "擅自再流转林地经营权", en: "Onward transfer of management rights without consent", code: [339] }
-9: { zh: "集体成员优先权受侵害的后果", en: "Infringement of collective members’ priority", code: [339] }
-10: { zh: "承包方变动不影响流转合同", en: "Transfer contract continues when the contract holder changes", code: [339, 340] }
+8: { zh: "擅自再流转林地经营权", en: "Onward transfer of management rights without consent", none: other-law }
+9: { zh: "集体成员优先权受侵害的后果", en: "Infringement of collective members’ priority", none: other-law }
+10: { zh: "承包方变动不影响流转合同", en: "Transfer contract continues when the contract holder changes", code: [340, 339] }
 11: { zh: "超过剩余期限的流转约定的效力", en: "Validity of a transfer that outlasts the remaining term", code: [339] }
 12: { zh: "超期流转对发包方、承包方的约束", en: "Whether an overlong transfer binds the original grantor", code: [339] }
-13: { zh: "合同终止时地上林木的处理", en: "Standing trees when the contract ends", code: [322, 153] }
+13: { zh: "合同终止时地上林木的处理", en: "Standing trees when the contract ends", code: [153] }
 14: { zh: "公益林经营合同的效力", en: "Validity of contracts for business in public welfare forests", code: [153] }
 15: { zh: "森林资源资产抵押权的实现", en: "Enforcing a mortgage over forest assets", code: [410, 395] }
 16: { zh: "以林业碳汇等提供担保", en: "Security over forest carbon sinks and ecological compensation", code: [386, 388] }

@@ -2,7 +2,7 @@
 # Model-written from the texts: unofficial, and not reviewed by a lawyer.
 1: { zh: "独立保函的定义", en: "What an independent guarantee is", none: other-law }
 2: { zh: "独立保函纠纷的范围", en: "Disputes covered", none: scope }
-3: { zh: "独立保函的认定及与保证的区别", en: "Telling an independent guarantee from a suretyship", code: [681, 682, 686] }
+3: { zh: "独立保函的认定及与保证的区别", en: "Telling an independent guarantee from a suretyship", code: [682, 686, 681] }
 4: { zh: "独立保函的开立、生效与撤销", en: "Issue, effectiveness and irrevocability", none: other-law }
 5: { zh: "交易示范规则的适用", en: "When model rules form part of the guarantee", none: other-law }
 6: { zh: "相符交单时的付款责任", en: "Duty to pay against complying documents", none: other-law }

@@ -1,7 +1,7 @@
 # Headings and the Code articles applied, for each provision of 最高人民法院关于审理劳动争议案件适用法律问题的解释（二）.
 # Model-written from the texts: unofficial, and not reviewed by a lawyer.
 1: { zh: "转包、分包中的用工主体责任", en: "Contractor’s liability to an unqualified subcontractor’s workers", none: other-law }
-2: { zh: "被挂靠单位的用工主体责任", en: "Liability to workers of an entity that lends its name", none: other-law }
+2: { zh: "被挂靠单位的用工主体责任", en: "When lending a business name brings an employer’s liability", none: other-law }
 3: { zh: "关联单位混同用工", en: "Work for several affiliated employers", none: other-law }
 4: { zh: "外国人劳动关系的确认", en: "When a foreign national has an employment relationship", none: other-law }
 5: { zh: "外国企业常驻代表机构的诉讼地位", en: "Foreign enterprises’ representative offices as parties", none: procedure }

@@ -12,11 +12,11 @@
 10: { zh: "矿业权抵押权的实现", en: "Enforcing a mortgage over a mining right", code: [410] }
 11: { zh: "矿业权消灭后就补偿金等优先受偿", en: "Mortgagee’s priority in compensation for an extinguished right", code: [390] }
 12: { zh: "矿区重叠或界限不清争议的处理", en: "Disputes over overlapping or unclear mining areas", none: procedure }
-13: { zh: "越界勘查开采的侵权责任", en: "Liability for prospecting or mining across a boundary", code: [329, 1165, 1167] }
+13: { zh: "越界勘查开采的侵权责任", en: "Liability for prospecting or mining across a boundary", code: [1165, 1167, 329] }
 14: { zh: "越界勘查开采的赔偿范围", en: "Losses recoverable for mining across a boundary", code: [1184, 238] }
 15: { zh: "压覆矿产资源的认定", en: "When a construction project overlies mineral resources", none: other-law }
 16: { zh: "不履行压覆补偿协议的责任", en: "Breach of an agreement to compensate for overlaid minerals", code: [577] }
-17: { zh: "未签协议压覆矿产的赔偿与补偿", en: "Building over minerals without a compensation agreement", code: [329, 1165] }
+17: { zh: "未签协议压覆矿产的赔偿与补偿", en: "Building over minerals without a compensation agreement", code: [1165, 329] }
 18: { zh: "被压覆储量的认定", en: "Determining the reserves overlaid", none: procedure }
 19: { zh: "矿业权到期后的压覆索赔", en: "Claims for overlaid minerals after the right has expired", none: other-law }
 20: { zh: "矿业权提前收回或退出的补偿", en: "Compensation for early withdrawal of a mining right", code: [327, 329] }

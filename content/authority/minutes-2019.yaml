@@ -1,13 +1,10 @@
 # English headings and the Code articles applied, for each provision of 全国法院民商事审判工作会议纪要.
 # Model-written from the texts: unofficial, and not reviewed by a lawyer.
-# Code article 1260 repealed both statutes.
 1: { en: "General Provisions and General Principles of Civil Law: relationship and application", none: superseded }
-# Code article 1260 repealed both statutes.
 2: { en: "General Provisions of Civil Law and Contract Law: relationship and application", none: superseded }
 3: { en: "General Provisions of Civil Law and Company Law: relationship and application", code: [11, 65, 85] }
 4: { en: "Temporal effect of the General Provisions of Civil Law", none: commencement }
 5: { en: "Valuation adjustment agreements with the target company", none: other-law }
-# Company Law (2023) article 54 accelerates contributions whenever the company cannot pay its due debts.
 6: { en: "Whether shareholders’ capital contributions should be accelerated", none: superseded }
 7: { en: "Whether voting rights may be restricted", none: other-law }
 8: { en: "Changes in the equity of a limited liability company", code: [65] }
@@ -19,14 +16,11 @@
 14: { en: "Finding a neglect of the duty to liquidate", code: [70] }
 15: { en: "Defence of lack of causation", code: [70] }
 16: { en: "Limitation period", code: [70, 188] }
-# Under security-2020 article 7 the contract does not bind the company, where this point calls it void; the test of good faith is the same.
 17: { en: "Breach of Company Law article 16 is representation beyond authority", code: [504, 61] }
-# security-2020 article 7 now asks for a reasonable examination of the resolution, where this point asks for a formal one.
 18: { en: "Finding good faith", code: [504, 61] }
-# security-2020 article 8 drops the exception for mutual security and confines that for controlled companies to wholly owned subsidiaries.
 19: { en: "Exceptions where no resolution of a company organ is needed", none: superseded }
 20: { en: "Civil liability for security given beyond authority", code: [504, 388, 682] }
-21: { en: "Remedies", code: [504, 62] }
+21: { en: "Remedies", code: [62, 504] }
 22: { en: "Security given by a listed company for another", code: [504] }
 23: { en: "Rules on security apply to joining an obligation", code: [552, 504] }
 24: { en: "When a shareholder became one does not affect the action", none: other-law }
@@ -35,13 +29,10 @@
 27: { en: "Mediation in a shareholder derivative action", none: other-law }
 28: { en: "Conditions for registering the actual contributor as shareholder", none: other-law }
 29: { en: "No action lies to convene a shareholders’ meeting", none: other-law }
-# contract-2023 article 16 now gives the test, without this point’s division into validity and administrative provisions.
 30: { en: "Identifying mandatory provisions", code: [153] }
 31: { en: "Validity of contracts that violate administrative rules", code: [153] }
 32: { en: "Consequences of a contract being unformed, void or revoked", code: [157, 500, 793] }
-# contract-2023 article 24 values the property at its market value when the contract is found ineffective, where this point starts from the agreed price.
 33: { en: "Return of property and compensation at appraised value", none: superseded }
-# contract-2023 article 25 now sets interest on the price, and offsets it against the charge for use on a party’s request.
 34: { en: "Return of the price", code: [157] }
 35: { en: "Damages", code: [157] }
 36: { en: "Court’s clarification where a contract is void", code: [157] }
@@ -49,37 +40,29 @@
 38: { en: "Duty to seek approval and related breach clauses take effect independently", code: [502] }
 39: { en: "Court’s clarification of the duty to seek approval", code: [502] }
 40: { en: "After a judgment ordering a party to seek approval", code: [502] }
-41: { en: "Legal effect of affixing a seal", code: [490, 61, 162, 504] }
+41: { en: "Legal effect of affixing a seal", code: [61, 162, 490, 504] }
 42: { en: "Exercise of the right of revocation", code: [147, 148, 150, 151, 152] }
-# contract-2023 article 55 extinguishes the debts when the notice arrives, where this point relates the offset back to when it first became available.
 43: { en: "Offset", none: superseded }
 44: { en: "Agreements to pay in kind made after the debt falls due", code: [557] }
-# contract-2023 article 28 now also lets the creditor have the property sold or appraised towards the debt.
 45: { en: "Agreements to pay in kind made before the debt falls due", code: [401, 428] }
 46: { en: "Conditions for rescission by notice", code: [565] }
 47: { en: "Agreed conditions for rescission", code: [562] }
-# Code article 580, paragraph 2, now states its own conditions for ending the contract.
 48: { en: "Action for rescission by the breaching party", code: [580] }
 49: { en: "Legal consequences of rescission", code: [566, 567] }
 50: { en: "Test and burden of proof for excessive liquidated damages", code: [585, 584] }
 51: { en: "Identifying disguised interest", code: [680] }
-# lending-2020 article 13, item 1, no longer requires high interest or the borrower’s knowledge.
 52: { en: "Relending at high interest", code: [153, 680] }
 53: { en: "Professional lenders", code: [153] }
 54: { en: "Independent security", code: [682, 388] }
 55: { en: "Scope of a security provider’s liability", code: [691, 389, 682] }
-# security-2020 article 13 also allows contribution where the providers agreed to be jointly and severally liable or signed the same instrument.
 56: { en: "Contribution among providers of mixed security", code: [392] }
 57: { en: "Security interests where a new loan repays an old one", code: [393] }
-# security-2020 article 47 makes the register decisive, where this point lets the contract prevail in most provinces.
 58: { en: "Scope of the secured claim", none: superseded }
 59: { en: "Consequences of expiry of limitation for the principal claim", code: [419] }
-# security-2020 article 46 now limits the mortgagor’s liability where the property is lost for reasons not attributable to the mortgagor.
 60: { en: "Effect of an unregistered contract to mortgage immovable property", code: [402, 215] }
 61: { en: "Separate mortgages of buildings and land", code: [397, 414, 417] }
 62: { en: "A mortgage passes with the principal claim", code: [407, 547] }
 63: { en: "Creation of a pledge of revolving stock, and the supervisor’s liability", code: [429] }
-# Code article 416 now puts a duly registered mortgage for the purchase price first.
 64: { en: "Effect of a floating charge", code: [396, 414] }
 65: { en: "Competing mortgage and pledge over movable property", code: [415] }
 66: { en: "Recognising a security relationship", code: [388] }
@@ -92,7 +75,7 @@
 73: { en: "Rules on the applicable law", none: other-law }
 74: { en: "Who is liable", code: [167, 500] }
 75: { en: "Allocation of the burden of proof", none: procedure }
-76: { en: "Duty to inform and explain", code: [500, 496] }
+76: { en: "Duty to inform and explain", code: [500] }
 77: { en: "Amount of compensation", code: [500] }
 78: { en: "Grounds of exemption", code: [500] }
 79: { en: "Transfer of cases under concurrent jurisdiction", none: procedure }
@@ -105,7 +88,6 @@
 86: { en: "Validity of off-exchange margin financing contracts", code: [153] }
 87: { en: "Liability where the contract is void", code: [157] }
 88: { en: "Identifying business trust disputes", none: other-law }
-# security-2020 article 68, paragraph 3, now looks to the real relationship where the asset to be repurchased never existed.
 89: { en: "Transfer and repurchase of assets or rights to their proceeds", code: [388] }
 90: { en: "Liability of subordinated beneficiaries", none: other-law }
 91: { en: "Nature of credit enhancement documents", code: [681, 685] }
@@ -142,11 +124,9 @@
 122: { en: "A non-party has no choice of procedure once one has begun", none: procedure }
 123: { en: "Objection actions resting on another judgment: enforcement of non-monetary claims", none: procedure }
 124: { en: "Objection actions resting on another judgment: enforcement of monetary claims", none: procedure }
-# enforcement-objection-2025 article 11 drops the tests of having no other home and having paid half, and requires the whole price to be paid.
 125: { en: "Where the non-party is a consumer homebuyer", none: superseded }
-# enforcement-objection-2025 articles 11 and 13 now say which buyers prevail over a mortgagee.
 126: { en: "Consumer homebuyers’ rights in relation to mortgages", code: [394] }
-127: { en: "Where the non-party is an ordinary buyer, not a consumer homebuyer", code: [209] }
+127: { en: "Where the non-party is an ordinary buyer, not a consumer homebuyer", none: procedure }
 128: { en: "Separate trials", none: procedure }
 129: { en: "Procedure where mass-victim economic crimes overlap civil and commercial cases", none: procedure }
 130: { en: "Conditions for staying a civil case that overlaps a criminal case", none: procedure }

@@ -35,7 +35,7 @@
 33: { zh: "合同转让后管辖协议的效力", en: "Jurisdiction agreements after the contract is assigned", code: [555] }
 34: { zh: "同居、离婚等财产争议的协议管辖", en: "Agreed jurisdiction over cohabitation and post-divorce property disputes", none: procedure }
 35: { zh: "被告未应诉时的移送管辖", en: "Transfer where the defendant has not responded", none: procedure }
-36: { zh: "共同管辖时先立案法院管辖", en: "The court that first files the case keeps it", none: procedure }
+36: { zh: "共同管辖时先立案法院管辖", en: "The court that first registers the case keeps it", none: procedure }
 37: { zh: "受理后住所地变更不影响管辖", en: "Change of domicile after the case is accepted", none: procedure }
 38: { zh: "行政区域变更不影响管辖", en: "Change of administrative boundaries after acceptance", none: procedure }
 39: { zh: "反诉、变更请求及重审时的管辖", en: "Jurisdiction after counterclaims, amendment or remand", none: procedure }
@@ -53,7 +53,7 @@
 51: { zh: "诉讼中法定代表人变更", en: "Change of legal representative during the action", none: procedure }
 52: { zh: "可作为当事人的其他组织", en: "Other organisations that may be parties", code: [102, 74] }
 53: { zh: "无执照分支机构的当事人", en: "Who is the party for an unlicensed branch", code: [74] }
-54: { zh: "挂靠关系中的当事人", en: "Parties where one trades under another’s name", code: [1211] }
+54: { zh: "挂靠关系中的当事人", en: "Parties where one trades under another’s name", none: procedure }
 55: { zh: "诉讼中当事人死亡", en: "Death of a party during the action", none: procedure }
 56: { zh: "工作人员职务侵权的当事人", en: "Party where an employee causes harm at work", code: [1191] }
 57: { zh: "提供劳务致人损害的被告", en: "Defendant where a person providing services causes harm", code: [1192] }
@@ -65,14 +65,13 @@
 63: { zh: "企业合并、分立后的当事人", en: "Parties after a merger or division", code: [67] }
 64: { zh: "企业解散、注销后的当事人", en: "Parties after dissolution or deregistration", code: [72, 70] }
 65: { zh: "借用介绍信、印章或账户的当事人", en: "Parties where seals, blank contracts or accounts are lent", none: procedure }
-# Under security-2020 article 26 an action against a general surety alone is dismissed.
 66: { zh: "保证合同纠纷的被告", en: "Defendants in suretyship disputes", code: [687, 688] }
 67: { zh: "欠缺行为能力人侵权的被告", en: "Defendants where a person lacking full capacity causes harm", code: [1188] }
 68: { zh: "居委会、村委会、村民小组的诉讼地位", en: "Residents’ committees, villagers’ committees and groups as parties", code: [101] }
 69: { zh: "侵害死者人格利益的当事人", en: "Who sues for injury to a deceased person’s interests", code: [994] }
 70: { zh: "继承诉讼的共同原告", en: "Joint plaintiffs in succession actions", code: [1132] }
 71: { zh: "代理关系中连带责任的被告", en: "Defendants in joint and several claims involving an agent", code: [167, 164] }
-72: { zh: "共有财产受侵害的共同诉讼人", en: "Co-owners as joint litigants", code: [307] }
+72: { zh: "共有财产受侵害的共同诉讼人", en: "Co-owners as joint litigants", none: procedure }
 73: { zh: "追加必要共同诉讼人", en: "Joining necessary parties", none: procedure }
 74: { zh: "应追加的原告不愿参加诉讼", en: "A necessary plaintiff who declines to take part", none: procedure }
 75: { zh: "人数众多的标准", en: "How many parties count as numerous", none: procedure }
@@ -126,7 +125,7 @@
 123: { zh: "询问有专门知识的人", en: "Questioning expert assistants", none: procedure }
 124: { zh: "勘验物证或现场", en: "Inspection of objects and sites", none: procedure }
 125: { zh: "诉讼期间的起算", en: "When procedural periods start", none: procedure }
-126: { zh: "立案期限的起算", en: "When the period for filing a case starts", none: procedure }
+126: { zh: "立案期限的起算", en: "When the court’s time for registering a case starts", none: procedure }
 127: { zh: "不变期间", en: "Periods that cannot be suspended or extended", none: procedure }
 128: { zh: "再审案件的审限", en: "Time limit for hearing a retrial", none: procedure }
 129: { zh: "再审申请的审查期限", en: "Time limit for reviewing a retrial application", none: procedure }
@@ -154,7 +153,7 @@
 151: { zh: "签名盖章即生效的调解协议", en: "Mediated agreements effective on signature", none: procedure }
 152: { zh: "申请保全的担保", en: "Security for preservation", none: procedure }
 153: { zh: "不宜长期保存物品的保全", en: "Preserving perishable and seasonal goods", none: procedure }
-154: { zh: "被保全财产的保管", en: "Custody of preserved property", none: procedure }
+154: { zh: "被保全财产的保管", en: "Custody of preserved property", code: [457] }
 155: { zh: "被保全财产的使用", en: "Use of preserved property", none: procedure }
 156: { zh: "财产保全的方法和措施", en: "Methods of property preservation", none: procedure }
 157: { zh: "对担保财产的保全", en: "Preservation of collateral leaves priority intact", code: [386] }
@@ -343,10 +342,10 @@
 340: { zh: "一审诉讼行为在二审中的拘束力", en: "First-instance steps bind the party on appeal", none: procedure }
 341: { zh: "下落不明人财产的清理与代管", en: "Managing the property of a person who has disappeared", code: [42] }
 342: { zh: "变更失踪人财产代管人的程序", en: "Procedure for replacing a missing person’s custodian", code: [44] }
-343: { zh: "宣告失踪后申请宣告死亡", en: "Declaration of death after a declaration of missing", code: [46] }
-344: { zh: "宣告失踪、死亡的共同申请人", en: "Joint applicants for a declaration of missing or death", code: [40, 46] }
+343: { zh: "宣告失踪后申请宣告死亡", en: "Declaration of death after a person is declared missing", code: [46] }
+344: { zh: "宣告失踪、死亡的共同申请人", en: "Joint applicants to have a person declared missing or dead", code: [40, 46] }
 345: { zh: "寻找下落不明人公告的内容", en: "Contents of the notice seeking the missing person", code: [40, 46] }
-346: { zh: "撤回宣告失踪、死亡的申请", en: "Withdrawing an application for declaration of missing or death", code: [40, 46] }
+346: { zh: "撤回宣告失踪、死亡的申请", en: "Withdrawing an application to declare a person missing or dead", code: [40, 46] }
 347: { zh: "诉讼中申请认定当事人行为能力", en: "Determining a party’s capacity during an action", code: [24] }
 348: { zh: "认定财产无主案件中有人主张权利", en: "Claims to property alleged to be ownerless", none: procedure }
 349: { zh: "不服指定监护与申请法院指定", en: "Challenging or seeking the appointment of a guardian", code: [31] }
@@ -429,7 +428,7 @@
 426: { zh: "支付令申请书的补正", en: "Correcting an application for a payment order", none: procedure }
 427: { zh: "支付令申请的受理条件", en: "Conditions for accepting an application for a payment order", none: procedure }
 428: { zh: "驳回支付令申请的情形", en: "Grounds for refusing a payment order", none: procedure }
-429: { zh: "支付令的留置送达", en: "Service of a payment order that is refused", none: procedure }
+429: { zh: "支付令的留置送达", en: "Serving a payment order on a debtor who refuses it", none: procedure }
 430: { zh: "终结督促程序的情形", en: "When the payment order procedure ends", none: procedure }
 431: { zh: "未按期对支付令提出书面异议", en: "Failure to object in writing and in time", none: procedure }
 432: { zh: "对部分支付请求的异议", en: "Objection to only some of the claims", none: procedure }
