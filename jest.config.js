@@ -1,5 +1,5 @@
 const shared = {
-  modulePathIgnorePatterns: ['<rootDir>/(dist|.cache|test-results)/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|.cache|test-results|narration/node_modules)/'],
   moduleNameMapper: {
     '^@react-native-async-storage/async-storage$': '@react-native-async-storage/async-storage/jest',
   },
@@ -25,7 +25,7 @@ module.exports = {
       ...shared,
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,content,scripts,web}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,content,narration,scripts,web}/**/*.test.ts'],
       transformIgnorePatterns,
     },
     {

@@ -103,6 +103,7 @@ export class FakePhone {
       exists: async (path) => fs.existsSync(path),
       stat: async (path) => fs.statSync(path),
       readdir: async (path) => fs.readdirSync(path),
+      readDir: async (path) => fs.readdirSync(path).map((name) => fs.statSync(join(path, name))),
       hash: async (path, kind) => createHash(kind).update(fs.readFileSync(path)).digest('hex'),
       read: async (path, length, position, encoding) =>
         fs.readFileSync(path).toString(encoding, position, position + length),

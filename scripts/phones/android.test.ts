@@ -20,7 +20,7 @@ const permissionsIn = (manifestXml) =>
   [parser.parse(manifestXml).manifest['uses-permission'] ?? []].flat();
 const nameOf = (permission) => permission['android:name'].replace('android.permission.', '');
 const declared = permissionsIn(read('main/AndroidManifest.xml'));
-const ASKED = ['INTERNET'];
+const ASKED = ['INTERNET', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK'];
 
 describe('the Android project', () => {
   it("has the app's id, version, module and entry file", () => {
@@ -53,6 +53,20 @@ describe('the Android project', () => {
       .flatMap((path) => permissionsIn(readFileSync(path, 'utf8')).map(nameOf));
     expect(wanted).not.toEqual([]);
     expect(declared.map(nameOf)).toEqual(expect.arrayContaining(wanted));
+  });
+
+  it('declares the service that keeps speech going, and passes on unplugged headphones', () => {
+    const { application } = parser.parse(read('main/AndroidManifest.xml')).manifest;
+    expect([application.service].flat()).toContainEqual(
+      expect.objectContaining({
+        'android:name': 'com.swmansion.audioapi.system.CentralizedForegroundService',
+        'android:foregroundServiceType': 'mediaPlayback',
+      }),
+    );
+    const [, event] = /emitDeviceEvent\("(\w+)"/.exec(
+      read('main/java/org/civilcodereference/app/MainApplication.kt'),
+    );
+    expect(readFileSync(join(ROOT, 'src/store/player/device/output.ts'), 'utf8')).toContain(event);
   });
 
   it('never signs a release with the debug key', () => {

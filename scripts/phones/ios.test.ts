@@ -68,8 +68,12 @@ describe('the iOS project', () => {
   });
 
   it('asks for no permission and opens no URL', () => {
-    const unwanted = /UsageDescription|CFBundleURLTypes|UIBackgroundModes/;
+    const unwanted = /UsageDescription|CFBundleURLTypes/;
     expect(Object.keys(info).filter((key) => unwanted.test(key))).toEqual([]);
+  });
+
+  it('runs in the background for audio alone', () => {
+    expect(info.UIBackgroundModes).toEqual(['audio']);
   });
 
   it('launches on paper, light and dark', () => {

@@ -24,6 +24,7 @@ interface Toast {
 
 /** Clears the tab bar and the Reader's toolbar. */
 const ABOVE_BARS = 72;
+const PLAYER_BAR = 52;
 
 /** Time to read the message, and to reach its button. */
 const durationOf = ({ message, action }: Toast): number =>
@@ -38,10 +39,16 @@ export function useToast(): ShowToast {
   return useContext(ToastContext);
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+interface Props {
+  /** The player's bar stands under the others. */
+  isRaised: boolean;
+  children: ReactNode;
+}
+
+export function ToastProvider({ isRaised, children }: Props): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + ABOVE_BARS;
+  const bottom = useSafeAreaInsets().bottom + ABOVE_BARS + (isRaised ? PLAYER_BAR : 0);
 
   // Undo follows a deletion, which has taken away the button that had the focus.
   const view = useFocusWhile(toast?.action !== undefined);

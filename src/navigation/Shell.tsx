@@ -11,6 +11,7 @@ import { Notice } from '../component/Notice';
 import { SyncBanner } from '../component/SyncBanner';
 import { ToastProvider } from '../component/Toast';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectIsPlayerOpen } from '../store/player/playerSlice';
 import { stackChanged } from '../store/reader/readerSlice';
 import { problemDismissed, selectUndismissedProblem } from '../store/settings/storageSlice';
 import { selectPause } from '../store/sync/syncSlice';
@@ -21,6 +22,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { LINKING } from './routes';
 import { Stack } from './Stack';
 import { useWarmUp } from './useWarmUp';
+import { WithPlayer } from './WithPlayer';
 
 /** The same system face as the rest of the interface, which the default is not in a browser. */
 const FONTS: Theme['fonts'] = {
@@ -77,28 +79,30 @@ export const Shell = memo(function Shell(): ReactElement {
   );
 
   return (
-    <ToastProvider>
-      <View role="main" style={styles.screens}>
-        <NavigationContainer
-          ref={navigation}
-          theme={theme}
-          linking={LINKING}
-          onStateChange={(stack) =>
-            dispatch(stackChanged(stack?.routes.map(({ key }) => key) ?? []))
-          }
-          documentTitle={{
-            formatter: (options, route) =>
-              route?.name === 'Reader'
-                ? options?.title || t('appName')
-                : `${options?.title} · ${t('appName')}`,
-          }}
-        >
-          <Stack />
-        </NavigationContainer>
-      </View>
-      <OfflineBanner />
-      <StorageBanner />
-      {pause && <SyncBanner key={pause} onDetails={() => navigation.navigate('Sync')} />}
+    <ToastProvider isRaised={useAppSelector(selectIsPlayerOpen)}>
+      <WithPlayer navigation={navigation}>
+        <View role="main" style={styles.screens}>
+          <NavigationContainer
+            ref={navigation}
+            theme={theme}
+            linking={LINKING}
+            onStateChange={(stack) =>
+              dispatch(stackChanged(stack?.routes.map(({ key }) => key) ?? []))
+            }
+            documentTitle={{
+              formatter: (options, route) =>
+                route?.name === 'Reader'
+                  ? options?.title || t('appName')
+                  : `${options?.title} · ${t('appName')}`,
+            }}
+          >
+            <Stack />
+          </NavigationContainer>
+        </View>
+        <OfflineBanner />
+        <StorageBanner />
+        {pause && <SyncBanner key={pause} onDetails={() => navigation.navigate('Sync')} />}
+      </WithPlayer>
     </ToastProvider>
   );
 });

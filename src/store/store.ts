@@ -13,6 +13,7 @@ import { librarySlice } from './library/librarySlice';
 import { editorSlice } from './notes/editorSlice';
 import { readerSlice } from './reader/readerSlice';
 import { packSlice } from './pack/packSlice';
+import { playerSlice } from './player/playerSlice';
 import { searchSlice } from './search/searchSlice';
 import { settingsSlice } from './settings/settingsSlice';
 import { storageSlice } from './settings/storageSlice';
@@ -25,6 +26,7 @@ const reducer = combineSlices(
   librarySlice,
   readerSlice,
   packSlice,
+  playerSlice,
   startupSlice,
   searchSlice,
   settingsSlice,

@@ -14,6 +14,7 @@ import { useRecordsInfiniteQuery, useTagsQuery } from '../../store/notes/notesAp
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { ExportPanel } from './ExportPanel';
+import { PlayListButton } from './PlayListButton';
 import { RecordRow } from './RecordRow';
 import { useGuardedDelete } from './useGuardedDelete';
 import { WaitingDrafts } from './WaitingDrafts';
@@ -109,6 +110,7 @@ export function NotesScreen(): ReactElement {
             onChangeText={setTyped}
             style={styles.field}
           />
+          {Boolean(records?.length) && <PlayListButton filter={{ kind, tag, query }} />}
           <IconButton
             testID="export-notes"
             icon="share-outline"

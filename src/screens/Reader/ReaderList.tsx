@@ -9,6 +9,7 @@ import { selectReadingLanguage } from '../../store/settings/settingsSlice';
 import { useStrings } from '../../theme/i18n';
 import { SPACE } from '../../theme/metrics';
 import { useReadingSize } from '../../theme/theme';
+import { FollowVoice } from './place/FollowVoice';
 import { ArticleRow } from './rows/ArticleRow';
 import { DivisionRow } from './rows/DivisionRow';
 import { FrontRow } from './rows/FrontRow';
@@ -95,6 +96,7 @@ export const ReaderList = memo(function ReaderList({ isFocused }: { isFocused: b
         />
       </View>
       {isWhole && <RowData />}
+      {isWhole && <FollowVoice isFocused={isFocused} />}
     </IsWholeContext>
   );
 });

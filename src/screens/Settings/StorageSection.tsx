@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStorageUseQuery } from '../../store/settings/settingsApi';
 import { formatBytes } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
+import { AudioRow } from './AudioRow';
 import { Remark, Row, Section } from './rows';
 
 export function StorageSection(): ReactElement | null {
@@ -17,6 +18,7 @@ export function StorageSection(): ReactElement | null {
           storage.userBytes === null ? t('settings.unreadable') : formatBytes(storage.userBytes)
         }
       />
+      <AudioRow />
       <Remark text={t(`settings.safekeeping.${storage.safekeeping}`)} />
       <Remark text={t('settings.privacy')} />
     </Section>

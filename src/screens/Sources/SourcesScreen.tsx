@@ -9,7 +9,7 @@ import { formatDate } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
 import { SPACE } from '../../theme/metrics';
 
-const TOPICS = ['official', 'english', 'currency', 'editorial'] as const;
+const TOPICS = ['official', 'english', 'currency', 'editorial', 'narration'] as const;
 
 export function SourcesScreen(): ReactElement {
   const { t, language } = useStrings();

@@ -4,6 +4,7 @@ export interface Folder {
   list(): Promise<string[]>;
   /** 0 for a file that does not exist. */
   sizeOf(name: string): Promise<number>;
+  totalSize(): Promise<number>;
   /** Up to `length` bytes, from a `position` inside the file. */
   read(name: string, position: number, length: number): Promise<Uint8Array>;
   /** Creates the file if need be. */

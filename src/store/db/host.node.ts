@@ -6,6 +6,7 @@ import { DatabaseSync } from 'node:sqlite';
 import type { BuildSettings } from '../buildSettings';
 import { folderStorage } from '../pack/folderStorage';
 import { factsOf, META_QUERY } from '../pack/format';
+import { folderClips } from '../player/clips/clipStore';
 import type { Folder } from './folder';
 import { PACK_SETTINGS } from './packSettings';
 import type { Connection, Host, Sql, SqlValue } from './sql';
@@ -27,6 +28,11 @@ export function nodeFolder(path: string): Folder {
     path,
     list: () => fs.readdir(path).catch(() => []),
     sizeOf: async (name) => (await fs.stat(pathOf(name)).catch(() => null))?.size ?? 0,
+    async totalSize() {
+      const names = await fs.readdir(path).catch(() => []);
+      const files = await Promise.all(names.map((name) => fs.stat(pathOf(name))));
+      return files.reduce((sum, { size }) => sum + size, 0);
+    },
     async read(name, position, length) {
       const file = await fs.open(pathOf(name));
       const { buffer, bytesRead } = await file
@@ -82,6 +88,7 @@ export function nodeHost(
       open: (name) => openPackFile(join(downloads, name)),
       openBundled: openPack,
     }),
+    clips: folderClips(nodeFolder(`${downloads}-audio`)),
     openPack,
     openUserData: async () => withTransactions(inTurn(nodeSql(new DatabaseSync(userDataPath)))),
   };

@@ -1,5 +1,6 @@
 import type { BuildSettings } from '../buildSettings';
 import type { PackStorage } from '../pack/storage';
+import type { ClipStore } from '../player/clips/clipStore';
 
 export type SqlValue = string | number | null;
 
@@ -21,6 +22,7 @@ export interface Database extends Sql {
 export interface Host {
   settings: BuildSettings;
   packs: PackStorage;
+  clips: ClipStore;
   /** Opens the user's own database, creating an empty one only where no file exists. */
   openUserData(): Promise<Database>;
 }

@@ -100,3 +100,11 @@ export function listTags(sql: Sql, kind: RecordKind, query?: string): Promise<Ta
     [kind, holding(term), term],
   );
 }
+
+/** The articles that the listed records are on, each once, in the list's order. */
+export async function listArticleIds(sql: Sql, filter: RecordFilter): Promise<string[]> {
+  const [conditions, params] = conditionsOf(filter);
+  const from = `record WHERE deleted_at IS NULL AND ${conditions} ${NEWEST_FIRST}`;
+  const rows = await selectAsJson<{ id: string }>(sql, { id: 'article_id' }, from, params);
+  return [...new Set(rows.map(({ id }) => id))];
+}

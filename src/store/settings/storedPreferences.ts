@@ -6,6 +6,7 @@ import {
   FONT_SIZES,
   INTERFACE_LANGUAGES,
   READING_LANGUAGES,
+  SPEEDS,
   THEMES,
   type Settings,
 } from './settings';
@@ -24,6 +25,8 @@ const RULES: Record<string, { values: v.GenericSchema; syncs: boolean } | undefi
   theme: { values: v.picklist(THEMES), syncs: true },
   readingLanguage: { values: v.picklist(READING_LANGUAGES), syncs: true },
   interfaceLanguage: { values: v.picklist(INTERFACE_LANGUAGES), syncs: true },
+  listeningLanguage: { values: v.picklist(READING_LANGUAGES), syncs: false },
+  speed: { values: v.picklist(SPEEDS), syncs: false },
   position: {
     values: v.object({ articleId: v.string(), lang: v.picklist(['zh', 'en']), offset: v.number() }),
     syncs: true,

@@ -2,6 +2,7 @@ import * as common from './common';
 import * as correction from './correction';
 import * as library from './library';
 import * as notes from './notes';
+import * as player from './player';
 import * as reader from './reader';
 import * as related from './related';
 import * as search from './search';
@@ -15,6 +16,7 @@ export const en = {
   ...correction.en,
   ...library.en,
   ...notes.en,
+  ...player.en,
   ...reader.en,
   ...related.en,
   ...search.en,
@@ -29,6 +31,7 @@ export const zh: typeof en = {
   ...correction.zh,
   ...library.zh,
   ...notes.zh,
+  ...player.zh,
   ...reader.zh,
   ...related.zh,
   ...search.zh,

@@ -40,6 +40,9 @@ export const en = {
     editorial: 'What a model wrote',
     editorialBody:
       'Article headings, aliases, English titles, summaries of cases, subjects, knowledge points, editorial links, the pairing of old law with new, and corrections of the translation were written by a language model from the texts. They are unofficial and have not been reviewed by a lawyer. They carry this mark, and a copied provision never includes a heading.',
+    narration: 'The narration',
+    narrationBody:
+      'It is synthetic, and may misread. It is made with Kokoro-82M by hexgrad (Apache License 2.0), in its voices Xiaoxiao and Heart.',
   },
 };
 
@@ -85,5 +88,8 @@ export const zh: typeof en = {
     editorial: '模型撰写的内容',
     editorialBody:
       '条文标题、别称、英文标题、案例摘要、主题分类、知识点、编辑关联、新旧对照和英译更正由语言模型依据原文撰写，非官方，未经律师审核。这些内容均带有此标记；复制条文时不会带上标题。',
+    narration: '朗读音频',
+    narrationBody:
+      '朗读音频为合成语音，可能读错。由 hexgrad 的 Kokoro-82M 模型（Apache 2.0 许可）及其 Xiaoxiao、Heart 两种声音生成。',
   },
 };

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { articleName } from '../../../component/articleName';
 import { IconButton } from '../../../component/IconButton';
 import { isSecondClick } from '../../../component/secondClick';
+import { useAppDispatch } from '../../../store/hooks';
 import { quotation } from '../../../store/law/quotation';
 import type { Language } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';
 import { articleFavouriteId, type UserRecord } from '../../../store/notes/record';
+import { playFrom } from '../../../store/player/commands';
 import { useStrings } from '../../../theme/i18n';
 import { GUTTER, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
 import { useArticleActions } from '../useArticleActions';
@@ -15,7 +17,7 @@ import { IsWholeContext, TextWidthContext, useMeasure } from './layout';
 import { LinkCounts } from './LinkCounts';
 
 /** The buttons at the end of the line. */
-const ACTIONS = 3;
+const ACTIONS = 4;
 /** The footer reaches this far into the margins, so that its words and icons line up with the text. */
 const OUTSET = { left: SPACE.sm, right: SPACE.md };
 
@@ -31,7 +33,8 @@ export function ArticleFooter(props: Props): ReactElement {
 }
 
 function Controls({ article, languages, records }: Props): ReactElement {
-  const { source } = useReader();
+  const { source, text } = useReader();
+  const dispatch = useAppDispatch();
   const actions = useArticleActions(source);
   const { t, language } = useStrings();
   const name = { article: articleName(language, article).text || source.shortTitle };
@@ -46,6 +49,13 @@ function Controls({ article, languages, records }: Props): ReactElement {
     <View style={styles.footer}>
       <LinkCounts article={article} name={name.article} notes={notes} room={room} />
       <View style={styles.actions}>
+        <IconButton
+          testID="play"
+          icon="headset-outline"
+          size={18}
+          label={t('player.playFrom', name)}
+          onPress={() => isSecondClick() || void dispatch(playFrom(text, article.id))}
+        />
         <IconButton
           testID="favourite"
           icon={isFavourite ? 'star' : 'star-outline'}

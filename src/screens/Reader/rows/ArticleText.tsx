@@ -2,11 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Highlight } from '../../../component/Highlighted';
 import { Notice } from '../../../component/Notice';
+import { useAppSelector } from '../../../store/hooks';
 import type { Correction } from '../../../store/law/corrections';
 import { textIn } from '../../../store/law/quotation';
 import { lineUnits, splitLines } from '../../../store/law/structure';
 import type { Language } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';
+import { selectSpokenLine } from '../../../store/player/playerSlice';
 import { useStrings } from '../../../theme/i18n';
 import { SPACE } from '../../../theme/metrics';
 import { themedStyles, useReadingSize } from '../../../theme/theme';
@@ -29,6 +31,7 @@ export function ArticleText({ article, languages, highlights }: Props): ReactEle
   const gap = useReadingSize() * 0.45;
   const parallel = useParallel(languages);
   const markedLines = opening.articleId === article.id ? opening.markedLines : [];
+  const spokenLine = useAppSelector((state) => selectSpokenLine(state, article.id));
   const texts = languages.map((lang) => ({
     lang,
     lines: splitLines(textIn(lang, article)),
@@ -49,11 +52,16 @@ export function ArticleText({ article, languages, highlights }: Props): ReactEle
     <View style={{ gap: languages.length > 1 ? gap * 1.5 : gap }}>
       {units.flatMap((unit, index) => {
         const isMarked = markedLines.includes(index);
+        const isSpoken = index === spokenLine;
         const row = (
           <View
             key={index}
-            testID={isMarked ? 'marked-line' : undefined}
-            style={[parallel.pair, isMarked && styles.marked]}
+            testID={isSpoken ? 'spoken-line' : isMarked ? 'marked-line' : undefined}
+            style={[
+              parallel.pair,
+              (isMarked || isSpoken) && styles.marked,
+              isSpoken && styles.spoken,
+            ]}
           >
             {texts.map(({ lang, lines, ...rest }) => {
               const line = lines[index];
@@ -87,4 +95,5 @@ const useStyles = themedStyles((colors) => ({
     paddingLeft: SPACE.md - 2,
     paddingRight: SPACE.md,
   },
+  spoken: { backgroundColor: colors.sunken },
 }));

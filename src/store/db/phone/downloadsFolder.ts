@@ -19,6 +19,8 @@ export function downloadsFolder(folderName: string): Folder {
     list: () => make().then(() => files.readdir(path)),
     sizeOf: async (name) =>
       (await files.exists(pathOf(name))) ? (await files.stat(pathOf(name))).size : 0,
+    totalSize: async () =>
+      (await make().then(() => files.readDir(path))).reduce((sum, { size }) => sum + size, 0),
     read: async (name, position, length) =>
       strToU8(atob(await files.read(pathOf(name), length, position, 'base64')), true),
     append: (name, bytes) =>

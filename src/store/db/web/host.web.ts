@@ -5,6 +5,7 @@ import { withTransactions } from '../transactions';
 import { StorageError } from '../user/userData';
 import type { ConnectionId, SqliteWorker } from './sqlite.worker';
 import { underLock } from './underLock.web';
+import { webClips } from './webClips.web';
 import { webPacks } from './webPacks.web';
 
 function connection(worker: Remote<SqliteWorker>, id: ConnectionId): Sql {
@@ -40,6 +41,8 @@ export function webHost(settings: BuildSettings): Host {
 
   return {
     settings,
+
+    clips: webClips(),
 
     packs: webPacks(settings.bundledPack, {
       gunzip: (blob) => started.then(() => worker.gunzip(blob)),

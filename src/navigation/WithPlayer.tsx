@@ -1,0 +1,38 @@
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Listening } from '../screens/Listening/Listening';
+import { placeParams, type ReaderParams } from '../screens/shared/routes';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { documentIdOf } from '../store/law/ids';
+import { player, selectIsPlayerOpen, type Spoken } from '../store/player/playerSlice';
+
+interface Props {
+  navigation: Pick<
+    NavigationContainerRef<ReactNavigation.RootParamList>,
+    'getCurrentRoute' | 'dispatch'
+  >;
+  children: ReactNode;
+}
+
+/** Puts the player's bar under every screen, where it takes the bottom inset from them. */
+export function WithPlayer({ navigation, children }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const isOpen = useAppSelector(selectIsPlayerOpen);
+  const insets = useSafeAreaInsets();
+  const isInset = isOpen && insets.bottom > 0;
+  const remaining = useMemo(() => (isInset ? { ...insets, bottom: 0 } : insets), [insets, isInset]);
+
+  const show = (spoken: Spoken): void => {
+    const route = navigation.getCurrentRoute();
+    const shown = route?.name === 'Reader' && documentIdOf((route.params as ReaderParams).id);
+    if (shown === documentIdOf(spoken.articleId)) dispatch(player.summoned());
+    else navigation.dispatch(StackActions.push('Reader', placeParams(spoken)));
+  };
+  return (
+    <>
+      <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
+      {isOpen && <Listening onShow={show} />}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { IconButton } from '../../component/IconButton';
+import { useToast } from '../../component/Toast';
+import { problemOf } from '../../store/api';
+import { useAppDispatch } from '../../store/hooks';
+import type { RecordFilter } from '../../store/notes/lists';
+import { playRecords } from '../../store/player/commands';
+import { useStrings } from '../../theme/i18n';
+
+/** Plays the articles of the records that are listed. */
+export function PlayListButton({ filter }: { filter: RecordFilter }): ReactElement {
+  const { t } = useStrings();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const play = (): void =>
+    void dispatch(playRecords(filter)).then(
+      (hasAny) => hasAny || toast({ message: t('player.emptyList') }),
+      (error: unknown) => toast({ message: t(`storage.${problemOf(error)}`) }),
+    );
+  return (
+    <IconButton
+      testID="play-list"
+      icon="headset-outline"
+      label={t('player.playList')}
+      onPress={play}
+    />
+  );
+}
