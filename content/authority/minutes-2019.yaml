@@ -20,7 +20,7 @@
 18: { en: "Finding good faith", code: [504, 61] }
 19: { en: "Exceptions where no resolution of a company organ is needed", none: superseded }
 20: { en: "Civil liability for security given beyond authority", code: [504, 388, 682] }
-21: { en: "Remedies", code: [62, 504] }
+21: { en: "Remedies", code: [62] }
 22: { en: "Security given by a listed company for another", code: [504] }
 23: { en: "Rules on security apply to joining an obligation", code: [552, 504] }
 24: { en: "When a shareholder became one does not affect the action", none: other-law }
@@ -43,7 +43,7 @@
 41: { en: "Legal effect of affixing a seal", code: [61, 162, 490, 504] }
 42: { en: "Exercise of the right of revocation", code: [147, 148, 150, 151, 152] }
 43: { en: "Offset", none: superseded }
-44: { en: "Agreements to pay in kind made after the debt falls due", code: [557] }
+44: { en: "Agreements to pay in kind made after the debt falls due", none: procedure }
 45: { en: "Agreements to pay in kind made before the debt falls due", code: [401, 428] }
 46: { en: "Conditions for rescission by notice", code: [565] }
 47: { en: "Agreed conditions for rescission", code: [562] }
@@ -51,7 +51,7 @@
 49: { en: "Legal consequences of rescission", code: [566, 567] }
 50: { en: "Test and burden of proof for excessive liquidated damages", code: [585, 584] }
 51: { en: "Identifying disguised interest", code: [680] }
-52: { en: "Relending at high interest", code: [153, 680] }
+52: { en: "Relending at high interest", code: [153] }
 53: { en: "Professional lenders", code: [153] }
 54: { en: "Independent security", code: [682, 388] }
 55: { en: "Scope of a security provider’s liability", code: [691, 389, 682] }

@@ -7,7 +7,7 @@
 5: { zh: "驾驶培训中发生事故的责任", en: "Accidents during driving lessons", code: [1208] }
 6: { zh: "试乘中发生事故的责任", en: "Injury to a passenger on a test ride", code: [1208, 1173] }
 7: { zh: "道路管理者的责任与擅入高速公路", en: "Road manager’s liability, and unlawful entry onto expressways", code: [1243, 1256] }
-8: { zh: "道路设计、施工缺陷致事故的责任", en: "Accidents caused by defective road design or construction", code: [1208] }
+8: { zh: "道路设计、施工缺陷致事故的责任", en: "Accidents caused by defective road design or construction", code: [1165] }
 9: { zh: "机动车产品缺陷致事故的责任", en: "Accidents caused by a defective vehicle", code: [1202, 1203] }
 10: { zh: "多辆机动车致第三人损害的责任", en: "Several vehicles that harm a third person", code: [1170, 1171, 1172] }
 11: { zh: "“人身伤亡”与“财产损失”的含义", en: "Meaning of personal injury or death, and property loss", code: [1208, 1179, 1183] }
