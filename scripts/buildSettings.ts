@@ -15,6 +15,13 @@ export function environment(): Environment {
 export function iCloudSettings(env: Environment): BuildSettings['iCloud'] {
   const [container, apiToken] = [env.ICLOUD_CONTAINER?.trim(), env.ICLOUD_API_TOKEN?.trim()];
   if (!container || !apiToken) return undefined;
+  // Xcode passes its own setting on. CloudKit ends an app that opens any other container.
+  const entitled = env.ENTITLED_ICLOUD_CONTAINER ?? container;
+  if (entitled !== container) {
+    throw new Error(
+      `ICLOUD_CONTAINER is ${container}, but Xcode's ENTITLED_ICLOUD_CONTAINER is ${entitled}.`,
+    );
+  }
   const url = env.ICLOUD_URL?.trim() || 'https://api.apple-cloudkit.com';
   return { url, container, apiToken, environment: env.ICLOUD_ENVIRONMENT?.trim() || 'production' };
 }

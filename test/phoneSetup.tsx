@@ -11,7 +11,13 @@ jest.mock('@legendapp/list/react-native', () => {
   const { useImperativeHandle, useState } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   return {
-    LegendList: function List({ ref, data, renderItem, keyExtractor }) {
+    LegendList: function List({
+      ref,
+      data,
+      renderItem,
+      keyExtractor,
+      ListHeaderComponent: Header,
+    }) {
       const keys = data.map(keyExtractor);
       const [top, setTop] = useState(keys[0]);
       const first = Math.max(0, keys.indexOf(top));
@@ -19,9 +25,10 @@ jest.mock('@legendapp/list/react-native', () => {
         scrollToKey: async ({ key }) => setTop(key),
         getState: () => ({ startBuffered: first, endBuffered: first + 3 }),
       }));
-      return data
+      const rows = data
         .slice(first, first + 4)
         .map((item, at) => <View key={keys[first + at]}>{renderItem({ item })}</View>);
+      return [typeof Header === 'function' && <Header key="header" />, ...rows];
     },
   };
 });
@@ -51,3 +58,5 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   ...jest.requireActual('node:fs/promises'),
   CachesDirectoryPath: jest.requireActual('node:os').tmpdir(),
 }));
+
+jest.mock('react-native-notify-kit', () => jest.requireActual('./fakeNotifications').library);

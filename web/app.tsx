@@ -1,5 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/navigation/App';
+import { wordingFor } from '../src/navigation/daily/wording';
+import { watchDaily } from '../src/store/daily/watchDaily';
 import { watchForUpdates } from '../src/store/pack/update/watchForUpdates';
 import { watchSync } from '../src/store/sync/watchSync';
 import { selectStartup } from '../src/store/startupSlice';
@@ -36,6 +38,7 @@ function restartIfOutdated(): void {
 export async function runApp(store: AppStore): Promise<void> {
   watchForUpdates(store);
   watchSync(store);
+  watchDaily(store, { wordingFor });
   restartIfOutdated();
   await untilThereIsNews(store);
   const root = document.getElementById('root');

@@ -49,6 +49,7 @@ export default defineConfig({
       workbox: {
         // With the pack among its files, a build never takes over without the law.
         globPatterns: ['*.{html,svg,png}', 'assets/*.{js,css,wasm,ttf}', 'packs/*'],
+        importScripts: ['reminder.js'],
         maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
         dontCacheBustURLsMatching: /^(assets|packs)\//,
         navigateFallbackDenylist: [/^\/(audio|content|packs)\//],

@@ -3,6 +3,7 @@ import { join, relative } from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import { name as moduleName } from '../../app.json';
 import packageJson from '../../package.json';
+import { ORIGIN } from '../../src/screens/shared/origin';
 import { ROOT, STAGED_PACK } from './paths';
 
 const SOURCES = join(ROOT, 'android/app/src');
@@ -20,7 +21,16 @@ const permissionsIn = (manifestXml) =>
   [parser.parse(manifestXml).manifest['uses-permission'] ?? []].flat();
 const nameOf = (permission) => permission['android:name'].replace('android.permission.', '');
 const declared = permissionsIn(read('main/AndroidManifest.xml'));
-const ASKED = ['INTERNET', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK'];
+const ASKED = [
+  'INTERNET',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'VIBRATE',
+  'WAKE_LOCK',
+  'ACCESS_NETWORK_STATE',
+];
 
 describe('the Android project', () => {
   it("has the app's id, version, module and entry file", () => {
@@ -73,7 +83,7 @@ describe('the Android project', () => {
     expect(gradle).not.toMatch(/signingConfigs\.debug|debug\.keystore/);
   });
 
-  it('turns every way without restarting, edge to edge, and opens no URL', () => {
+  it('turns every way without restarting, edge to edge', () => {
     const { activity } = application;
     expect(activity['android:screenOrientation']).toBeUndefined();
     expect(activity['android:configChanges'].split('|')).toEqual(
@@ -86,11 +96,56 @@ describe('the Android project', () => {
         'uiMode',
       ]),
     );
-    expect(activity['intent-filter']).toEqual({
+    expect(activity['intent-filter'][0]).toEqual({
       action: { 'android:name': 'android.intent.action.MAIN' },
       category: { 'android:name': 'android.intent.category.LAUNCHER' },
     });
     expect(read('../../gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+  });
+
+  it('opens its own scheme alone, in the one task', () => {
+    const [, links, ...others] = application.activity['intent-filter'];
+    expect(others).toEqual([]);
+    expect(links).toEqual({
+      action: { 'android:name': 'android.intent.action.VIEW' },
+      category: ['DEFAULT', 'BROWSABLE'].map((name) => ({
+        'android:name': `android.intent.category.${name}`,
+      })),
+      data: { 'android:scheme': ORIGIN.replace('://', '') },
+    });
+    expect(application.activity['android:launchMode']).toBe('singleTask');
+  });
+
+  it.each(['DailyWidget', 'FavouriteWidget'])('has %s, which can be small or medium', (name) => {
+    const receiver = application.receiver.find((each) => each['android:name'] === `.${name}`);
+    expect(receiver['android:exported']).toBe('false');
+    expect(read('main/java/org/civilcodereference/app/Widgets.kt')).toContain(`class ${name} :`);
+    expect(read('../../../src/navigation/daily/widgets.tsx')).toContain(`${name}:`);
+    const provider = xml(`main/res/${receiver['meta-data']['android:resource'].slice(1)}.xml`);
+    expect(provider['appwidget-provider']).toMatchObject({
+      'android:minResizeWidth': '110dp',
+      'android:resizeMode': 'horizontal|vertical',
+    });
+  });
+
+  it('has every resource that its files and the reminder name', () => {
+    const files = globSync('main/**/*.{xml,png}', { cwd: SOURCES });
+    const text = files
+      .filter((file) => file.endsWith('.xml'))
+      .map(read)
+      .join('');
+    const [, icon] = /smallIcon: '(\w+)'/.exec(
+      read('../../../src/store/daily/reminder/notifications.ts'),
+    );
+    const named = `${text}@drawable/${icon}`.matchAll(
+      /@(string|color|layout|xml|drawable)\/(?!abc_)(\w+)/g,
+    );
+    const missing = [...named].filter(
+      ([, type, name]) =>
+        !text.includes(`<${type} name="${name}"`) &&
+        !files.includes(join('main/res', type, `${name}.xml`)),
+    );
+    expect(missing.map(([reference]) => reference)).toEqual([]);
   });
 
   it('gives the navigation bar the theme of each new configuration', () => {

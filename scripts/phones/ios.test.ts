@@ -7,6 +7,11 @@ import plist from 'plist';
 import { name as moduleName } from '../../app.json';
 import { PACK_FILE } from '../../content/paths';
 import { version } from '../../package.json';
+import { ORIGIN } from '../../src/screens/shared/origin';
+import { DARK, LIGHT } from '../../src/theme/colors';
+import * as words from '../../src/theme/strings/daily';
+import snapshot from '../../test/fixtures/widget-snapshot.json';
+import { iCloudSettings } from '../buildSettings';
 import { ROOT } from './paths';
 import { stagePack } from './stagePack';
 
@@ -20,8 +25,12 @@ const project = objects[rootObject];
 const target = objects[project.targets[0]];
 const phases = target.buildPhases.map((id) => objects[id]);
 const phaseIndex = (name) => phases.findIndex((phase) => phase.name === name);
-const filesOf = (isa) =>
-  phases
+const extension = objects[project.targets[1]];
+const settingsOf = (owner) =>
+  objects[owner.buildConfigurationList].buildConfigurations.map((id) => objects[id].buildSettings);
+const filesOf = (isa, owner = target) =>
+  owner.buildPhases
+    .map((id) => objects[id])
     .find((phase) => phase.isa === isa)
     .files.map((id) => objects[objects[id].fileRef])
     .flatMap((file) => file.children?.map((id) => objects[id]) ?? file)
@@ -31,20 +40,20 @@ describe('the iOS project', () => {
   it('refers only to objects and files that exist', () => {
     const ids = projectText.match(/\b[0-9A-F]{24}\b/g)!;
     expect(ids.filter((id) => !objects[id])).toEqual([]);
-    const files = [...filesOf('PBXSourcesBuildPhase'), ...filesOf('PBXResourcesBuildPhase')];
+    const files = [target, extension].flatMap((owner) => [
+      ...filesOf('PBXSourcesBuildPhase', owner),
+      ...filesOf('PBXResourcesBuildPhase', owner),
+    ]);
     expect(files.filter((file) => !fs.existsSync(join(IOS, file)))).toEqual([]);
   });
 
   it("has the app's id, version and module, for phones and tablets", () => {
-    const settings = objects[target.buildConfigurationList].buildConfigurations.map(
-      (id) => objects[id].buildSettings,
-    );
     const expected = {
       PRODUCT_BUNDLE_IDENTIFIER: 'org.civilcodereference.app',
       MARKETING_VERSION: version,
       TARGETED_DEVICE_FAMILY: '1,2',
     };
-    expect(settings).toMatchObject([expected, expected]);
+    expect(settingsOf(target)).toMatchObject([expected, expected]);
     expect(read('CivilCode/SceneDelegate.swift')).toContain(`withModuleName: "${moduleName}"`);
     expect(read('Podfile')).toContain(`target '${target.name}'`);
   });
@@ -67,9 +76,56 @@ describe('the iOS project', () => {
     expect(Object.keys(info).filter((key) => key.includes('~'))).toEqual([]);
   });
 
-  it('asks for no permission and opens no URL', () => {
-    const unwanted = /UsageDescription|CFBundleURLTypes/;
+  it('needs no purpose string', () => {
+    const unwanted = /UsageDescription/;
     expect(Object.keys(info).filter((key) => unwanted.test(key))).toEqual([]);
+  });
+
+  it('opens its own scheme alone, also while it runs', () => {
+    const schemes = info.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
+    expect(schemes.map((scheme) => `${scheme}://`)).toEqual([ORIGIN]);
+    expect(read('CivilCode/SceneDelegate.swift')).toContain(
+      'RCTLinkingManager.scene(scene, openURL',
+    );
+  });
+
+  it.each([
+    ['CivilCode', target],
+    ['Widgets', extension],
+  ])('compiles every source file of %s', (folder, owner) => {
+    const sources = fs.globSync(`{${folder},Shared}/*.{swift,mm}`, { cwd: IOS });
+    expect(filesOf('PBXSourcesBuildPhase', owner).sort()).toEqual(sources.sort());
+  });
+
+  it('declares in Objective-C++ just the classes and selectors that its Swift exports', () => {
+    const swift = read('CivilCode/ICloudAccount.swift') + read('CivilCode/WidgetUpdater.swift');
+    const exported = [...swift.matchAll(/@objc\((.+?)\)/g)].map(([, name]) => name);
+    const declared = [
+      ...read('CivilCode/NativeModules.mm').matchAll(/@interface (\w+) : NSObject([^@]+)/g),
+    ].flatMap(([, name, body]) => [
+      name,
+      ...body.match(/[^;]+;/g).map((method) => method.match(/\w+:/g).join('')),
+    ]);
+    expect(declared).toEqual(exported);
+  });
+
+  it('is entitled to one iCloud container, and stops a build that names another', () => {
+    const [{ CODE_SIGN_ENTITLEMENTS: file }, release] = settingsOf(target);
+    expect(release.CODE_SIGN_ENTITLEMENTS).toBe(file);
+    expect(plist.parse(read(file))).toEqual({
+      'com.apple.developer.icloud-container-identifiers': ['$(ENTITLED_ICLOUD_CONTAINER)'],
+      'com.apple.developer.icloud-services': ['CloudKit'],
+      'com.apple.security.application-groups': ['$(WIDGET_APP_GROUP)'],
+    });
+    for (const { ENTITLED_ICLOUD_CONTAINER: container } of settingsOf(project)) {
+      const xcode = { ENTITLED_ICLOUD_CONTAINER: container, ICLOUD_API_TOKEN: 'token' };
+      expect(iCloudSettings({ ...xcode, ICLOUD_CONTAINER: container })).toMatchObject({
+        container,
+      });
+      expect(() => iCloudSettings({ ...xcode, ICLOUD_CONTAINER: 'iCloud.other' })).toThrow(
+        container,
+      );
+    }
   });
 
   it('runs in the background for audio alone', () => {
@@ -105,6 +161,73 @@ describe('the iOS project', () => {
     const bundling = phaseIndex('Bundle React Native code and images');
     expect(phases[bundling].shellScript).toContain('export ENTRY_FILE=index.ts');
     expect(phaseIndex('Build the content pack')).toBe(bundling - 1);
+  });
+});
+
+describe('the widget extension', () => {
+  const widgetInfo = plist.parse(read('Widgets/Info.plist'));
+
+  it('is built for the app, in its version, and embedded before any script runs', () => {
+    const [app] = settingsOf(target);
+    const expected = {
+      PRODUCT_BUNDLE_IDENTIFIER: `${app.PRODUCT_BUNDLE_IDENTIFIER}.widgets`,
+      MARKETING_VERSION: version,
+      CURRENT_PROJECT_VERSION: app.CURRENT_PROJECT_VERSION,
+      IPHONEOS_DEPLOYMENT_TARGET: app.IPHONEOS_DEPLOYMENT_TARGET,
+      INFOPLIST_FILE: 'Widgets/Info.plist',
+      CODE_SIGN_ENTITLEMENTS: 'Widgets/Widgets.entitlements',
+    };
+    expect(settingsOf(extension)).toMatchObject([expected, expected]);
+    expect(extension.productType).toBe('com.apple.product-type.app-extension');
+    expect(widgetInfo.NSExtension.NSExtensionPointIdentifier).toBe('com.apple.widgetkit-extension');
+    expect(target.dependencies.map((id) => objects[objects[id].target])).toEqual([extension]);
+    expect(filesOf('PBXCopyFilesBuildPhase')).toEqual([objects[extension.productReference].path]);
+    // Any later, and Xcode finds a cycle through React Native's scripts.
+    const embedding = phaseIndex('Embed Foundation Extensions');
+    expect(embedding).toBeLessThan(phaseIndex('Build the content pack'));
+    const PLUG_INS = 13;
+    expect(phases[embedding].dstSubfolderSpec).toBe(PLUG_INS);
+  });
+
+  it('shares one App Group with the app, which moves no database', () => {
+    const group = { WIDGET_APP_GROUP: expect.stringMatching(/^group\./) };
+    expect(settingsOf(project)).toMatchObject([group, group]);
+    expect(plist.parse(read('Widgets/Widgets.entitlements'))).toEqual({
+      'com.apple.security.application-groups': ['$(WIDGET_APP_GROUP)'],
+    });
+    for (const each of [info, widgetInfo]) expect(each.WidgetAppGroup).toBe('$(WIDGET_APP_GROUP)');
+    // With this key, op-sqlite gives the group's folder as the app's own.
+    expect(info).not.toHaveProperty('OPSQLite_AppGroup');
+  });
+
+  it('decodes the fields of the snapshot', () => {
+    const swift = read('Widgets/Snapshot.swift');
+    const fieldsOf = (name) =>
+      new RegExp(`struct ${name}: Decodable {([^}]+)`).exec(swift)[1].match(/(?<=let ).+/g);
+    const typed = (value, type) => Object.keys(value).map((field) => `${field}: ${type}`);
+    const [day] = Object.values(snapshot.days);
+    expect(fieldsOf('Snapshot').map((field) => field.split(':')[0])).toEqual(Object.keys(snapshot));
+    expect(fieldsOf('Day')).toEqual(typed(day, 'Card'));
+    expect(fieldsOf('Card')).toEqual(typed(day.daily, 'String'));
+    expect(swift).toContain(`"${snapshot.invitation.url}"`);
+  });
+
+  it.each(Object.entries({ light: LIGHT, dark: DARK }))('has the %s colours', (name, colors) => {
+    const values = ['paper', 'ink', 'muted', 'accent'].map(
+      (token) => `${token}: ${colors[token].replace('#', '0x')}`,
+    );
+    expect(read('Widgets/CardView.swift')).toContain(`${name} = Palette(${values.join(', ')})`);
+  });
+
+  it.each([
+    ['en', words.en],
+    ['zh-Hans', words.zh],
+    ['zh-Hant', words.zh],
+  ])('has the app’s own words in %s', (language, { daily }) => {
+    const strings = read(`Widgets/${language}.lproj/Localizable.strings`);
+    expect(strings).toContain(`"daily" = "${daily.title}";`);
+    expect(strings).toContain(`"favourite" = "${daily.favourite}";`);
+    expect(strings).toContain(`"invitation" = "${daily.invitation}";`);
   });
 });
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useShortcut } from '../component/keyboard';
 import { ChangesScreen } from '../screens/Changes/ChangesScreen';
+import { DailyScreen } from '../screens/Daily/DailyScreen';
 import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen';
 import { NotFound } from '../screens/shared/NotFound';
 import { READER_HEADER } from '../screens/Reader/bars/ReaderHeader';
@@ -40,6 +41,7 @@ export function Stack(): ReactElement {
         options={{ title: t('changes.title') }}
       />
       <Root.Screen name="Sync" component={SyncScreen} options={{ title: t('sync.title') }} />
+      <Root.Screen name="Daily" component={DailyScreen} options={{ title: t('daily.title') }} />
       <Root.Screen name="NotFound" component={NotFound} />
     </Root.Navigator>
   );

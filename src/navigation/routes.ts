@@ -6,6 +6,7 @@ import {
   type LinkingOptions,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
+import { OUTSIDE_LINKS } from './outsideLinks';
 import { checkParams, type ParamsOf } from './params';
 
 export type TabParams = {
@@ -22,6 +23,7 @@ export type StackParams = {
   Sources: undefined;
   Sync: undefined;
   Changes: undefined;
+  Daily: undefined;
   NotFound: undefined;
 };
 
@@ -35,8 +37,17 @@ declare global {
   }
 }
 
+/** A stray % makes the library throw. */
+const readPath: typeof getStateFromPath = (path, config) => {
+  try {
+    return getStateFromPath(path, config);
+  } catch {
+    return undefined;
+  }
+};
+
 const checkedStateFromPath: typeof getStateFromPath = (path, config) => {
-  const state = getStateFromPath(path, config);
+  const state = readPath(path, config);
   const route = state && findFocusedRoute(state);
   const params = route && checkParams(route.name, route.params);
   if (!params) return { index: 1, routes: [{ name: 'Tabs' }, { name: 'NotFound', path }] };
@@ -45,7 +56,7 @@ const checkedStateFromPath: typeof getStateFromPath = (path, config) => {
 };
 
 export const LINKING: LinkingOptions<StackParams> = {
-  prefixes: [],
+  ...OUTSIDE_LINKS,
   getStateFromPath: checkedStateFromPath,
   // A link from outside opens over what is being read, and never changes a Reader's own address.
   getActionFromState: (state, config) => {
@@ -71,6 +82,7 @@ export const LINKING: LinkingOptions<StackParams> = {
       Sources: 'settings/sources',
       Sync: 'settings/sync',
       Changes: 'settings/changes',
+      Daily: 'daily',
       NotFound: '*',
     },
   },

@@ -9,6 +9,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { api, type Services } from './api';
+import { dailySlice } from './daily/dailySlice';
 import { librarySlice } from './library/librarySlice';
 import { editorSlice } from './notes/editorSlice';
 import { readerSlice } from './reader/readerSlice';
@@ -22,6 +23,7 @@ import { syncSlice } from './sync/syncSlice';
 
 const reducer = combineSlices(
   api,
+  dailySlice,
   editorSlice,
   librarySlice,
   readerSlice,

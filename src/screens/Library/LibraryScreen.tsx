@@ -13,8 +13,18 @@ import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { useOpenReader, type ScreenProps } from '../shared/routes';
 import { ContinueBanner } from './ContinueBanner';
+import { DailyRow } from './DailyRow';
 import { pathTo, treeRows, type TreeRow } from './tree';
 import { TreeRowView } from './TreeRowView';
+
+function Suggestions(): ReactElement {
+  return (
+    <>
+      <ContinueBanner />
+      <DailyRow />
+    </>
+  );
+}
 
 function Footnotes(): ReactElement {
   const { t, language } = useStrings();
@@ -91,7 +101,7 @@ export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): Re
         renderItem={({ item }) => (
           <TreeRowView row={item} isCurrent={item.id === shown?.rowId} onPress={onPress} />
         )}
-        ListHeaderComponent={ContinueBanner}
+        ListHeaderComponent={Suggestions}
         ListFooterComponent={Footnotes}
       />
     </Page>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollingPage } from '../../component/Page';
 import { ContentSection } from './ContentSection';
+import { DailySection } from './daily/DailySection';
 import { DisplaySection } from './DisplaySection';
 import { StorageSection } from './StorageSection';
 import { SyncSection } from './SyncSection';
@@ -9,6 +10,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <ScrollingPage>
       <DisplaySection />
+      <DailySection />
       <SyncSection />
       <ContentSection />
       <StorageSection />

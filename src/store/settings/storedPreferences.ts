@@ -6,6 +6,7 @@ import {
   FONT_SIZES,
   INTERFACE_LANGUAGES,
   READING_LANGUAGES,
+  REMINDER_STATES,
   SPEEDS,
   THEMES,
   type Settings,
@@ -35,6 +36,9 @@ const RULES: Record<string, { values: v.GenericSchema; syncs: boolean } | undefi
     values: v.pipe(v.number(), v.minValue(FONT_SIZES.min), v.maxValue(FONT_SIZES.max)),
     syncs: false,
   },
+  dailySource: { values: v.pipe(v.string(), v.maxLength(100)), syncs: true },
+  reminder: { values: v.picklist(REMINDER_STATES), syncs: false },
+  reminderTime: { values: v.pipe(v.string(), v.isoTime()), syncs: true },
 } satisfies Record<keyof Preferences, unknown>;
 
 /** What a preference's key starts with, among those of the records. */

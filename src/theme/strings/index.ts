@@ -1,5 +1,6 @@
 import * as common from './common';
 import * as correction from './correction';
+import * as daily from './daily';
 import * as library from './library';
 import * as notes from './notes';
 import * as player from './player';
@@ -14,6 +15,7 @@ import * as updates from './updates';
 export const en = {
   ...common.en,
   ...correction.en,
+  ...daily.en,
   ...library.en,
   ...notes.en,
   ...player.en,
@@ -29,6 +31,7 @@ export const en = {
 export const zh: typeof en = {
   ...common.zh,
   ...correction.zh,
+  ...daily.zh,
   ...library.zh,
   ...notes.zh,
   ...player.zh,

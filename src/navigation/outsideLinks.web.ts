@@ -1,0 +1,2 @@
+/** A browser has its address bar. */
+export const OUTSIDE_LINKS = { prefixes: [] };
