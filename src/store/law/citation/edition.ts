@@ -10,8 +10,9 @@ export interface Edition {
 }
 
 const AMENDMENT_YEAR = /(\d{4})(?:年[\d月日]*)?修[正订]/;
+const DATED = /(\d{4})年?(?:(\d+)月|修[正订])/;
 const DOCUMENT_NUMBER = /法释[〔[（(【](\d{4})[〕\]）)】]第?(\d+)号/;
-const SUPERSEDED = /^(?:[原旧老]|former|old|当时|本案适用的是|修[正订改]前)|试行|次修[正订]/;
+const SUPERSEDED = /^[（(]?(?:[原旧老]|former|old|当时|本案适用的是|修[正订改]前)|试行|次修[正订]/;
 
 /**
  * Whether a note such as （2015年修正） or 法释〔2020〕25号 describes the edition that we hold;
@@ -19,9 +20,17 @@ const SUPERSEDED = /^(?:[原旧老]|former|old|当时|本案适用的是|修[正
  */
 export function namesOurEdition(note: string, held: Edition): boolean | undefined {
   // 原合同法 is only a way to say that the law is repealed.
-  if (held.type === 'repealed' && /^(?:[原旧老]|former |old )$/.test(note)) return undefined;
-  if (held.edition && note.includes(held.edition)) return true;
+  if (held.type === 'repealed' && /^[（(]?(?:[原旧老]|former |old )[）)]?$/.test(note))
+    return undefined;
+  if (held.edition && note.replace('年', '').includes(held.edition.replace('年', ''))) return true;
   if (SUPERSEDED.test(note)) return false;
+
+  // Of two amendments in one year, only the month tells the second from the first.
+  const [, dated, month = ''] = DATED.exec(note) ?? [];
+  if (dated && held.edition?.includes('次')) {
+    const start = `${dated}-${month.padStart(2, '0')}`;
+    return [held.publishedDate, held.effectiveDate].some((date) => date?.startsWith(start));
+  }
 
   // An amended text keeps its first number, so the year of amendment says more than the number.
   const amended = AMENDMENT_YEAR.exec(note)?.[1];

@@ -46,6 +46,9 @@ function isSubsequence(part: string, whole: string): boolean {
   return [...part].every((char) => (at = whole.indexOf(char, at + 1)) >= 0);
 }
 
+/** These read as shortenings of titles that we hold, and are laws of their own. */
+const OTHER_LAWS = ['劳动法'];
+
 /**
  * Whether a name may be someone's own shortening of a title, as 担保解释 is of 担保制度解释 and
  * 土地承包法 of 农村土地承包法. That is ground to offer an article, never to open it.
@@ -54,6 +57,7 @@ export function mayAbbreviate(key: string, titleKey: string): boolean {
   const [, subject, ordinal] = /^(.{2,}|(?=解释.))解释([一二三四五六七八九]?)$/.exec(key) ?? [];
   if (subject === undefined) {
     const [ending] = /法$|条例$/.exec(key) ?? [];
+    if (OTHER_LAWS.includes(key)) return false;
     if (!ending || key.length < 3 || !titleKey.endsWith(ending)) return false;
     return (
       (key.length > 3 && titleKey.endsWith(key)) ||

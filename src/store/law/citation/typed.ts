@@ -27,7 +27,7 @@ export interface TypedQuery {
 }
 
 const NUMERAL = `(?:\\d+|[${NUMERAL_CHARACTERS}]+)`;
-const LEAD_IN = '根据|依照|依据|按照|参照|参见|见|我国|\\bsee\\b';
+const LEAD_IN = '根据|依照|依据|按照|参照|参见|(?<!意)见|我国|\\bsee\\b';
 const OUTER_PUNCTUATION = /^["'【[—]+ ?|[ .,;:!?。、…"'】\]]+$/g;
 const COURTESIES = new RegExp(
   `${LEAD_IN}|[之的]?规定|[前中后]段|[前后]半?句|但书|第?${NUMERAL}[目句]|以及|[和及与]|\\band\\b|` +
@@ -35,7 +35,24 @@ const COURTESIES = new RegExp(
   'g',
 );
 
+const YEAR = '(?:19|20)\\d\\d';
+const EDITION = `${YEAR}年?(?:第.次)?(?:修正|修订|版| (?:revision|amendment|version|edition))?`;
+/** An edition may follow the whole reference. (2023)京01民终 begins a case's number. */
+const EDITION_AFTER = new RegExp(
+  `^ ?\\((?:(?:as )?(?:amended|revised) (?:in )?)?(?:${EDITION}|[原旧])\\)(?![\\u3400-\\u9fff]+\\d)`,
+);
+/** Says only that today's text is meant. */
+const CURRENT = /^(?:现行(?:有效)?|最?新|(?:the )?(?:current|new) )的?/;
+
 const SHORTHAND: [RegExp, string][] = [
+  [new RegExp(`(法|典|条例|解释|规定|》) ?(${EDITION}) ?(?=第)`, 'g'), '$1($2)'],
+  [
+    new RegExp(
+      `\\b(law|code|regulations?|provisions|china|prc)(?: of|,? as (?:amended|revised) in)? (${EDITION})\\b`,
+      'g',
+    ),
+    '$1 ($2)',
+  ],
   [/(\bart(?:icle|\.)? ?1),(?=\d{3}\b)/g, '$1'],
   // Alone, Section 2 is a division.
   [/(?!^section \d+$)\b(?:sections?|sec\.?|s\.) ?(?=\d)/g, '§'],
@@ -78,19 +95,26 @@ function findLists(text: string): Member[][] {
     .sort((a, b) => (a[0]?.start ?? 0) - (b[0]?.start ?? 0));
 }
 
+const NAME_AFTER = new RegExp(
+  `^(,? (?:of )?(?:the )?)((?:${YEAR}|old|former|current|new) )?([a-z][a-z'.()\\d ]*)`,
+);
+
 /** In English the name may follow. A name that we know ends where its words do. */
-function nameAfter(after: string, names: KnownNames): { name: string; length: number } | undefined {
-  const [, joint = '', words = ''] = /^(,? (?:of )?)([a-z][a-z'.()\d ]*)/.exec(after) ?? [];
+function nameAfter(
+  after: string,
+  names: KnownNames,
+): { name: string; edition: string; length: number } | undefined {
+  const [, joint = '', edition = '', words = ''] = NAME_AFTER.exec(after) ?? [];
   const parts = words.split(' ').slice(0, 30);
   for (let count = parts.length; count > 0; count--) {
     const name = parts.slice(0, count).join(' ');
     // "Civil Code of Germany" and "Civil Code Interpretation" only start like a known name.
     const goesOn = /^(?:of|interpretation|regulation|rules)/.test(parts[count] ?? '');
     if (nameKey(name) && names.has(nameKey(name)) && !goesOn)
-      return { name, length: joint.length + name.length };
+      return { name, edition, length: (joint + edition + name).length };
   }
-  const name = words.replace(/ (?:and |\().*/, '');
-  return joint.includes('of') ? { name, length: joint.length + name.length } : undefined;
+  const name = edition + words.replace(/ (?:and |\().*/, '');
+  return joint.includes('of') ? { name, edition: '', length: (joint + name).length } : undefined;
 }
 
 const DIVISIONS = new RegExp(`(?:第${NUMERAL}(?:分编|[章节]))*[ ,:]*$`);
@@ -107,7 +131,8 @@ function withName(
 ): TypedReference {
   const [start, end] = [members[0]?.start ?? 0, members.at(-1)?.end ?? 0];
   const after = hasChinese(text.slice(start, end)) ? undefined : nameAfter(text.slice(end), names);
-  if (after) return { name: after.name, edition: '', members, start, end: end + after.length };
+  if (after)
+    return { name: after.name, edition: after.edition, members, start, end: end + after.length };
 
   const before = text.slice(from, start).replace(DIVISIONS, '');
   const { source, start: sourceStart } = sourceBefore(before, names);
@@ -116,7 +141,11 @@ function withName(
     return { ...source, members, start: from + sourceStart - note.length, end };
   }
   const name = before.replace(LAST_CLAUSE, '').trim();
-  return { name, edition: '', members, start: name ? text.lastIndexOf(name, start) : start, end };
+  const place = { members, start: name ? text.lastIndexOf(name, start) : start, end };
+  const current = sourceBefore(name.replace(CURRENT, ''), names);
+  return current.source.type === 'named' && current.start === 0
+    ? { ...current.source, ...place }
+    : { name, edition: '', ...place };
 }
 
 function findReferences(text: string, names: KnownNames): TypedReference[] {
@@ -131,6 +160,9 @@ function findReferences(text: string, names: KnownNames): TypedReference[] {
       if (!last || text.slice(from, start).replace(COURTESIES, '')) continue;
       Object.assign(reference, { name: last.name, edition: last.edition });
     }
+    const [note = ''] = EDITION_AFTER.exec(text.slice(reference.end)) ?? [];
+    reference.edition += note;
+    reference.end += note.length;
     const rest =
       /[一二三四五六七八九]/.test(text.charAt(start)) && chineseArticlesAt(text, start + 1);
     const rival = rest && rest.length > 0 && reference.name && withName(text, from, rest, names);

@@ -1,0 +1,58 @@
+import { PACK_FILE } from '../../../../content/paths';
+import { nodeHost } from '../../db/host.node';
+import { openSearch } from '../engine';
+
+const engine = nodeHost(PACK_FILE).openPack().then(openSearch);
+
+async function outcomes(query) {
+  const { cited } = (await (await engine).search(query, 'auto')).references;
+  return cited.map(({ kind, article, law }) => article?.id ?? (kind === 'not-held' ? law : kind));
+}
+
+test.each([
+  '公司法第16条（2018年修正）',
+  '公司法第16条（2018）',
+  '公司法第16条（旧）',
+  '公司法（旧）第16条',
+  '公司法2018第16条',
+  '公司法2018年修正第16条',
+  'Article 16 of the Company Law (2018 Revision)',
+  'Article 16 of the Company Law of 2018',
+  'Article 16 of the Company Law, as amended in 2018',
+  'Article 16 of the 2005 Company Law',
+  'Article 16 of the old Company Law',
+  'Art. 16 Company Law 2018',
+  'Company Law 2018, Article 16',
+  // It was amended in August and in December, and its articles moved.
+  '2020年8月民间借贷规定第26条',
+  '民间借贷规定（2020修正）第26条',
+])('%s is of another edition, wherever that is said', async (query) => {
+  expect(await outcomes(query)).toEqual(['other-edition']);
+});
+
+test.each([
+  ['公司法第15条（2023年修订）', 'company-law-2023:15'],
+  ['公司法2023第15条', 'company-law-2023:15'],
+  ['现行公司法第15条', 'company-law-2023:15'],
+  ['根据现行《公司法》第15条', 'company-law-2023:15'],
+  ['Art. 15 Company Law 2023', 'company-law-2023:15'],
+  ['Article 15 of the current Company Law', 'company-law-2023:15'],
+  ['新民诉法第67条', 'procedure-law-2023:67'],
+  ['民间借贷规定（2020第二次修正）第25条', 'lending-2020:25'],
+  ['2020年12月民间借贷规定第25条', 'lending-2020:25'],
+  ['Article 577 of the Civil Code of 2020', 'cc-2020:577'],
+  ['民法典第577条（2023）京01民终1号', 'cc-2020:577'],
+  ['Article 52 of the former Contract Law', 'contract-law-1999:52'],
+  ['合同法第52条（旧）', 'contract-law-1999:52'],
+])('%s is of the edition that we hold', async (query, id) => {
+  expect(await outcomes(query)).toEqual([id]);
+});
+
+test.each([
+  ['劳动法第39条', '劳动法'],
+  ['民通意见第68条', '民通意见'],
+  ['新加坡民法典第5条', '新加坡民法典'],
+  ['Article 5 of the New York Civil Code', 'New York Civil Code'],
+])('%s only resembles a text that we hold', async (query, law) => {
+  expect(await outcomes(query)).toEqual([law]);
+});
