@@ -41,6 +41,9 @@ function conditionsOf({ kind, tag, query }: RecordFilter): [string, SqlValue[]] 
       ...['body', 'quote', 'reference'].map((column) => like(column, pattern)),
       `EXISTS (SELECT 1 FROM json_each(tags) WHERE ${like('value', pattern)})`,
     ]);
+    // A Chinese reference spells its number out, and people type digits.
+    const number = /^第?(\d+)条?$/.exec(term.normalize('NFKC'))?.[1];
+    if (number) places.push(`article_id LIKE ${parameter(`%:${number}`)}`);
     return `(${places.join(' OR ')})`;
   });
   const scope =
