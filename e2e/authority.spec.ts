@@ -152,6 +152,11 @@ test.describe('in English', () => {
   });
 });
 
+test('the Library says that a law is repealed, however far down its contents', async ({ page }) => {
+  await page.goto('/library?show=contract-law-1999:52');
+  await expect(shown(page, 'tree-contract-law-1999:52')).toContainText('已废止');
+});
+
 test('a favourite of a repealed article says so in Notes', async ({ page }) => {
   await read(page, 'contract-law-1999:52');
   await article(page, 'contract-law-1999:52').getByTestId('favourite').click();

@@ -128,6 +128,29 @@ test('every tab shows the new law in its place, and the changes are listed', asy
   await expect(article(settings, 562)).toContainText('新增的一句。');
 });
 
+test('a note that is being typed outlasts an update, and says that its law was repealed', async ({
+  context,
+  page,
+  server,
+}, testInfo) => {
+  test.slow();
+  await read(page, 'lending-2020:25');
+  await writeNote(page, 'lending-2020:25', '利率');
+  await expectSaved(page);
+  const repeal = `UPDATE document SET type = 'repealed', notice_zh = '已废止。' WHERE id = 'lending-2020'`;
+  server.publish(changedPack(testInfo.outputPath('pack.sqlite'), repeal), 3);
+  const settings = await context.newPage();
+  await settings.goto('/settings');
+  await check(settings);
+  await shown(page, 'note-body').fill('利率上限');
+  await expectVersion(settings, 3);
+
+  await expect(shown(page, 'cautions')).toHaveText('已废止。');
+  await expect(shown(page, 'note-body')).toHaveValue('利率上限');
+  await settings.getByRole('link', { name: /更新内容/ }).click();
+  await expect(shown(settings, 'affected-record')).toContainText(/利率上限[^]*已废止/);
+});
+
 test('each faulty update is refused, and nothing of it is kept', async ({ page, server }) => {
   test.slow();
   await page.goto('/settings');

@@ -15,6 +15,7 @@ import type { Change } from '../../store/pack/changes';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
+import { RecordCautions } from '../shared/RecordCautions';
 import { useOpenReader } from '../shared/routes';
 
 /** It opens in the editor, which has the words as they read when it was made. */
@@ -28,6 +29,7 @@ export function AffectedRecord({ record }: { record: ListedRecord }): ReactEleme
       onPress={() => navigation.navigate('NoteEditor', { id: record.id })}
     >
       <RecordSummary record={record} />
+      <RecordCautions articleId={record.articleId} notice={record.notice} />
     </Touchable>
   );
 }

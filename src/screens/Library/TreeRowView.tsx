@@ -113,6 +113,8 @@ export const TreeRowView = memo(function TreeRowView({
   let aside = '';
   if (row.kind === 'article') {
     label = <ArticleLabel article={row.article} />;
+    // The law's name, which says so too, may be far above.
+    if (row.isRepealed) aside = t('facts.repealed');
   } else if (row.kind === 'document') {
     label = <DocumentLabel source={row.source} />;
     aside = row.source.lastNumber ? formatRange({ first: 1, last: row.source.lastNumber }) : '';

@@ -9,7 +9,7 @@ import {
 
 /** A visible row of the tree. `isOpen` is absent on a row that opens the Reader. */
 export type TreeRow =
-  | OutlineRow
+  | (OutlineRow & { isRepealed: boolean })
   | ({ id: string; depth: number; isOpen?: boolean } & (
       | { kind: 'shelf'; type: DocumentType; total: number }
       | { kind: 'subject'; subject: Subject }
@@ -29,9 +29,10 @@ export function treeRows(
     const { id } = source;
     const isOpen = source.lastNumber === null ? undefined : open.has(id);
     const outline = isOpen ? outlines[id] : undefined;
+    const contents = outline ? outlineRows(outline, open, depth + 1) : [];
     return [
       { kind: 'document', id, depth, isOpen, source },
-      ...(outline ? outlineRows(outline, open, depth + 1) : []),
+      ...contents.map((row) => ({ ...row, isRepealed: source.type === 'repealed' })),
     ];
   };
   const bySubject = (type: DocumentType, shelved: LawDocument[]): TreeRow[] =>

@@ -28,6 +28,7 @@ import { locateRecord } from '../../store/notes/record';
 import { formatCount } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
+import { RecordCautions } from '../shared/RecordCautions';
 import type { Params } from '../shared/routes';
 import { useAutosave } from './useAutosave';
 
@@ -77,6 +78,10 @@ export function NoteForm({ start, address }: Props): ReactElement {
             record={record}
             whereabouts={whereabouts}
             lines={isNote && whereabouts.state === 'found' ? 3 : undefined}
+          />
+          <RecordCautions
+            articleId={record.articleId}
+            notice={articles?.[record.articleId]?.notice}
           />
           {forked && <Notice isAlert text={t('editor.forked')} />}
           {replaced && !forked && <Notice isAlert text={t('editor.replaced')} />}

@@ -1,17 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Cautions } from '../../component/Cautions';
 import { IconButton } from '../../component/IconButton';
 import { Column } from '../../component/Page';
 import { RecordSummary } from '../../component/RecordSummary';
 import { Touchable } from '../../component/Touchable';
-import { useAppSelector } from '../../store/hooks';
-import { documentIdOf } from '../../store/law/ids';
-import { selectDocumentsById } from '../../store/library/librarySlice';
 import type { ListedRecord } from '../../store/notes/notesApi';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
+import { RecordCautions } from '../shared/RecordCautions';
 import { recordParams, useOpenReader, usePush } from '../shared/routes';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -26,7 +23,6 @@ export const RecordRow = memo(function RecordRow({ record, onDelete }: Props): R
   const push = usePush();
   const openReader = useOpenReader();
   const { id, reference } = record;
-  const source = useAppSelector(selectDocumentsById).get(documentIdOf(record.articleId));
 
   const edit = (): void => push('NoteEditor', { id });
   const remove = (): void => onDelete(id);
@@ -41,7 +37,7 @@ export const RecordRow = memo(function RecordRow({ record, onDelete }: Props): R
           <View testID="note-row" style={styles.row}>
             <Touchable role="link" style={styles.summary} onPress={() => isSwiping || open()}>
               <RecordSummary record={record} />
-              {source && <Cautions source={source} notice={record.notice} />}
+              <RecordCautions articleId={record.articleId} notice={record.notice} />
             </Touchable>
             <View style={styles.buttons}>
               <IconButton

@@ -45,6 +45,13 @@ test('is in the order of the law, with each quotation and citation, and can be o
   );
 });
 
+test('a heading says that the law is repealed, though the note is older than that', async () => {
+  await add('contract-law-1999:107', { reference: '《中华人民共和国合同法》第一百零七条' });
+  expect(asMarkdown(await digest(), WORDS)).toContain(
+    '## 《中华人民共和国合同法》（已废止）第一百零七条',
+  );
+});
+
 test('in Markdown, what the user wrote stays text', async () => {
   const lines = [
     '# 标题',

@@ -1,6 +1,6 @@
 import type { Services } from '../api';
 import { documentIdOf } from '../law/ids';
-import { citedWords, quotation, type QuotedDocument } from '../law/quotation';
+import { citedWords, quotation, referenceLine, type QuotedDocument } from '../law/quotation';
 import { readArticles } from '../library/articles';
 import { readFiltered } from './lists';
 import { locateRecord, type UserRecord, type Whereabouts } from './record';
@@ -9,6 +9,7 @@ import { IN_LIST } from './recordTable';
 /** A note or favourite, ready to be written out. */
 export interface DigestItem {
   record: UserRecord;
+  reference: string;
   /** The law's words, and then their citation. */
   quoted: string;
   state: Whereabouts['state'];
@@ -51,11 +52,12 @@ export async function readDigest(
       ];
       const { state, span } = locateRecord(record, article);
       // Quoted afresh where it can be, so that it says what a copy would say today.
-      const quoted =
-        source && article && state === 'found'
-          ? quotation(source, article, record.lang, span ?? undefined)
-          : citedWords(record.lang, record.quote, record.reference);
-      return { record, quoted, state };
+      if (source && article && state === 'found') {
+        const cited = [source, article, record.lang, span ?? undefined] as const;
+        return { record, reference: referenceLine(...cited), quoted: quotation(...cited), state };
+      }
+      const { lang, quote, reference } = record;
+      return { record, reference, quoted: citedWords(lang, quote, reference), state };
     });
 }
 
@@ -80,8 +82,8 @@ const paragraph = (text: string, prefix = ''): string =>
 const tagsOf = ({ tags }: UserRecord): string => tags.map((tag) => `#${tag}`).join(' ');
 
 export function asMarkdown(items: DigestItem[], { title, states }: DigestWords): string {
-  const sections = items.flatMap(({ record, quoted, state }) => [
-    `## ${literal(record.reference).join(' ')}`,
+  const sections = items.flatMap(({ record, reference, quoted, state }) => [
+    `## ${literal(reference).join(' ')}`,
     paragraph(quoted, '> '),
     state !== 'found' && `*${states[state]}*`,
     paragraph(record.body),
