@@ -53,7 +53,10 @@ const SHORTHAND: [RegExp, string][] = [
     ),
     '$1 ($2)',
   ],
-  [/(\bart(?:icle|\.)? ?1),(?=\d{3}\b)/g, '$1'],
+  [/((?:\bart(?:icle|\.)?|第) ?1),(?=\d{3}\b)/g, '$1'],
+  // 577-80 is 577 to 580.
+  [/((?:\bart(?:icle)?s?\.?|§|第) ?)(\d{1,2})(\d\d)-(?=\d\d\b)/g, '$1$2$3-$2'],
+  [/(?<=\d) (?:et seq|ff)\b\.?/g, ''],
   // Alone, Section 2 is a division.
   [/(?!^section \d+$)\b(?:sections?|sec\.?|s\.) ?(?=\d)/g, '§'],
   [new RegExp(`第 ?(\\(?${NUMERAL}\\)?) ?(?=[条款项、])`, 'g'), '第$1'],

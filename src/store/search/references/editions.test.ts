@@ -56,3 +56,12 @@ test.each([
 ])('%s only resembles a text that we hold', async (query, law) => {
   expect(await outcomes(query)).toEqual([law]);
 });
+
+test.each([
+  ['民法典第1,062条', [1062]],
+  ['民法典第1062-64条', [1062, 1063, 1064]],
+  ['Arts. 577-79', [577, 578, 579]],
+  ['Article 577 et seq.', [577]],
+])('%s is read with its number whole', async (query, numbers) => {
+  expect(await outcomes(query)).toEqual(numbers.map((number) => `cc-2020:${number}`));
+});
