@@ -51,7 +51,7 @@ test.each([
 test.each([
   ['劳动法第39条', '劳动法'],
   ['民通意见第68条', '民通意见'],
-  ['新加坡民法典第5条', '新加坡民法典'],
+  ['新疆物业管理条例第5条', '新疆物业管理条例'],
   ['Article 5 of the New York Civil Code', 'New York Civil Code'],
 ])('%s only resembles a text that we hold', async (query, law) => {
   expect(await outcomes(query)).toEqual([law]);
