@@ -8,10 +8,10 @@ import { useMemo, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../component/Icon';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
-import { NotesScreen } from '../screens/Notes/NotesScreen';
+import { NotesScreen, prepareNotes } from '../screens/Notes/NotesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectOffer } from '../store/pack/packSlice';
 import { useStrings } from '../theme/i18n';
 import { useColors, useIsWide } from '../theme/theme';
@@ -61,6 +61,7 @@ export function Tabs({
   navigation,
 }: NativeStackScreenProps<StackParams, 'Tabs'>): ReactElement {
   const { t } = useStrings();
+  const dispatch = useAppDispatch();
   const colors = useColors();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
@@ -101,6 +102,7 @@ export function Tabs({
       <Tab.Screen
         name="Notes"
         component={NotesScreen}
+        listeners={{ tabPress: () => dispatch(prepareNotes()) }}
         options={tab(t('tabs.notes'), 'bookmark', 'bookmark-outline')}
       />
       <Tab.Screen

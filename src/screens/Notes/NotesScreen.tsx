@@ -10,7 +10,8 @@ import { Segmented } from '../../component/Segmented';
 import { TextField } from '../../component/TextField';
 import { problemOf } from '../../store/api';
 import { termsOf, type RecordFilter } from '../../store/notes/lists';
-import { useRecordsInfiniteQuery, useTagsQuery } from '../../store/notes/notesApi';
+import { notesApi, useRecordsInfiniteQuery, useTagsQuery } from '../../store/notes/notesApi';
+import type { AppThunk } from '../../store/store';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { ExportPanel } from './ExportPanel';
@@ -20,6 +21,13 @@ import { useGuardedDelete } from './useGuardedDelete';
 import { WaitingDrafts } from './WaitingDrafts';
 
 const KINDS = ['note', 'favourite'] as const;
+
+/** Starts to read what the screen first shows, so that the database works while it is drawn. */
+export const prepareNotes = (): AppThunk<void> => (dispatch) => {
+  const { records, tags } = notesApi.endpoints;
+  void dispatch(records.initiate({ kind: 'note', tag: null, query: '' }, { subscribe: false }));
+  void dispatch(tags.initiate({ kind: 'note', query: '' }, { subscribe: false }));
+};
 
 export function NotesScreen(): ReactElement {
   const { t } = useStrings();

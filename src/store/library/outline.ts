@@ -83,8 +83,10 @@ export type OutlineRow = { id: string; depth: number; isOpen?: boolean } & (
 export function outlineRows(outline: Outline, open: ReadonlySet<string>, depth = 0): OutlineRow[] {
   const rows: OutlineRow[] = [];
   const branches = new Map<string, OutlineRow & { kind: 'division' }>();
+  let path: Division[] = [];
   for (const article of outline.articles) {
-    const path = divisionPath(outline.divisions, article.divisionId);
+    if (path.at(-1)?.id !== article.divisionId)
+      path = divisionPath(outline.divisions, article.divisionId);
     const isVisible = path.every((division, level) => {
       const { id } = division;
       let branch = branches.get(id);

@@ -81,7 +81,7 @@ export function LinkCounts({ article, name, notes, room }: Props): ReactElement[
         // What is said must hold what is seen, for those who work the app by voice.
         aria-label={isShort && !label.endsWith(short) ? `${short} ${total}, ${said}` : said}
         onPress={() => panel.show({ articleId: article.id, tab })}
-        onPressIn={() => panel.prepare({ articleId: article.id, tab })}
+        onPressIn={() => void panel.prepare({ articleId: article.id, tab })}
         style={isShort ? styles.short : styles.count}
       >
         <Text variant="caption" tone="muted" style={isShort && styles.centred}>
