@@ -21,6 +21,16 @@ interface Props {
   room: number;
 }
 
+/** The last counts to give way where the line is short, the very last first. */
+const LAST_TO_FOLD = [
+  'notes',
+  'successors',
+  'interpretations',
+  'cases',
+  'referencedBy',
+  'knowledge',
+] as const;
+
 interface Count {
   tab: RelatedTab;
   label: string;
@@ -63,9 +73,11 @@ export function LinkCounts({ article, name, notes, room }: Props): ReactElement[
 
   const isShort = counts.reduce((sum, count) => sum + widthOf(count), 0) > room;
   const slots = Math.max(1, Math.floor(room / (TOUCH_TARGET * PixelRatio.getFontScale())));
-  // The user's own notes are the last to give way.
-  const ranked = [...counts].sort((a, b) => Number(b.tab === 'notes') - Number(a.tab === 'notes'));
-  const rest = isShort && counts.length > slots ? ranked.slice(slots - 1) : [];
+  const first = LAST_TO_FOLD.flatMap((tab) => counts.filter((count) => count.tab === tab));
+  const ranked = [...first, ...counts.filter((count) => !first.includes(count))];
+  // Any count opens the panel, which has every list, so More takes only a slot that is left over.
+  const hasMore = first.length < slots;
+  const rest = isShort && counts.length > slots ? ranked.slice(hasMore ? slots - 1 : slots) : [];
 
   const opener = (id: string, { tab, label, total }: Count, short: string): ReactElement => {
     const said = t('related.open', { article: name, group: label, total });
@@ -100,7 +112,9 @@ export function LinkCounts({ article, name, notes, room }: Props): ReactElement[
       .map((count) =>
         opener(count.tab, count, count.total ? t(`related.short.${count.tab}`) : count.label),
       ),
-    ...rest.slice(0, 1).map(({ tab }) => opener('more', { tab, label: more, total }, more)),
+    ...rest
+      .slice(0, hasMore ? 1 : 0)
+      .map(({ tab }) => opener('more', { tab, label: more, total }, more)),
   ];
 }
 
