@@ -31,7 +31,9 @@ export function ReaderScreen({ route: { key, params } }: ScreenProps<'Reader'>):
   const read = useDocumentTextQuery(source ? documentId : skipToken);
   const text = read.currentData;
   const { q, type = 'all' } = opened;
-  const search = useMatchingQuery(q ? { query: q, filter: type, id: opened.id } : skipToken);
+  // The search stays as it was asked, so that a step into another document waits for nothing.
+  const [{ id }] = useState(opened);
+  const search = useMatchingQuery(q ? { query: q, filter: type, id } : skipToken);
   const matching = search.currentData;
   const isReady = !q || matching !== undefined || search.isError;
   const keeper = usePlace(key, opened);
