@@ -53,7 +53,10 @@ export function withHints(
     const authorities = linksTo.all(row.id);
     const linked = authorities
       .filter(({ kind }) => kind === 'interprets')
-      .flatMap(({ source }) => [headings.get(String(source)), everyday.get(String(source))?.words]);
+      .flatMap(({ source }) => [
+        headings.get(String(source)),
+        everyday.get(String(source))?.words.join('\n'),
+      ]);
     const hints = {
       names: namesOf(row).join('\n'),
       asks: asks.join('\n'),
