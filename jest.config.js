@@ -13,6 +13,8 @@ const untranspiled = [
   '@react-navigation',
   '@reduxjs',
   'immer',
+  'fast-check',
+  'pure-rand',
   'react-redux',
   'standard-navigation',
 ];

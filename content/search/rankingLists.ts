@@ -8,16 +8,16 @@ import { namesOf, searchableText } from './searchableRows';
 
 /** What a token counts for in each kind of hint, where it counts 1 in the text. */
 const FIELD_WEIGHTS: Record<keyof Hints, number> = {
-  names: 2,
-  asks: 1,
-  words: 1,
-  context: 1,
-  linked: 0.3,
+  names: 1.5,
+  asks: 1.5,
+  words: 1.5,
+  context: 0.5,
+  linked: 0.5,
 };
 /** BM25's b: how far a long text, or a long list of hints, is marked down. */
-const LENGTH_EFFECT = { text: 0.75, hints: 0.5 };
+const LENGTH_EFFECT = { text: 0.9, hints: 0.3 };
 /** What a row gains each time that the texts which rely on it double. */
-const AUTHORITY_GAIN = 0.03;
+const AUTHORITY_GAIN = 0.02;
 const TYPE_PRIORS: Partial<Record<DocumentType, number>> = { case: 0.9, knowledge: 0.9 };
 
 export interface RankedTerm {

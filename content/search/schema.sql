@@ -13,6 +13,7 @@ CREATE TABLE search_meta (
 CREATE TABLE search_term (
   term TEXT PRIMARY KEY,
   hits TEXT NOT NULL, -- how often each row's texts and names have it
+  type_counts TEXT, -- JSON, where that list is long: how many rows of each type it has
   rarity INTEGER, -- set where ranking counts the term: see src/store/search/ranked/model.ts
   hints TEXT NOT NULL -- what it is worth in each row, beyond its hits
 ) WITHOUT ROWID;

@@ -4,6 +4,7 @@ import type { DatabaseSync } from 'node:sqlite';
 import { cleanQuery, foldText } from '../../src/store/law/fold';
 import { unhyphenate } from '../../src/store/law/terms';
 import { DOCUMENT_TYPES } from '../../src/store/law/types';
+import { countByType } from '../../src/store/search/exact/filters';
 import { wholeNameKey } from '../../src/store/search/index/keys';
 import { encodeList } from '../../src/store/search/index/postings';
 import type { RankingData } from '../../src/store/search/ranked/model';
@@ -16,6 +17,9 @@ import { namesOf, readSearchableRows, searchableText, type SearchableRow } from 
 import { readSynonyms } from './synonyms';
 import { traditionalTable } from './traditionalTable';
 import { soundTable, vocabulary } from './vocabulary';
+
+/** From this many rows on, reading a list's counts is quicker than counting. */
+const LONG_LIST = 50;
 
 function exactLists(rows: SearchableRow[]): Map<string, HitCounts> {
   const lists = new Map<string, HitCounts>();
@@ -56,6 +60,7 @@ export function writeSearchIndex(db: DatabaseSync): void {
   const exact = exactLists(rows);
   const { terms, lengthOf, priorOf } = rankingLists(rows, exact);
   const { traditional, simplified } = traditionalTable(new Set([...terms.keys(), ...exact.keys()]));
+  const types = byPosition(rows, (row) => DOCUMENT_TYPES.indexOf(row.documentType) + 1);
   const ranking: RankingData = {
     ...readSynonyms(),
     lengths: byPosition(rows, lengthOf),
@@ -65,21 +70,18 @@ export function writeSearchIndex(db: DatabaseSync): void {
 
   db.exec('SAVEPOINT search_index');
   db.exec(readFileSync(path.join(__dirname, 'schema.sql'), 'utf8'));
-  db.prepare('INSERT INTO search_meta VALUES (?, ?, ?)').run(
-    traditional,
-    simplified,
-    byPosition(rows, (row) => DOCUMENT_TYPES.indexOf(row.documentType) + 1),
-  );
+  db.prepare('INSERT INTO search_meta VALUES (?, ?, ?)').run(traditional, simplified, types);
   const insertData = db.prepare('INSERT INTO search_data VALUES (?, ?)');
   insertData.run('catalogue', JSON.stringify(nameTable(db)));
   insertData.run('ranking', JSON.stringify(ranking));
 
-  const insertTerm = db.prepare('INSERT INTO search_term VALUES (?, ?, ?, ?)');
+  const insertTerm = db.prepare('INSERT INTO search_term VALUES (?, ?, ?, ?, ?)');
   for (const key of [...new Set([...exact.keys(), ...terms.keys()])].sort()) {
-    const term = terms.get(key);
+    const [hits = new Map(), term] = [exact.get(key), terms.get(key)];
     insertTerm.run(
       key,
-      encodeList(exact.get(key) ?? []),
+      encodeList(hits),
+      hits.size >= LONG_LIST ? JSON.stringify(countByType([...hits.keys()], types)) : null,
       term?.rarity ?? null,
       encodeList(term?.hints ?? []),
     );

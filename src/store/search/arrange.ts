@@ -1,12 +1,12 @@
 // Which matches a view shows, and in what order.
 import { DOCUMENT_TYPES, type DocumentType } from '../law/types';
-import { MAX_MATCHES, under } from './exact/filters';
+import { MAX_MATCHES, under, type MatchSet } from './exact/filters';
 import type { BestMatches } from './ranked/findBest';
 import { isInScope, type Scope } from './references/catalogue';
 import type { Match, MatchKind, SearchFilter } from './types';
 
 export interface Findings {
-  exact: number[];
+  exact: MatchSet;
   best: BestMatches;
   /** As `IndexMeta.types`. */
   types: string;
@@ -44,7 +44,7 @@ export function bestUnder(
 
 /** The exact matches under a filter, and then the best of the other rows. */
 export function filteredView(filter: SearchFilter, findings: Findings): Match[] {
-  const exact = under(filter, findings.exact, findings.types, MAX_MATCHES);
+  const exact = findings.exact.first(filter, MAX_MATCHES);
   return [
     ...matchesOf('exact', exact, findings.types),
     ...matchesOf('best', bestUnder(filter, findings, exact), findings.types),
@@ -63,7 +63,8 @@ export function overview(findings: Findings): Match[] {
     const few = type === 'code' ? FEW.code : FEW.other;
     const isWanted = (position: number): boolean =>
       type !== 'repealed' || isInScope(position, scope);
-    const exact = under(type, findings.exact, types, type === 'repealed' ? Infinity : few.exact)
+    const exact = findings.exact
+      .first(type, type === 'repealed' ? Infinity : few.exact)
       .filter(isWanted)
       .slice(0, few.exact);
     const ofType = scoreOf(under(type, best.positions, types, 1)[0]);

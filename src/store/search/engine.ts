@@ -4,7 +4,7 @@ import { cleanQuery, foldText, hasChinese, simplify } from '../law/fold';
 import { hitFinder } from '../law/hits';
 import { queryProblem } from '../law/terms';
 import { bestUnder, filteredView, overview, type Findings } from './arrange';
-import { countByType, exactMarking, PAGE_SIZE, under } from './exact/filters';
+import { exactMarking, matchSet, PAGE_SIZE, type MatchSet } from './exact/filters';
 import { findExact, type ExactMatches } from './exact/findExact';
 import { readIndexMeta, type IndexMeta } from './index/indexMeta';
 import { findBest } from './ranked/findBest';
@@ -29,12 +29,11 @@ async function findInScope(
 ): Promise<ExactMatches> {
   const whole = await findExact(pack, meta, query);
   if (!scope?.isApart || queryProblem(scope.words)) return whole;
-  const { pattern, positions } = await findExact(pack, meta, scope.words);
-  const hasName = new Set(whole.positions);
-  return {
-    pattern,
-    positions: positions.filter((one) => hasName.has(one) || isInScope(one, scope)),
-  };
+  const words = await findExact(pack, meta, scope.words);
+  const every = ({ first }: MatchSet): number[] => [...first('all'), ...first('repealed')];
+  const hasName = new Set(every(whole));
+  const positions = every(words).filter((one) => hasName.has(one) || isInScope(one, scope));
+  return { pattern: words.pattern, ...matchSet(positions, meta.types) };
 }
 
 async function readPage(
@@ -93,7 +92,7 @@ export function openSearch(pack: Sql): SearchEngine {
       pack,
       lexicon,
       subject,
-      exact.positions.length > 0 && !subject.includes(' '),
+      exact.counts.all + exact.counts.repealed > 0 && !subject.includes(' '),
     );
 
     // What the query cites stands above the results already.
@@ -106,7 +105,7 @@ export function openSearch(pack: Sql): SearchEngine {
       );
     }
     const patterns = { exact: exact.pattern, best: best.pattern };
-    return { exact: exact.positions, best, types: meta.types, scope, patterns };
+    return { exact, best, types: meta.types, scope, patterns };
   }
 
   return {
@@ -118,8 +117,8 @@ export function openSearch(pack: Sql): SearchEngine {
       if (problem) return { references, byWords: { status: problem } };
 
       const findings = await find(query, lookedUp);
-      const { exact, best, types, patterns } = findings;
-      const counts = countByType(exact, types);
+      const { exact, best, patterns } = findings;
+      const { counts } = exact;
       const filtered = view === 'auto' ? [] : filteredView(view, findings);
       const matches = filtered.length > 0 ? filtered : overview(findings);
       const legalTerms = best.legalTerms.filter((term) => hasChinese(term) === hasChinese(query));
@@ -147,7 +146,7 @@ export function openSearch(pack: Sql): SearchEngine {
       const { query, references } = await readQuery(raw);
       if (queryProblem(query)) return { ids: [], pattern: { terms: [] } };
       const findings = await find(query, references);
-      const exact = under(filter, findings.exact, findings.types).sort((a, b) => a - b);
+      const exact = findings.exact.first(filter).sort((a, b) => a - b);
       const ids = await readIds(pack, exact);
       const best = ids.includes(id) ? [] : await readIds(pack, bestUnder(filter, findings, exact));
       const isBest = best.includes(id) || (ids.length === 0 && best.length > 0);

@@ -2,27 +2,38 @@ import { hasChinese } from '../../law/fold';
 import { hitFinder } from '../../law/hits';
 import type { HitPattern } from '../../law/terms';
 import { DOCUMENT_TYPES } from '../../law/types';
+import { positionsOf, type PostingList } from '../index/postings';
 import type { Marking } from '../rows/resultRow';
 import type { SearchCounts, SearchFilter } from '../types';
 
 export const MAX_MATCHES = 200;
 export const PAGE_SIZE = 20;
 
-/** A type's character in `IndexMeta.types`; 0 for a filter that is no one type. */
-export function typeCode(filter: string): number {
-  return (DOCUMENT_TYPES as readonly string[]).indexOf(filter) + 1;
+/** By the codes of `IndexMeta.types`, whether a filter lets each type through. */
+function wantedBy(filter: SearchFilter): Uint8Array {
+  // Repealed laws have their own filter, and are no part of All.
+  const isWanted = (type: string): boolean =>
+    filter === 'all' ? type !== 'repealed' : type === filter;
+  return Uint8Array.from(['', ...DOCUMENT_TYPES], (type) => Number(isWanted(type)));
 }
 
-export const REPEALED = typeCode('repealed');
+const WANTED = new Map(
+  (['all', ...DOCUMENT_TYPES] as const).map((filter) => [filter, wantedBy(filter)]),
+);
 
-/** Repealed laws have their own count, and are no part of All. */
-export function countByType(positions: readonly number[], types: string): SearchCounts {
-  const byCode = new Int32Array(DOCUMENT_TYPES.length + 1);
-  for (let at = 0; at < positions.length; at++) {
-    (byCode[types.charCodeAt(positions[at] as number)] as number)++;
+/** How many of some rows each type has, in the order of DOCUMENT_TYPES. */
+export function countByType(positions: readonly number[], types: string): number[] {
+  const counts = DOCUMENT_TYPES.map(() => 0);
+  for (let at = 0, { length } = positions; at < length; at++) {
+    (counts[types.charCodeAt(positions[at] as number) - 1] as number)++;
   }
-  const counts = { all: positions.length - (byCode[REPEALED] as number) } as SearchCounts;
-  DOCUMENT_TYPES.forEach((type, at) => (counts[type] = byCode[at + 1] as number));
+  return counts;
+}
+
+function countsOf(byType: number[]): SearchCounts {
+  const counts = { all: 0 } as SearchCounts;
+  DOCUMENT_TYPES.forEach((type, at) => (counts.all += counts[type] = byType[at] as number));
+  counts.all -= counts.repealed;
   return counts;
 }
 
@@ -33,14 +44,36 @@ export function under(
   types: string,
   limit = Infinity,
 ): number[] {
-  const wanted = typeCode(filter);
+  const wanted = WANTED.get(filter) as Uint8Array;
   const kept: number[] = [];
-  for (let at = 0, size = 0; at < positions.length && size < limit; at++) {
+  for (let at = 0, size = 0, { length } = positions; at < length && size < limit; at++) {
     const position = positions[at] as number;
-    const type = types.charCodeAt(position);
-    if (wanted ? type === wanted : type !== REPEALED) kept[size++] = position;
+    if (wanted[types.charCodeAt(position)]) kept[size++] = position;
   }
   return kept;
+}
+
+/** Ranked rows. */
+export interface MatchSet {
+  counts: SearchCounts;
+  first(filter: SearchFilter, limit?: number): number[];
+}
+
+export function matchSet(positions: number[], types: string): MatchSet {
+  return {
+    counts: countsOf(countByType(positions, types)),
+    first: (filter, limit) => under(filter, positions, types, limit),
+  };
+}
+
+/** A long list is ranked and counted already, so it is read only as far as needed. */
+export function storedMatchSet(list: PostingList, byType: number[], types: string): MatchSet {
+  const counts = countsOf(byType);
+  return {
+    counts,
+    first: (filter, limit) =>
+      counts[filter] ? positionsOf(list, limit, WANTED.get(filter), types) : [],
+  };
 }
 
 export function exactMarking(pattern: HitPattern): Marking {

@@ -3,12 +3,11 @@ import { exactPattern, type HitPattern } from '../../law/terms';
 import type { IndexMeta } from '../index/indexMeta';
 import { isUnit, mayBeStored, wholeNameKey } from '../index/keys';
 import { addToScores, byScore, positionsOf, type PostingList } from '../index/postings';
+import { matchSet, storedMatchSet, type MatchSet } from './filters';
 import { countInTexts, readCandidateLists, readStoredLists } from './lists';
 
-export interface ExactMatches {
+export interface ExactMatches extends MatchSet {
   pattern: HitPattern;
-  /** Every row that holds all the terms, ranked. */
-  positions: number[];
 }
 
 /** A score counts the lists that hold its row above this, and the row's hits below. */
@@ -59,10 +58,16 @@ export async function findExact(pack: Sql, meta: IndexMeta, query: string): Prom
   const pattern = exactPattern(query);
   const { terms, phrases } = pattern;
   const { named, lists } = await readStoredLists(pack, wholeNameKey(query), [...terms, ...phrases]);
-  const stored = terms.map((term, at) => ({ term, list: (mayBeStored(term) && lists[at]) || '' }));
+  const stored = terms.map((term, at) => ({
+    term,
+    list: (mayBeStored(term) && lists[at]?.list) || '',
+  }));
 
   let positions: number[];
   if (stored.length === 1 && stored[0]?.list && phrases.length === 0) {
+    const typeCounts = !named && lists[0]?.typeCounts;
+    if (typeCounts)
+      return { pattern, ...storedMatchSet(stored[0].list, JSON.parse(typeCounts), meta.types) };
     positions = positionsOf(stored[0].list);
   } else {
     const matches = new Intersection(meta.types.length);
@@ -73,16 +78,17 @@ export async function findExact(pack: Sql, meta: IndexMeta, query: string): Prom
       matches.keep(list || (await countedList(pack, term, matches)), 1);
     }
     for (const [at, phrase] of phrases.entries()) {
-      const list = lists[terms.length + at] || (await countedList(pack, phrase, matches));
+      const list = lists[terms.length + at]?.list || (await countedList(pack, phrase, matches));
       addToScores(matches.scores, list, { least: matches.floor, base: 0, scale: PHRASE_HIT });
     }
     positions = byScore(matches.positions ?? [], matches.scores, matches.floor);
   }
-  if (!named) return { pattern, positions };
+  if (!named) return { pattern, ...matchSet(positions, meta.types) };
 
   const isNamed = new Set(positionsOf(named));
   const first = positions
     .filter((position) => isNamed.has(position))
     .sort((a, b) => meta.types.charCodeAt(a) - meta.types.charCodeAt(b));
-  return { pattern, positions: first.concat(positions.filter((one) => !isNamed.has(one))) };
+  const rest = positions.filter((position) => !isNamed.has(position));
+  return { pattern, ...matchSet(first.concat(rest), meta.types) };
 }

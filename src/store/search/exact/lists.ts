@@ -5,25 +5,41 @@ import { gramsOf, HAN_RUN, LATIN_WORD } from '../index/keys';
 import { encodeList, type PostingList } from '../index/postings';
 
 /** A string is served by the first stored one that starts with it: see schema.sql. */
-const STORED = `(
-  SELECT hits FROM search_term WHERE term >= value AND term < value || char(1114111) ORDER BY term)`;
+const stored = (columns: string): string => `(
+  SELECT ${columns} FROM search_term WHERE term >= value AND term < value || char(1114111) ORDER BY term)`;
 
+// All comes as one string, parted by a character that no list has.
+const PARTING = '\ue000';
 const STORED_LISTS = `
-  SELECT (SELECT hits FROM search_term WHERE term = ?) AS named, (
-    SELECT group_concat(coalesce(${STORED}, ''), char(57344)) FROM json_each(?)) AS lists`;
+  SELECT coalesce((SELECT hits FROM search_term WHERE term = ?), '') || '${PARTING}' || group_concat(
+    coalesce(${stored(`concat(hits, '${PARTING}', type_counts)`)}, '${PARTING}'), '${PARTING}') AS lists
+  FROM json_each(?)`;
 
-/** The rows that have a whole name, and each term's stored list: empty where it has none. */
+export interface StoredList {
+  /** Empty where the term has no list. */
+  list: PostingList;
+  /** JSON, for a long list only: how many rows of each type it has. */
+  typeCounts: string;
+}
+
+/** The rows that have a whole name, and each term's stored list. */
 export async function readStoredLists(
   pack: Sql,
   nameKey: string,
   terms: string[],
-): Promise<{ named: PostingList; lists: PostingList[] }> {
-  const [row] = await pack.all<{ named: string | null; lists: string | null }>(STORED_LISTS, [
+): Promise<{ named: PostingList; lists: StoredList[] }> {
+  const [row] = await pack.all<{ lists: string | null }>(STORED_LISTS, [
     nameKey,
     JSON.stringify(terms),
   ]);
-  // No list holds a character from above the surrogates.
-  return { named: row?.named ?? '', lists: row?.lists?.split('\ue000') ?? [] };
+  const parts = row?.lists?.split(PARTING) ?? [];
+  return {
+    named: parts[0] ?? '',
+    lists: terms.map((_, at) => ({
+      list: parts[2 * at + 1] ?? '',
+      typeCounts: parts[2 * at + 2] ?? '',
+    })),
+  };
 }
 
 const MAX_PIECES = 12;
@@ -45,7 +61,7 @@ function piecesOf(term: string): { units: string[]; longer: string[] } {
 
 const SHORTEST_LISTS = `
   WITH piece AS MATERIALIZED (
-    SELECT coalesce(${STORED}, iif(key < ?, '', NULL)) AS list FROM json_each(?))
+    SELECT coalesce(${stored('hits')}, iif(key < ?, '', NULL)) AS list FROM json_each(?))
   SELECT list FROM piece WHERE list IS NOT NULL ORDER BY octet_length(list) LIMIT 3`;
 
 /** A few short lists, each of which has every row that holds the term. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addToScores, byScore, encodeList, positionsOf, SKIP } from './postings';
 
 const position = fc.oneof(

@@ -33,15 +33,25 @@ export function encodeList(values: Iterable<[position: number, value: number]>):
 
 // The loops below are written out and kept bare, since Hermes interprets them for thousands of rows.
 
-/** A list's rows: the highest value first, and then in reading order. */
-export function positionsOf(list: PostingList): number[] {
+/** A list's first rows, of those that are wanted: the highest value first, then in reading order. */
+export function positionsOf(
+  list: PostingList,
+  limit = Infinity,
+  wanted?: Uint8Array,
+  types = '',
+): number[] {
   const positions: number[] = [];
+  const skip = SKIP;
   for (let group = 0, end, size = 0; group < list.length; group = end) {
     end = group + 2 + list.charCodeAt(group + 1);
     for (let at = group + 2, position = 0; at < end; at++) {
       const gap = list.charCodeAt(at);
-      if (gap === SKIP) position += SKIP - 1;
-      else positions[size++] = position += gap;
+      position += gap;
+      if (gap === skip) position--;
+      else if (!wanted || wanted[types.charCodeAt(position)]) {
+        if (size === limit) return positions;
+        positions[size++] = position;
+      }
     }
   }
   return positions;
@@ -57,16 +67,15 @@ export function addToScores(
   { least, base, scale }: { least: number; base: number; scale: number },
 ): number[] {
   const positions: number[] = [];
+  const skip = SKIP;
   for (let group = 0, end, size = 0; group < list.length; group = end) {
     const gain = base + list.charCodeAt(group) * scale;
     end = group + 2 + list.charCodeAt(group + 1);
     for (let at = group + 2, position = 0; at < end; at++) {
       const gap = list.charCodeAt(at);
-      if (gap === SKIP) position += SKIP - 1;
-      else if ((scores[(position += gap)] as number) >= least) {
-        (scores[position] as number) += gain;
-        positions[size++] = position;
-      }
+      const score = scores[(position += gap)] as number;
+      if (gap === skip) position--;
+      else if (score >= least) scores[(positions[size++] = position)] = score + gain;
     }
   }
   return positions;

@@ -21,7 +21,7 @@ export interface BestMatches {
 }
 
 /** Beside a pair of characters or an English word of the query itself. */
-const WEIGHTS = { character: 0.7, synonym: 0.4 };
+const WEIGHTS = { character: 0.8, synonym: 0.4 };
 /** Of a pasted paragraph, the most telling tokens are enough. */
 const MOST_TOKENS = 150;
 /** A row with less of the best row's score is no match. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { openPack } from '../../../../test/pack';
 import { cleanQuery, foldText } from '../../law/fold';
 import { NUMERAL_CHARACTERS, numeralReadings, toChineseNumeral } from '../../law/numerals';
