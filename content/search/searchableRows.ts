@@ -1,10 +1,12 @@
 import type { DatabaseSync } from 'node:sqlite';
+import type { DocumentType } from '../../src/store/law/types';
 import type { ArticleLabel } from '../../src/store/search/types';
 import { LABEL_COLUMNS } from '../../src/store/search/rows/articleLabel';
 
 /** An article with all that it can be found by. */
 export interface SearchableRow extends ArticleLabel {
   position: number;
+  documentType: DocumentType;
   textZh: string;
   textEn: string | null;
   aliases: string | null;
@@ -13,7 +15,7 @@ export interface SearchableRow extends ArticleLabel {
 }
 
 const ROWS = `
-  SELECT ${LABEL_COLUMNS}, article.position, text_zh AS textZh, text_en AS textEn, aliases,
+  SELECT ${LABEL_COLUMNS}, article.position, type AS documentType, text_zh AS textZh, text_en AS textEn, aliases,
     CASE WHEN type IN ('case', 'knowledge')
       AND article.position = (SELECT min(position) FROM article WHERE document_id = document.id)
     THEN concat_ws(char(10), title_zh, title_en, iif(instr(title_zh, short_title), NULL, short_title))

@@ -12,6 +12,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 import type { ReaderParams } from '../shared/routes';
 import { ResultTitle } from './ResultTitle';
+import { SNIPPET_SIZE, useClip } from './useClip';
 
 const linesOf = ({ textZh }: ArticlePreview, pinpoints: Pinpoint[]): number[] => [
   ...new Set(pinpoints.flatMap((pinpoint) => linesAt(textZh, pinpoint))),
@@ -41,7 +42,9 @@ export function Preview({ article, pinpoints = [], isBrief, onOpen }: Props): Re
   const from = (isBrief && cited[0]?.start) || 0;
   const text = (from ? '…' : '') + whole.slice(from);
   const shift = text.length - whole.length;
-  const highlights = cited.map(({ start, end }) => ({ start: start + shift, end: end + shift }));
+  const hits = cited.map(({ start, end }) => ({ start: start + shift, end: end + shift }));
+  const clip = useClip(2, SPACE.lg);
+  const shown = isBrief ? clip({ text: text.replace(/\n/g, ' '), hits }, lang) : { text, hits };
   return (
     <Touchable
       role="link"
@@ -50,8 +53,8 @@ export function Preview({ article, pinpoints = [], isBrief, onOpen }: Props): Re
       onPress={() => onOpen(citedParams(article, pinpoints))}
     >
       <ResultTitle article={article} />
-      <Text lang={lang} lawSize={isBrief ? 15 : 16} numberOfLines={isBrief ? 2 : undefined}>
-        <LawWords text={text} lang={lang} highlights={highlights} />
+      <Text lang={lang} lawSize={isBrief ? SNIPPET_SIZE : 16}>
+        <LawWords text={shown.text} lang={lang} highlights={shown.hits} />
       </Text>
     </Touchable>
   );

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
+import { articleHeading } from '../../component/articleHeading';
 import { articleName } from '../../component/articleName';
+import { Cautions } from '../../component/Cautions';
 import { documentName } from '../../component/documentName';
 import { Highlighted } from '../../component/Highlighted';
 import { ModelMark } from '../../component/ModelWritten';
 import { Text } from '../../component/Text';
+import { useAppSelector } from '../../store/hooks';
+import { documentIdOf } from '../../store/law/ids';
 import type { Language, Span } from '../../store/law/types';
+import { selectDocumentsById } from '../../store/library/librarySlice';
 import type { ArticleLabel } from '../../store/search/types';
 import { useStrings } from '../../theme/i18n';
 
@@ -13,49 +18,55 @@ interface Props {
   hits?: Record<Language, Span[]>;
 }
 
-/** Document, number and heading. The heading is in the language that the query hit, if it did. */
-export function ResultTitle({ article, hits = { zh: [], en: [] } }: Props): ReactElement {
+/** Document, number and heading, and under them any caution. */
+export function ResultTitle({ article, hits = { zh: [], en: [] } }: Props): ReactElement | null {
   const { t, language } = useStrings();
-  const headings = { zh: article.heading, en: article.headingEn };
+  const source = useAppSelector(selectDocumentsById).get(documentIdOf(article.id));
+  if (!source) return null;
+
+  // The heading is in the language that the query hit, if it hit one only.
   const other = language === 'zh' ? 'en' : 'zh';
-  const prefersOther = !headings[language] || (!hits[language].length && hits[other].length > 0);
-  const lang = prefersOther ? other : language;
+  const heading = articleHeading(
+    !hits[language].length && hits[other].length ? other : language,
+    article,
+  );
   const name = articleName(language, article);
-  const source = documentName(language, {
-    type: article.documentType,
-    shortTitle: article.documentTitle,
-    shortTitleEn: article.documentTitleEn,
-  });
-  const isKnowledge = article.documentType === 'knowledge';
-  const title = isKnowledge ? { lang: language, text: t('types.knowledge') } : source;
-  // Only a knowledge point's first section has its title for a heading.
-  const heading = headings[lang];
-  const subject = heading ? { lang, text: heading } : isKnowledge ? source : null;
+  const own = documentName(language, source);
+  const isKnowledge = source.type === 'knowledge';
+  const title = isKnowledge ? { lang: language, text: t('types.knowledge') } : own;
+  const subject = isKnowledge ? { ...own, isOurs: true } : heading;
   return (
-    <Text variant="small">
-      <Text
-        variant={name.text ? 'small' : 'label'}
-        tone={name.text ? 'muted' : 'accent'}
-        lang={title.lang}
-      >
-        {title.text}
+    <>
+      <Text variant="small">
+        <Text
+          variant={name.text ? 'small' : 'label'}
+          tone={name.text ? 'muted' : 'accent'}
+          lang={title.lang}
+        >
+          {title.text}
+        </Text>
+        {name.text !== '' && (
+          <Text variant="label" tone="accent" lang={name.lang}>
+            {`  ${name.text}`}
+          </Text>
+        )}
+        {subject && (
+          <Text variant="small" lang={subject.lang}>
+            {'  '}
+            <Highlighted
+              text={subject.text}
+              highlights={
+                subject.text === (subject.lang === 'zh' ? article.heading : article.headingEn)
+                  ? hits[subject.lang]
+                  : []
+              }
+            />
+            {'\u00A0'}
+            {subject.isOurs && <ModelMark />}
+          </Text>
+        )}
       </Text>
-      {name.text !== '' && (
-        <Text variant="label" tone="accent" lang={name.lang}>
-          {`  ${name.text}`}
-        </Text>
-      )}
-      {article.hasRepealNotice === 1 && (
-        <Text variant="small" tone="muted">{`  ${t('search.hasRepealNotice')}`}</Text>
-      )}
-      {subject && (
-        <Text variant="small" lang={subject.lang}>
-          {'  '}
-          <Highlighted text={subject.text} highlights={hits[lang]} />
-          {'\u00A0'}
-          {!(article.hasOfficialHeading && lang === 'zh') && <ModelMark />}
-        </Text>
-      )}
-    </Text>
+      <Cautions source={source} notice={JSON.parse(article.notice ?? 'null')} />
+    </>
   );
 }

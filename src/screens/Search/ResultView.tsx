@@ -7,12 +7,14 @@ import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/Touchable';
 import { hasChinese } from '../../store/law/fold';
+import type { DocumentType } from '../../store/law/types';
 import type { MarkedText, ResultRow } from '../../store/search/types';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 import { usePrepareReading } from '../shared/routes';
 import { ResultTitle } from './ResultTitle';
+import { SNIPPET_SIZE, useClip } from './useClip';
 
 const marked = ({ text, hits }: MarkedText): ReactElement => (
   <Highlighted text={text} highlights={hits} />
@@ -20,15 +22,17 @@ const marked = ({ text, hits }: MarkedText): ReactElement => (
 
 interface Props {
   row: ResultRow;
+  type: DocumentType;
   /** The name of the section that this row opens, if it opens one. */
   section: string | undefined;
   /** Keeps it short, so that several types fit on a screen. */
   isBrief: boolean;
-  onOpen: (row: ResultRow) => void;
+  onOpen: (id: string, type: DocumentType) => void;
 }
 
 export const ResultView = memo(function ResultView({
   row,
+  type,
   section,
   isBrief,
   onOpen,
@@ -37,6 +41,7 @@ export const ResultView = memo(function ResultView({
   const styles = useStyles();
   const prepare = usePrepareReading();
   const { snippet, matchedAlias, matchedTitle } = row;
+  const shown = useClip(isBrief ? 2 : 3)(snippet, snippet.lang);
   return (
     <Column>
       {section !== undefined && (
@@ -49,10 +54,10 @@ export const ResultView = memo(function ResultView({
         testID={`search-result-${row.id}`}
         style={[styles.row, section === undefined && styles.ruled]}
         onPressIn={() => prepare(row.id)}
-        onPress={() => onOpen(row)}
+        onPress={() => onOpen(row.id, type)}
       >
         <ResultTitle article={row} hits={{ zh: row.headingHits, en: row.headingEnHits }} />
-        {matchedTitle && row.documentType === 'case' && (
+        {matchedTitle && type === 'case' && (
           <Text variant="small" lang={hasChinese(matchedTitle.text) ? 'zh' : 'en'}>
             {marked(matchedTitle)}
           </Text>
@@ -62,10 +67,10 @@ export const ResultView = memo(function ResultView({
             {t('editorial.alias')} {marked(matchedAlias)} <ModelMark />
           </Text>
         )}
-        <Text lang={snippet.lang} lawSize={15} numberOfLines={isBrief ? 2 : 3}>
+        <Text lang={snippet.lang} lawSize={SNIPPET_SIZE}>
           {snippet.cutBefore && '…'}
-          <LawWords text={snippet.text} lang={snippet.lang} highlights={snippet.hits} />
-          {snippet.cutAfter && '…'}
+          <LawWords text={shown.text} lang={snippet.lang} highlights={shown.hits} />
+          {snippet.cutAfter && shown === snippet && '…'}
         </Text>
       </Touchable>
     </Column>

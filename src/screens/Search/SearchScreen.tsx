@@ -6,8 +6,8 @@ import { hideSoftKeyboard } from '../../component/keyboard';
 import { Page } from '../../component/Page';
 import { useAppDispatch } from '../../store/hooks';
 import { MAX_QUERY_LENGTH } from '../../store/law/terms';
+import type { DocumentType } from '../../store/law/types';
 import { searchApi, useSearchQuery } from '../../store/search/searchApi';
-import type { ResultRow } from '../../store/search/types';
 import { useStrings } from '../../theme/i18n';
 import { useOpenReader, type ReaderParams, type ScreenProps } from '../shared/routes';
 import { CitedList } from './CitedList';
@@ -58,7 +58,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const answered = answer?.query ?? '';
   const view = answer?.byWords.status === 'done' ? answer.byWords.view : 'auto';
   const openHit = useCallback(
-    ({ id, documentType }: ResultRow) => {
+    (id: string, documentType: DocumentType) => {
       remember(answered);
       openReader({ id, q: answered.trim(), type: view === 'auto' ? documentType : view });
     },

@@ -19,9 +19,10 @@ interface Props {
 /** How the query was read, how many texts match it exactly, and where else to look. */
 export function Summary({ results, filter, onFilter }: Props): ReactElement {
   const { t, language } = useStrings();
-  const { view, counts, matches, readAs } = results;
+  const { view, counts, matches, readAs, alsoSought } = results;
   const total = counts[filter === 'auto' ? 'all' : filter];
   const isCapped = view !== 'auto' && total > MAX_MATCHES;
+  const words = [...readAs, ...alsoSought].join(language === 'zh' ? '、' : ', ');
   const hasRows = matches.length > 0;
 
   const elsewhere = (): ReactElement | null => {
@@ -39,9 +40,9 @@ export function Summary({ results, filter, onFilter }: Props): ReactElement {
 
   return (
     <Column style={styles.summary}>
-      {readAs.length > 0 && (
+      {words !== '' && (
         <Text variant="small" testID="search-reading" aria-live="polite">
-          {t('search.readAs', { words: readAs.join(language === 'zh' ? '、' : ', ') })}
+          {t(readAs.length > 0 ? 'search.readAs' : 'search.alsoSought', { words })}
         </Text>
       )}
       <View style={styles.line}>

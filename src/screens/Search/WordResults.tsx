@@ -4,9 +4,9 @@ import { ChipGroup } from '../../component/ChipGroup';
 import { EmptyState, ReadFailure } from '../../component/EmptyState';
 import { List, type ListHandle } from '../../component/List';
 import { Column } from '../../component/Page';
-import { DOCUMENT_TYPES } from '../../store/law/types';
+import { DOCUMENT_TYPES, type DocumentType } from '../../store/law/types';
 import { useResultRowsQuery } from '../../store/search/searchApi';
-import type { ResultRow, SearchResults, SearchView } from '../../store/search/types';
+import type { Match, SearchResults, SearchView } from '../../store/search/types';
 import { useStrings } from '../../theme/i18n';
 import { ResultView } from './ResultView';
 import { Summary } from './Summary';
@@ -21,7 +21,7 @@ interface Props {
   /** An input method has not finished, so it is too soon to say that nothing matches. */
   isUnfinished: boolean;
   onFilter: (filter: SearchView) => void;
-  onOpen: (row: ResultRow) => void;
+  onOpen: (id: string, type: DocumentType) => void;
 }
 
 export function WordResults({
@@ -52,6 +52,7 @@ export function WordResults({
     );
     return [...results.rows, ...(rest.currentData ?? [])].map((row, at) => ({
       row,
+      type: (matches[at] as Match).type,
       section: sections[at] === sections[at - 1] ? undefined : sections[at],
     }));
   }, [matches, rest.currentData, results.rows, t, view]);

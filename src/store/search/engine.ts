@@ -49,7 +49,7 @@ async function readPage(
     readRows(pack, of('best'), patterns.best, {
       findHits: hitFinder(patterns.best),
       lang,
-      atDensest: true,
+      isLoose: true,
     }),
   ]);
   return matches.flatMap(({ kind }) => (kind === 'exact' ? exact : best).shift() ?? []);
@@ -134,7 +134,8 @@ export function openSearch(pack: Sql): SearchEngine {
           matches,
           patterns,
           rows: await readPage(pack, matches.slice(0, PAGE_SIZE), patterns),
-          readAs: tellsTerms ? legalTerms : best.respelt,
+          readAs: best.respelt,
+          alsoSought: tellsTerms ? legalTerms : [],
           endsInPinyin: matches.length === 0 && endsInPinyin(query, lexicon),
         },
       };

@@ -8,19 +8,15 @@ export type SearchCounts = Record<SearchFilter, number>;
 
 export interface ArticleLabel {
   id: string;
-  /** The short title. */
-  documentTitle: string;
-  documentTitleEn: string | null;
-  documentType: DocumentType;
   number: number | null;
   numberLabel: string;
   labelEn: string | null;
   heading: string | null;
   headingEn: string | null;
   /** 1 where the Chinese heading is the source's own, and not ours. */
-  hasOfficialHeading: number;
-  /** 1 where a later text repealed the article, or a part of it, but not its document. */
-  hasRepealNotice: number;
+  hasOfficialHeading: 0 | 1;
+  /** JSON: our own caution about it, a ProvisionNotice. */
+  notice: string | null;
 }
 
 export interface MarkedText {
@@ -65,8 +61,10 @@ export interface SearchResults {
   patterns: Patterns;
   /** The first page of `matches`. */
   rows: ResultRow[];
-  /** The words that the best matches were found by, where they are not just what was typed. */
+  /** The words that the query was taken to mean, where it has pinyin, a slip or a stray space. */
   readAs: string[];
+  /** The legal terms that were sought beside its everyday words, where those match nothing. */
+  alsoSought: string[];
   /** The query ends in what may be pinyin, still being typed. */
   endsInPinyin: boolean;
 }

@@ -2,7 +2,7 @@ import { stem } from 'porter2';
 import type { Sql } from '../../db/sql';
 import { hasChinese } from '../../law/fold';
 import type { HitPattern } from '../../law/terms';
-import { byScore } from '../index/postings';
+import { byScore, positionsOf } from '../index/postings';
 import type { Lexicon } from './lexicon';
 import { addToken, applyPriors, readTokens, type Token } from './scoring';
 import { respell } from './spelling';
@@ -21,13 +21,17 @@ export interface BestMatches {
 }
 
 /** Beside a pair of characters or an English word of the query itself. */
-const WEIGHTS = { character: 0.8, synonym: 0.4 };
+const WEIGHTS = { character: 0.8, synonym: 0.6 };
+/** Those of a Chinese word of two characters. */
+const WORD_TOKENS = 3;
 /** Of a pasted paragraph, the most telling tokens are enough. */
 const MOST_TOKENS = 150;
 /** A row with less of the best row's score is no match. */
 const LEAST_SHARE = 0.25;
 /** A query with less of its pairs and words in the library is about something else. */
 const LEAST_KNOWN = 0.34;
+/** So is one of this many, if even the best row has only one of them. */
+const SENTENCE = 4;
 
 const MOST_MARKED = 24;
 const LEAST_MARKED_RARITY = 1.5;
@@ -44,8 +48,11 @@ function weigh(text: string, legalTerms: string[]): Map<string, number> {
     counts.set(key, (counts.get(key) ?? 0) + 1);
   }
   const weights = new Map([...counts].map(([key, count]) => [key, Math.sqrt(count)]));
-  for (const key of tokensOf(legalTerms.join(','))) {
-    if (!weights.has(key)) weights.set(key, WEIGHTS.synonym);
+  for (const term of legalTerms) {
+    const keys = tokensOf(term);
+    // A long term has many tokens, and must not drown a short one.
+    const weight = WEIGHTS.synonym * Math.min(1, Math.sqrt(WORD_TOKENS / keys.length));
+    for (const key of keys) weights.set(key, Math.max(weights.get(key) ?? 0, weight));
   }
   for (const [key, weight] of weights)
     if (isCharacter(key)) weights.set(key, weight * WEIGHTS.character);
@@ -64,6 +71,16 @@ function patternOf(tokens: Token[]): HitPattern {
     terms: telling.filter(hasChinese),
     stems: telling.filter((key) => key.startsWith(STEM_MARK)).map((key) => key.slice(1)),
   };
+}
+
+/** Single characters match something in any text, so only pairs and words tell sense from nonsense. */
+function makesSense(own: Set<string>, known: Map<string, Token>, bestRow: number): boolean {
+  const words = [...own].filter((key) => !isCharacter(key));
+  const found = words.flatMap((key) => known.get(key) ?? []);
+  if (found.length <= words.length * LEAST_KNOWN) return false;
+  if (words.length < SENTENCE || found.length > 3 * SENTENCE) return true;
+  const isInBest = ({ hits, hints }: Token): boolean => positionsOf(hits + hints).includes(bestRow);
+  return found.filter(isInBest).length > 1;
 }
 
 /** The rows nearest in meaning to a folded query. One that has exact matches is spelt rightly. */
@@ -92,22 +109,11 @@ export async function findBest(
   if (added.length > 0) await read(added);
 
   const worth = ({ key, rarity }: Token): number => (weights.get(key) ?? 0) * rarity;
-  const words = [...own].filter((key) => !isCharacter(key));
-  const isAboutLaw =
-    respelt.length + legalTerms.length > 0 ||
-    words.filter((key) => known.has(key)).length > words.length * LEAST_KNOWN;
-  const tokens = isAboutLaw ? [...known.values()].sort((a, b) => worth(b) - worth(a)) : [];
-
+  const tokens = [...known.values()].sort((a, b) => worth(b) - worth(a)).slice(0, MOST_TOKENS);
   const scores = new Int32Array(lexicon.lengths.length);
-  for (const token of tokens.slice(0, MOST_TOKENS)) {
-    addToken(scores, token, weights.get(token.key) ?? 0, lexicon);
-  }
-  const { positions } = applyPriors(scores, lexicon, LEAST_SHARE);
-  return {
-    positions: byScore(positions, scores),
-    scores,
-    pattern: patternOf(tokens),
-    respelt,
-    legalTerms,
-  };
+  for (const token of tokens) addToken(scores, token, weights.get(token.key) ?? 0, lexicon);
+  const positions = byScore(applyPriors(scores, lexicon, LEAST_SHARE), scores);
+
+  const isAboutLaw = respelt.length + legalTerms.length > 0 || makesSense(own, known, positions[0] ?? 0);
+  return { positions: isAboutLaw ? positions : [], scores, pattern: patternOf(tokens), respelt, legalTerms };
 }

@@ -60,7 +60,7 @@ export function applyPriors(
   scores: Int32Array,
   { priors }: Lexicon,
   share: number,
-): { positions: number[]; best: number } {
+): number[] {
   let best = 0;
   for (let at = 1; at < scores.length; at++) {
     const score = scores[at] as number;
@@ -72,5 +72,5 @@ export function applyPriors(
   const positions: number[] = [];
   for (let at = 1; at < scores.length; at++)
     if ((scores[at] as number) >= least) positions.push(at);
-  return { positions, best: best / PRECISION };
+  return positions;
 }

@@ -279,10 +279,18 @@ describe('lookUp', () => {
     const chinese = '婚姻法 继承法 民法通则 收养法 担保法 合同法 物权法 侵权责任法 民法总则';
     const english =
       'Marriage,Succession,General Principles of Civil,Adoption,Security,Contract,Real Right,Tort Liability,General Provisions of Civil';
-    for (const law of [...chinese.split(' '), ...english.split(',').map((name) => `${name} Law`)]) {
-      const { cited } = await lookUp(`${law} §5`);
-      expect([law, cited[0]?.article?.documentType]).toEqual([law, 'repealed']);
+    const repealed = await (
+      await opening
+    ).all("SELECT id || ':5' AS id FROM document WHERE type = 'repealed'");
+    for (const names of [chinese.split(' '), english.split(',').map((name) => `${name} Law`)]) {
+      const found = await Promise.all(names.map((law) => summary(`${law} §5`)));
+      expect(found.sort()).toEqual(repealed.map(({ id }) => `found ${id}`).sort());
     }
+  });
+
+  test('gives an old article with today’s', async () => {
+    const [{ successors }] = (await lookUp('合同法第52条')).cited;
+    expect(successors.map(short)).toEqual(expect.arrayContaining(['146', '153', '154']));
   });
 
   test('finds any article of the Code in digits or numerals, and none beyond it', async () => {

@@ -13,7 +13,7 @@ export async function readPreviews(
 ): Promise<ArticlePreview[]> {
   const rows = await pack.all<ArticlePreview>(
     `SELECT ${LABEL_COLUMNS}, article.position, text_zh AS textZh, text_en AS textEn
-     FROM article JOIN document ON document.id = document_id
+     FROM article
      WHERE article.${column} IN (SELECT value FROM json_each(?)) ORDER BY article.position`,
     [JSON.stringify(values)],
   );
@@ -30,14 +30,10 @@ export function readOpenings(pack: Sql, documents: HeldDocument[]): Promise<Arti
   );
 }
 
-async function readSuccessors(
-  pack: Sql,
-  { id, documentType }: ArticleLabel,
-): Promise<ArticleLabel[]> {
-  if (documentType !== 'repealed') return [];
+async function readSuccessors(pack: Sql, { id }: ArticleLabel): Promise<ArticleLabel[]> {
   const rows = await pack.all<ArticleLabel>(
-    `SELECT ${LABEL_COLUMNS} FROM article JOIN document ON document.id = document_id
-     WHERE article.id IN (SELECT new_id FROM successor WHERE old_id = ?) ORDER BY article.position`,
+    `SELECT ${LABEL_COLUMNS} FROM successor JOIN article ON id = new_id
+     WHERE old_id = ? ORDER BY successor.rowid`,
     [id],
   );
   return rows.map((row) => ({ ...row }));

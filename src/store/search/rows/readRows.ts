@@ -1,10 +1,9 @@
 import type { Sql } from '../../db/sql';
 import { excerptBounds } from '../../law/snippet';
 import { isLiteral, type HitPattern } from '../../law/terms';
-import type { DocumentType } from '../../law/types';
 import type { ResultRow } from '../types';
 import { LABEL_FIELDS } from './articleLabel';
-import { toResultRow, type Marking } from './resultRow';
+import { toResultRow, type Marking, type RowSource } from './resultRow';
 
 const LABEL = Object.values(LABEL_FIELDS);
 const FIELDS = LABEL.length + 4;
@@ -14,7 +13,6 @@ const selectRows = (textZh: string, textEn: string): string => `
   SELECT group_concat(format('${Array(FIELDS).fill('%s').join('\x1f')}',
     ${LABEL.join(', ')}, aliases, titles, ${textZh}, ${textEn}), char(31)) AS fields
   FROM json_each(?1) CROSS JOIN article ON article.position = value
-  CROSS JOIN document ON document.id = document_id
   LEFT JOIN search_row ON search_row.position = value`;
 
 const WHOLE_TEXTS = selectRows('text_zh', 'text_en');
@@ -47,22 +45,19 @@ export async function readRows(
   const fields = result?.fields?.split('\x1f') ?? [];
   const rows: ResultRow[] = [];
   for (let at = 0; at < fields.length; at += FIELDS) {
-    const source = {
+    const source: RowSource = {
       id: fields[at] as string,
-      documentTitle: fields[at + 1] as string,
-      documentTitleEn: fields[at + 2] || null,
-      documentType: fields[at + 3] as DocumentType,
-      number: fields[at + 4] ? Number(fields[at + 4]) : null,
-      numberLabel: fields[at + 5] as string,
-      labelEn: fields[at + 6] || null,
-      heading: fields[at + 7] || null,
-      headingEn: fields[at + 8] || null,
-      hasOfficialHeading: fields[at + 9] === '1' ? 1 : 0,
-      hasRepealNotice: fields[at + 10] === '1' ? 1 : 0,
-      aliases: fields[at + 11] || null,
-      titles: fields[at + 12] || null,
-      textZh: fields[at + 13] as string,
-      textEn: fields[at + 14] || null,
+      number: fields[at + 1] ? Number(fields[at + 1]) : null,
+      numberLabel: fields[at + 2] as string,
+      labelEn: fields[at + 3] || null,
+      heading: fields[at + 4] || null,
+      headingEn: fields[at + 5] || null,
+      hasOfficialHeading: fields[at + 6] === '1' ? 1 : 0,
+      notice: fields[at + 7] || null,
+      aliases: fields[at + 8] || null,
+      titles: fields[at + 9] || null,
+      textZh: fields[at + 10] as string,
+      textEn: fields[at + 11] || null,
     };
     rows.push(toResultRow(source, marking));
   }

@@ -17,8 +17,8 @@ export interface Marking {
   findHits: HitFinder;
   /** The language of the snippet where neither text has a hit. */
   lang: Language;
-  /** Cut the snippet where the hits are thickest, and not at the first. */
-  atDensest?: boolean;
+  /** The hits are scraps of a question: show the text where they are thickest, and few names. */
+  isLoose?: boolean;
 }
 
 /** Of several names, the one that the hits cover most of. */
@@ -42,8 +42,8 @@ const NO_HITS: Span[] = [];
 
 export function toResultRow(source: RowSource, marking: Marking): ResultRow {
   const { heading, headingEn, aliases, titles, textZh, textEn } = source;
-  const { findHits, atDensest } = marking;
-  let lang: Language = textEn && atDensest ? marking.lang : 'zh';
+  const { findHits, isLoose } = marking;
+  let lang: Language = textEn && isLoose ? marking.lang : 'zh';
   let text = (lang === 'en' && textEn) || textZh;
   let hits = findHits(text);
   if (hits.length === 0 && textEn && lang === 'zh') {
@@ -52,21 +52,18 @@ export function toResultRow(source: RowSource, marking: Marking): ResultRow {
   }
   const row: ResultRow = {
     id: source.id,
-    documentTitle: source.documentTitle,
-    documentTitleEn: source.documentTitleEn,
-    documentType: source.documentType,
     number: source.number,
     numberLabel: source.numberLabel,
     labelEn: source.labelEn,
     heading,
     headingEn,
     hasOfficialHeading: source.hasOfficialHeading,
-    hasRepealNotice: source.hasRepealNotice,
-    headingHits: heading ? findHits(heading) : NO_HITS,
+    notice: source.notice,
+    headingHits: heading && !(isLoose && marking.lang === 'en' && headingEn) ? findHits(heading) : NO_HITS,
     headingEnHits: headingEn ? findHits(headingEn) : NO_HITS,
-    snippet: makeSnippet(text, lang, hits, atDensest ? densestHit(text, lang, hits) : 0),
+    snippet: makeSnippet(text, lang, hits, isLoose ? densestHit(text, lang, hits) : 0),
   };
-  const matchedAlias = aliases && bestName(aliases, findHits);
+  const matchedAlias = aliases && !(isLoose && hits.length > 0) && bestName(aliases, findHits);
   if (matchedAlias) row.matchedAlias = matchedAlias;
   const matchedTitle = titles && bestName(titles, findHits);
   if (matchedTitle) row.matchedTitle = matchedTitle;
