@@ -12,12 +12,18 @@ export interface Hints {
   context: string;
   /** The headings and everyday words of the provisions that interpret it. */
   linked: string;
+  /** The texts of the repealed articles that it succeeds, whose words people still use. */
+  former: string;
 }
 
 export interface RankedRow extends SearchableRow {
   hints: Hints;
   /** How many texts interpret, apply or explain it. */
   authorities: number;
+  /** The positions of the provisions that interpret it. */
+  interpreters: number[];
+  /** Its place in its chapter or section, or else in its document, from 1. */
+  place: number;
 }
 
 const CONTEXTS = `
@@ -27,7 +33,10 @@ const CONTEXTS = `
     SELECT toc_node.id, concat_ws(char(10), labels, label_zh, label_en)
     FROM toc_node JOIN division ON parent_id = division.id)
   SELECT article.id, concat_ws(char(10), iif(type = 'code', NULL, short_title),
-    iif(type = 'code', NULL, title_en), labels) AS context
+    iif(type = 'code', NULL, title_en), labels) AS context,
+    row_number() OVER (PARTITION BY document_id, toc_node_id ORDER BY article.position) AS place,
+    (SELECT group_concat(old.text_zh, char(10)) FROM successor JOIN article AS old ON old.id = old_id
+     WHERE new_id = article.id) AS former
   FROM article JOIN document ON document.id = document_id LEFT JOIN division ON division.id = toc_node_id`;
 
 const DIVISION_NUMBER = /^(?:第\S+|(?:Book|Part|Chapter|Section) \S+) /gm;
@@ -41,29 +50,36 @@ export function withHints(
     db
       .prepare(CONTEXTS)
       .all()
-      .map(({ id, context }) => [id, String(context)]),
+      .map((row) => [row.id, row]),
   );
   const linksTo = db.prepare(
     `SELECT from_id AS source, kind FROM link WHERE to_id = ? AND kind <> 'cites'`,
   );
-  const headings = new Map(rows.map(({ id, heading }) => [id, heading]));
+  const byId = new Map(rows.map((row) => [row.id, row]));
 
   return rows.map((row) => {
     const { asks = [], words = [] } = everyday.get(row.id) ?? {};
+    const { context, place, former } = contexts.get(row.id) ?? {};
     const authorities = linksTo.all(row.id);
-    const linked = authorities
+    const interpreters = authorities
       .filter(({ kind }) => kind === 'interprets')
-      .flatMap(({ source }) => [
-        headings.get(String(source)),
-        everyday.get(String(source))?.words.join('\n'),
-      ]);
+      .flatMap(({ source }) => byId.get(String(source)) ?? []);
     const hints = {
       names: namesOf(row).join('\n'),
       asks: asks.join('\n'),
       words: words.join('\n'),
-      context: contexts.get(row.id)?.replace(DIVISION_NUMBER, '') ?? '',
-      linked: linked.join('\n'),
+      context: String(context).replace(DIVISION_NUMBER, ''),
+      linked: interpreters
+        .flatMap(({ id, heading }) => [heading, ...(everyday.get(id)?.words ?? [])])
+        .join('\n'),
+      former: String(former ?? ''),
     };
-    return { ...row, hints, authorities: authorities.length };
+    return {
+      ...row,
+      hints,
+      authorities: authorities.length,
+      interpreters: interpreters.map(({ position }) => position),
+      place: Number(place),
+    };
   });
 }

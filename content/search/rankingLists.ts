@@ -13,11 +13,14 @@ const FIELD_WEIGHTS: Record<keyof Hints, number> = {
   words: 1.5,
   context: 0.5,
   linked: 0.5,
+  former: 0.3,
 };
 /** BM25's b: how far a long text, or a long list of hints, is marked down. */
-const LENGTH_EFFECT = { text: 0.9, hints: 0.3 };
+const LENGTH_EFFECT = { text: 0.8, hints: 0.6 };
 /** What a row gains each time that the texts which rely on it double. */
 const AUTHORITY_GAIN = 0.02;
+/** A chapter's first article defines its subject. */
+const OPENING_GAIN = 0.04;
 const TYPE_PRIORS: Partial<Record<DocumentType, number>> = { case: 0.9, knowledge: 0.9 };
 
 export interface RankedTerm {
@@ -92,10 +95,10 @@ export function rankingLists(rows: RankedRow[], exact: Map<string, HitCounts>): 
   return {
     terms,
     lengthOf: (row) => Math.round(SATURATION * textScale(textLength(row)) * STEPS.length),
-    priorOf: ({ documentType, authorities }) =>
+    priorOf: ({ documentType, authorities, place }) =>
       Math.round(
         (TYPE_PRIORS[documentType] ?? 1) *
-          (1 + AUTHORITY_GAIN * Math.log2(1 + authorities)) *
+          (1 + AUTHORITY_GAIN * Math.log2(1 + authorities) + (place === 1 ? OPENING_GAIN : 0)) *
           STEPS.prior,
       ),
   };

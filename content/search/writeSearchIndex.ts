@@ -65,6 +65,10 @@ export function writeSearchIndex(db: DatabaseSync): void {
     ...readSynonyms(),
     lengths: byPosition(rows, lengthOf),
     priors: byPosition(rows, priorOf),
+    places: byPosition(rows, ({ place }) => place),
+    interprets: rows.flatMap(({ position, interpreters }) =>
+      interpreters.flatMap((source) => [source, position]),
+    ),
     sounds: soundTable(),
   };
 

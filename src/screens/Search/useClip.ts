@@ -12,7 +12,10 @@ const WIDTHS = { zh: 1, en: 0.46 };
  * Cuts a text down to about some lines. `numberOfLines` would do it exactly, but where it cuts a
  * highlight it leaves an empty box in place of the ellipsis.
  */
-export function useClip(lines: number, inset = 0): (marked: MarkedText, lang: Language) => MarkedText {
+export function useClip(
+  lines: number,
+  inset = 0,
+): (marked: MarkedText, lang: Language) => MarkedText {
   const { width } = useWindowDimensions();
   const lineWidth = Math.min(width, COLUMN_WIDTH) - 2 * (GUTTER + inset);
   return (marked, lang) => {
@@ -23,7 +26,9 @@ export function useClip(lines: number, inset = 0): (marked: MarkedText, lang: La
     const kept = text.slice(0, wordEnd > 0 ? wordEnd : most).replace(/[\ud800-\udbff]$/, '');
     return {
       text: `${kept}…`,
-      hits: hits.filter(({ start }) => start < kept.length).map(({ start, end }) => ({ start, end: Math.min(end, kept.length) })),
+      hits: hits
+        .filter(({ start }) => start < kept.length)
+        .map(({ start, end }) => ({ start, end: Math.min(end, kept.length) })),
     };
   };
 }

@@ -4,6 +4,7 @@ import { hasChinese } from '../../law/fold';
 import type { HitPattern } from '../../law/terms';
 import { byScore, positionsOf } from '../index/postings';
 import type { Lexicon } from './lexicon';
+import { liftInterpreted, shareWithinDivisions } from './neighbours';
 import { addToken, applyPriors, readTokens, type Token } from './scoring';
 import { respell } from './spelling';
 import { legalTermsOf } from './synonyms';
@@ -21,7 +22,7 @@ export interface BestMatches {
 }
 
 /** Beside a pair of characters or an English word of the query itself. */
-const WEIGHTS = { character: 0.8, synonym: 0.6 };
+const WEIGHTS = { character: 0.8, synonym: 0.5 };
 /** Those of a Chinese word of two characters. */
 const WORD_TOKENS = 3;
 /** Of a pasted paragraph, the most telling tokens are enough. */
@@ -112,8 +113,18 @@ export async function findBest(
   const tokens = [...known.values()].sort((a, b) => worth(b) - worth(a)).slice(0, MOST_TOKENS);
   const scores = new Int32Array(lexicon.lengths.length);
   for (const token of tokens) addToken(scores, token, weights.get(token.key) ?? 0, lexicon);
-  const positions = byScore(applyPriors(scores, lexicon, LEAST_SHARE), scores);
+  liftInterpreted(scores, lexicon);
+  const near = applyPriors(scores, lexicon, LEAST_SHARE);
+  shareWithinDivisions(scores, near, lexicon);
+  const positions = byScore(near, scores);
 
-  const isAboutLaw = respelt.length + legalTerms.length > 0 || makesSense(own, known, positions[0] ?? 0);
-  return { positions: isAboutLaw ? positions : [], scores, pattern: patternOf(tokens), respelt, legalTerms };
+  const isAboutLaw =
+    respelt.length + legalTerms.length > 0 || makesSense(own, known, positions[0] ?? 0);
+  return {
+    positions: isAboutLaw ? positions : [],
+    scores,
+    pattern: patternOf(tokens),
+    respelt,
+    legalTerms,
+  };
 }

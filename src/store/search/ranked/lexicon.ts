@@ -4,7 +4,7 @@ import { readSearchData } from '../index/indexMeta';
 import type { RankingData } from './model';
 
 /** The pack's ranking data, ready for use. */
-export interface Lexicon extends Pick<RankingData, 'lengths' | 'priors' | 'sounds'> {
+export interface Lexicon extends Omit<RankingData, 'ignored' | 'synonyms'> {
   ignored: RegExp;
   synonyms: Map<string, string[]>;
   soundOf(character: string): string | undefined;

@@ -2,7 +2,7 @@
 // worked out from the lists of exact search, and what our editorial hints add, which is stored.
 
 /** BM25's k1. */
-export const SATURATION = 1.6;
+export const SATURATION = 2;
 
 /** Fractions are stored as whole numbers of these steps. */
 export const STEPS = { hint: 6, length: 32, prior: 128, rarity: 10 };
@@ -13,6 +13,10 @@ export interface RankingData {
   lengths: string;
   /** By position: how much a row counts, whatever the query. */
   priors: string;
+  /** By position: the row's place in its chapter or section, from 1. */
+  places: string;
+  /** The position of a provision, then of an article that it interprets, and so on. */
+  interprets: number[];
   /** Words of a question that say nothing of its subject. */
   ignored: string[];
   /** Legal terms by the Chinese words, or the English stems, that stand for them. */

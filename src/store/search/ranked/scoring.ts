@@ -56,11 +56,7 @@ export function addToken(
 }
 
 /** Weighs each score by its row's prior, and returns the rows that come near the best. */
-export function applyPriors(
-  scores: Int32Array,
-  { priors }: Lexicon,
-  share: number,
-): number[] {
+export function applyPriors(scores: Int32Array, { priors }: Lexicon, share: number): number[] {
   let best = 0;
   for (let at = 1; at < scores.length; at++) {
     const score = scores[at] as number;

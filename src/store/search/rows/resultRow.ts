@@ -59,7 +59,8 @@ export function toResultRow(source: RowSource, marking: Marking): ResultRow {
     headingEn,
     hasOfficialHeading: source.hasOfficialHeading,
     notice: source.notice,
-    headingHits: heading && !(isLoose && marking.lang === 'en' && headingEn) ? findHits(heading) : NO_HITS,
+    headingHits:
+      heading && !(isLoose && marking.lang === 'en' && headingEn) ? findHits(heading) : NO_HITS,
     headingEnHits: headingEn ? findHits(headingEn) : NO_HITS,
     snippet: makeSnippet(text, lang, hits, isLoose ? densestHit(text, lang, hits) : 0),
   };
