@@ -182,7 +182,7 @@
   en: ["Is a teenager’s contract valid without a parent’s consent?", "How long has a parent to ratify it?", "minor’s contract voidable ratification refund"]
 146:
   ask: ["阴阳合同哪份有效", "双方串通签的假合同有效吗", "名为买卖实为借贷怎么认定", "为了避税做低房价的合同有效吗", "假装买卖实际是赠与房子算哪种", "什么是通谋虚伪表示"]
-  words: "阴阳合同 假合同 通谋虚伪 名为实为 黑白合同 走账 虚假交易 避税 假离婚 走形式"
+  words: "合同无效 无效情形 阴阳合同 假合同 通谋虚伪 名为实为 黑白合同 走账 虚假交易 避税 假离婚 走形式"
   en: ["Is a sham contract valid?", "Which of two dual contracts counts?", "sham simulated transaction yin-yang contract"]
 147:
   ask: ["什么是重大误解", "搞错了情况签的合同能撤销吗", "商家标错价格可以取消交易吗", "签了赔偿协议才发现伤得很重能反悔吗", "看错型号买错了东西能撤销吗"]

@@ -158,7 +158,7 @@ terms:
   网络服务提供者 / network service provider: 网站, 平台, website, platform, isp
   污染环境 / environmental pollution: 排污, 废水, 废气
   # Texts that have no English
-  适用的法律、选择适用、最密切联系 / applicable law: 准据法, governing law, choice of law, conflict of laws
+  适用的法律、涉外 / applicable law: 准据法, governing law, choice of law, conflict of laws
   管辖 / jurisdiction: 哪个法院, venue, which court
   举证责任 / burden of proof: 谁举证, onus
   证据 / evidence: 证明材料, proof

@@ -17,7 +17,7 @@ const MAX_BEST = 30;
 /** How many rows of each kind a type has where no filter is chosen. */
 const FEW = { code: { exact: 3, best: 6 }, other: { exact: 2, best: 3 } };
 /** There a best match needs these shares of the best score of all, and of the best of its type. */
-const SHARES = { ofAll: 0.4, ofType: 0.55 };
+const SHARES = { ofAll: 0.45, ofType: 0.66 };
 
 function matchesOf(kind: MatchKind, positions: number[], types: string): Match[] {
   return positions.map((position) => ({

@@ -31,7 +31,7 @@ const MOST_TOKENS = 150;
 const LEAST_SHARE = 0.25;
 /** A query with less of its pairs and words in the library is about something else. */
 const LEAST_KNOWN = 0.34;
-/** So is one of this many, if even the best row has only one of them. */
+/** So is one of at least this many, few of them known, if even the best row has only one. */
 const SENTENCE = 4;
 
 const MOST_MARKED = 24;
@@ -79,7 +79,7 @@ function makesSense(own: Set<string>, known: Map<string, Token>, bestRow: number
   const words = [...own].filter((key) => !isCharacter(key));
   const found = words.flatMap((key) => known.get(key) ?? []);
   if (found.length <= words.length * LEAST_KNOWN) return false;
-  if (words.length < SENTENCE || found.length > 3 * SENTENCE) return true;
+  if (words.length < SENTENCE || found.length > SENTENCE) return true;
   const isInBest = ({ hits, hints }: Token): boolean => positionsOf(hits + hints).includes(bestRow);
   return found.filter(isInBest).length > 1;
 }
