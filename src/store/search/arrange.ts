@@ -19,6 +19,9 @@ const FEW = { code: { exact: 3, best: 6 }, other: { exact: 2, best: 3 } };
 /** There a best match needs these shares of the best score of all, and of the best of its type. */
 const SHARES = { ofAll: 0.45, ofType: 0.66 };
 
+/** Another law stands before the interpretations if it matches this much better. */
+const CLEAR_LEAD = 1.1;
+
 function matchesOf(kind: MatchKind, positions: number[], types: string): Match[] {
   return positions.map((position) => ({
     position,
@@ -57,7 +60,11 @@ export function overview(findings: Findings): Match[] {
   const scoreOf = (position = 0): number => best.scores[position] ?? 0;
   const top = scoreOf(under('all', best.positions, types, 1)[0]);
   const named = scope?.documents.map(({ type }) => type) ?? [];
-  const shownTypes = new Set([...named, ...DOCUMENT_TYPES.filter((type) => type !== 'repealed')]);
+  const topOf = (type: DocumentType): number => scoreOf(under(type, best.positions, types, 1)[0]);
+  const otherLaw =
+    topOf('regulation') > topOf('interpretation') * CLEAR_LEAD ? (['regulation'] as const) : [];
+  const inForce = DOCUMENT_TYPES.filter((type) => type !== 'repealed');
+  const shownTypes = new Set<DocumentType>([...named, 'code', ...otherLaw, ...inForce]);
 
   return [...shownTypes].flatMap((type) => {
     const few = type === 'code' ? FEW.code : FEW.other;
@@ -67,8 +74,9 @@ export function overview(findings: Findings): Match[] {
       .first(type, type === 'repealed' ? Infinity : few.exact)
       .filter(isWanted)
       .slice(0, few.exact);
-    const ofType = scoreOf(under(type, best.positions, types, 1)[0]);
-    const least = named.includes(type) ? 0 : Math.max(top * SHARES.ofAll, ofType * SHARES.ofType);
+    const least = named.includes(type)
+      ? 0
+      : Math.max(top * SHARES.ofAll, topOf(type) * SHARES.ofType);
     const near = bestUnder(type, findings, exact)
       .filter((position) => isWanted(position) && scoreOf(position) >= least)
       .slice(0, few.best);

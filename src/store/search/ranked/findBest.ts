@@ -41,8 +41,11 @@ const GRAMMAR = /[的了是在和与或我你他她其之该这那都也就还�
 
 const isCharacter = (key: string): boolean => key.length === 1;
 
-/** Each token's weight. One that is repeated counts for more, but not in proportion. */
-function weigh(text: string, legalTerms: string[]): Map<string, number> {
+/**
+ * Each token's weight. One that is repeated counts for more, but not in proportion.
+ * Where the query is one everyday word, its legal terms count as much as it does.
+ */
+function weigh(text: string, legalTerms: string[], isOneWord: boolean): Map<string, number> {
   const counts = new Map<string, number>();
   // A space between Chinese words may be a stray one, so the pair across it counts too.
   for (const key of tokensOf(text.replace(/([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g, '$1'))) {
@@ -52,7 +55,8 @@ function weigh(text: string, legalTerms: string[]): Map<string, number> {
   for (const term of legalTerms) {
     const keys = tokensOf(term);
     // A long term has many tokens, and must not drown a short one.
-    const weight = WEIGHTS.synonym * Math.min(1, Math.sqrt(WORD_TOKENS / keys.length));
+    const share = isOneWord ? counts.size : WORD_TOKENS;
+    const weight = (isOneWord ? 1 : WEIGHTS.synonym) * Math.min(1, Math.sqrt(share / keys.length));
     for (const key of keys) weights.set(key, Math.max(weights.get(key) ?? 0, weight));
   }
   for (const [key, weight] of weights)
@@ -105,7 +109,7 @@ export async function findBest(
   const respelt = isSpeltRightly ? [] : await respell(pack, query, lexicon, isKnown);
 
   const legalTerms = legalTermsOf([query, ...respelt].join(','), lexicon);
-  const weights = weigh([subject, ...respelt].join(','), legalTerms);
+  const weights = weigh([subject, ...respelt].join(','), legalTerms, lexicon.synonyms.has(query));
   const added = [...weights.keys()].filter((key) => !own.has(key));
   if (added.length > 0) await read(added);
 
