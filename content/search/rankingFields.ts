@@ -12,8 +12,6 @@ export interface Hints {
   context: string;
   /** The headings and everyday words of the provisions that interpret it. */
   linked: string;
-  /** The texts of the repealed articles that it succeeds, whose words people still use. */
-  former: string;
 }
 
 export interface RankedRow extends SearchableRow {
@@ -34,9 +32,7 @@ const CONTEXTS = `
     FROM toc_node JOIN division ON parent_id = division.id)
   SELECT article.id, concat_ws(char(10), iif(type = 'code', NULL, short_title),
     iif(type = 'code', NULL, title_en), labels) AS context,
-    row_number() OVER (PARTITION BY document_id, toc_node_id ORDER BY article.position) AS place,
-    (SELECT group_concat(old.text_zh, char(10)) FROM successor JOIN article AS old ON old.id = old_id
-     WHERE new_id = article.id) AS former
+    row_number() OVER (PARTITION BY document_id, toc_node_id ORDER BY article.position) AS place
   FROM article JOIN document ON document.id = document_id LEFT JOIN division ON division.id = toc_node_id`;
 
 const DIVISION_NUMBER = /^(?:第\S+|(?:Book|Part|Chapter|Section) \S+) /gm;
@@ -59,7 +55,7 @@ export function withHints(
 
   return rows.map((row) => {
     const { asks = [], words = [] } = everyday.get(row.id) ?? {};
-    const { context, place, former } = contexts.get(row.id) ?? {};
+    const { context, place } = contexts.get(row.id) ?? {};
     const authorities = linksTo.all(row.id);
     const interpreters = authorities
       .filter(({ kind }) => kind === 'interprets')
@@ -72,7 +68,6 @@ export function withHints(
       linked: interpreters
         .flatMap(({ id, heading }) => [heading, ...(everyday.get(id)?.words ?? [])])
         .join('\n'),
-      former: String(former ?? ''),
     };
     return {
       ...row,

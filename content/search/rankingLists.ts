@@ -8,17 +8,16 @@ import { namesOf, searchableText } from './searchableRows';
 
 /** What a token counts for in each kind of hint, where it counts 1 in the text. */
 const FIELD_WEIGHTS: Record<keyof Hints, number> = {
-  names: 1.5,
-  asks: 1.5,
-  words: 1.5,
-  context: 0.5,
-  linked: 0.5,
-  former: 0.3,
+  names: 1,
+  asks: 2,
+  words: 2,
+  context: 0.7,
+  linked: 0.6,
 };
 /** BM25's b: how far a long text, or a long list of hints, is marked down. */
-const LENGTH_EFFECT = { text: 0.8, hints: 0.6 };
+const LENGTH_EFFECT = { text: 0.9, hints: 0.15 };
 /** What a row gains each time that the texts which rely on it double. */
-const AUTHORITY_GAIN = 0.02;
+const AUTHORITY_GAIN = 0.015;
 /** A chapter's first article defines its subject. */
 const OPENING_GAIN = 0.04;
 const TYPE_PRIORS: Partial<Record<DocumentType, number>> = { case: 0.9, knowledge: 0.9 };

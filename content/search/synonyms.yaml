@@ -93,6 +93,7 @@ terms:
   利率 / interest rate: 利息, 高利贷, usury
   贷款市场报价利率 / loan prime rate: lpr
   保证人 / surety: 担保人, 保人, guarantor, cosigner
+  保证合同 / suretyship contract: guarantor, contract of guarantee
   保证 / suretyship: 作保, 做担保, guarantee, guaranty
   连带责任保证 / suretyship joint and several liability: 连带担保, 连带保证
   保证期间 / term of suretyship: 担保期限, 担保期间, 保证期限

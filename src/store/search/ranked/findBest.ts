@@ -21,8 +21,8 @@ export interface BestMatches {
   legalTerms: string[];
 }
 
-/** Beside a pair of characters or an English word of the query itself. */
-const WEIGHTS = { character: 0.8, synonym: 0.5 };
+/** Of a legal term's tokens, where those of the query itself weigh 1. */
+const SYNONYM_WEIGHT = 0.45;
 /** Those of a Chinese word of two characters. */
 const WORD_TOKENS = 3;
 /** Of a pasted paragraph, the most telling tokens are enough. */
@@ -56,11 +56,9 @@ function weigh(text: string, legalTerms: string[], isOneWord: boolean): Map<stri
     const keys = tokensOf(term);
     // A long term has many tokens, and must not drown a short one.
     const share = isOneWord ? counts.size : WORD_TOKENS;
-    const weight = (isOneWord ? 1 : WEIGHTS.synonym) * Math.min(1, Math.sqrt(share / keys.length));
+    const weight = (isOneWord ? 1 : SYNONYM_WEIGHT) * Math.min(1, Math.sqrt(share / keys.length));
     for (const key of keys) weights.set(key, Math.max(weights.get(key) ?? 0, weight));
   }
-  for (const [key, weight] of weights)
-    if (isCharacter(key)) weights.set(key, weight * WEIGHTS.character);
   return weights;
 }
 

@@ -2,10 +2,10 @@
 // worked out from the lists of exact search, and what our editorial hints add, which is stored.
 
 /** BM25's k1. */
-export const SATURATION = 2;
+export const SATURATION = 3;
 
 /** Fractions are stored as whole numbers of these steps. */
-export const STEPS = { hint: 6, length: 32, prior: 128, rarity: 10 };
+export const STEPS = { hint: 8, length: 32, prior: 128, rarity: 10 };
 
 /** What ranking needs besides the lists. Strings "by position" hold a number in each character. */
 export interface RankingData {
