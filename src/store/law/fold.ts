@@ -38,11 +38,6 @@ export function hasChinese(text: string): boolean {
   return HAS_HAN.test(text);
 }
 
-/** Whether a folded text has Latin letters. */
-export function hasLetters(folded: string): boolean {
-  return /[a-z]/.test(folded);
-}
-
 /** Each character of `traditional` stands for the one at the same index of `simplified`. */
 export interface TraditionalTable {
   traditional: string;
