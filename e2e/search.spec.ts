@@ -239,6 +239,7 @@ test('keeps the last 20 queries, which can be used again and cleared', async ({ 
   }
   await button(page, '清空搜索').click();
   await expect(shown(page, 'recent-query').first()).toContainText('合同 第22');
+  await expect(page).toHaveURL(/\/search$/);
   await page.reload();
   await expect(shown(page, 'recent-query')).toHaveCount(20);
   await shown(page, 'recent-query').last().click();

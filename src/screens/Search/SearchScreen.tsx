@@ -32,13 +32,12 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   if (asWords !== null && asWords !== request.query) setAsWords(null);
 
   const remember = useCallback(
-    (query: string) => {
-      keep(query);
-      void dispatch(searchApi.endpoints.rememberQuery.initiate(query.trim(), { track: false }));
-    },
-    [dispatch, keep],
+    (query: string) =>
+      void dispatch(searchApi.endpoints.rememberQuery.initiate(query.trim(), { track: false })),
+    [dispatch],
   );
   const openArticle = (params: ReaderParams): void => {
+    keep(request.query);
     remember(request.query);
     openReader(params);
   };
@@ -47,6 +46,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const submit = async (query: string): Promise<void> => {
     hideSoftKeyboard();
     setSubmitted(query);
+    keep(query);
     const asked = searchApi.endpoints.search.initiate({ ...request, query }, { subscribe: false });
     const { data } = await dispatch(asked);
     if (!data || (data.references.cited.length === 0 && data.byWords.status !== 'done')) return;
@@ -59,10 +59,11 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const view = answer?.byWords.status === 'done' ? answer.byWords.view : 'auto';
   const openHit = useCallback(
     (id: string, documentType: DocumentType) => {
+      keep(answered);
       remember(answered);
       openReader({ id, q: answered.trim(), type: view === 'auto' ? documentType : view });
     },
-    [answered, openReader, remember, view],
+    [answered, keep, openReader, remember, view],
   );
 
   const body = (): ReactElement => {
