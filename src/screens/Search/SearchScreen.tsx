@@ -96,9 +96,10 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
           ) : null
         }
         isUnfinished={
-          isComposing ||
-          answered !== request.query ||
-          (byWords.endsInPinyin && submitted !== answered)
+          byWords.matches.length === 0 &&
+          (isComposing ||
+            answered !== request.query ||
+            (byWords.endsInPinyin && submitted !== answered))
         }
         onFilter={filter}
         onOpen={openHit}

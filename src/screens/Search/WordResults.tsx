@@ -1,17 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { ChipGroup } from '../../component/ChipGroup';
+import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { EmptyState, ReadFailure } from '../../component/EmptyState';
 import { List, type ListHandle } from '../../component/List';
-import { Column } from '../../component/Page';
-import { DOCUMENT_TYPES, type DocumentType } from '../../store/law/types';
+import type { DocumentType } from '../../store/law/types';
 import { useResultRowsQuery } from '../../store/search/searchApi';
 import type { Match, SearchResults, SearchView } from '../../store/search/types';
 import { useStrings } from '../../theme/i18n';
+import { Filters } from './Filters';
 import { ResultView } from './ResultView';
 import { Summary } from './Summary';
-
-const FILTERS = ['all', ...DOCUMENT_TYPES] as const;
 
 interface Props {
   results: SearchResults;
@@ -24,7 +21,7 @@ interface Props {
   onOpen: (id: string, type: DocumentType) => void;
 }
 
-export function WordResults({
+export const WordResults = memo(function WordResults({
   results,
   filter,
   cited,
@@ -63,23 +60,7 @@ export function WordResults({
   const state = isUnfinished ? 'keepTyping' : 'none';
   return (
     <>
-      <Column>
-        <ChipGroup<SearchView>
-          scrolls
-          label={t('search.filter')}
-          chips={[
-            { value: 'auto', label: t('search.top') },
-            // A row of noughts above the best matches would say that there are none.
-            ...FILTERS.map((value) => ({
-              value,
-              label: t(`types.${value}`),
-              total: hasExact ? counts[value] : undefined,
-            })),
-          ]}
-          chosen={filter}
-          onChoose={onFilter}
-        />
-      </Column>
+      <Filters counts={hasExact ? counts : undefined} chosen={filter} onChoose={onFilter} />
       {!cited && !(isEmpty && isUnfinished) && summary}
       {isEmpty ? (
         !hasExact && (
@@ -116,4 +97,4 @@ export function WordResults({
       )}
     </>
   );
-}
+});

@@ -5,7 +5,7 @@ import type { SearchRequest } from '../../store/search/searchApi';
 import type { SearchView } from '../../store/search/types';
 
 /** Long enough that no keystroke waits for the navigator to redraw. */
-const REST_MS = 600;
+const REST_MS = 1500;
 
 export interface Query {
   request: SearchRequest;
@@ -35,7 +35,7 @@ export function useQuery(inAddress = ''): Query {
   );
 
   const type = (query: string): void =>
-    setRequest(({ filter }) => ({ query, filter: query.trim() ? filter : 'auto' }));
+    setRequest((last) => ({ query, filter: query.trim() ? last.filter : 'auto' }));
   const fill = (text: string): void => {
     setFilled(({ generation }) => ({ text, generation: generation + 1 }));
     setRequest({ query: text, filter: 'auto' });
@@ -46,6 +46,11 @@ export function useQuery(inAddress = ''): Query {
     const timer = setTimeout(() => keep(request.query), REST_MS);
     return () => clearTimeout(timer);
   }, [keep, request.query]);
+
+  const filter = useCallback(
+    (view: SearchView) => setRequest(({ query }) => ({ query, filter: view })),
+    [],
+  );
 
   const follow = useEffectEvent(() => {
     if (inAddress === kept.current) return;
@@ -61,7 +66,7 @@ export function useQuery(inAddress = ''): Query {
     filled,
     type,
     fill,
-    filter: (filter) => setRequest(({ query }) => ({ query, filter })),
+    filter,
     keep,
   };
 }

@@ -86,14 +86,16 @@ export function openSearch(pack: Sql): SearchEngine {
   ): Promise<Findings & { patterns: Patterns }> {
     const [meta, catalogue, lexicon] = await tables();
     const scope = cited.length > 0 ? undefined : readScope(query, catalogue);
-    const exact = await findInScope(pack, meta, query, scope);
     const subject = isWhole ? '' : words || scope?.words || query;
-    const best = await findBest(
-      pack,
-      lexicon,
-      subject,
-      exact.counts.all + exact.counts.repealed > 0 && !subject.includes(' '),
+    // The two run side by side, since in a browser each statement is a trip to the worker.
+    const finding = findInScope(pack, meta, query, scope);
+    const isSpeltRightly = finding.then(
+      ({ counts }) => counts.all + counts.repealed > 0 && !subject.includes(' '),
     );
+    const [exact, best] = await Promise.all([
+      finding,
+      findBest(pack, lexicon, subject, isSpeltRightly),
+    ]);
 
     // What the query cites stands above the results already.
     const above = cited.flatMap((one) =>

@@ -91,7 +91,7 @@ export async function findBest(
   pack: Sql,
   lexicon: Lexicon,
   query: string,
-  isSpeltRightly: boolean,
+  isSpeltRightly: Promise<boolean>,
 ): Promise<BestMatches> {
   const subject = query.replace(lexicon.ignored, ',');
   const own = new Set(tokensOf(subject));
@@ -99,12 +99,12 @@ export async function findBest(
   const read = async (keys: Iterable<string>): Promise<void> => {
     for (const token of await readTokens(pack, keys)) known.set(token.key, token);
   };
-  await read(own);
+  await Promise.all([read(own), isSpeltRightly]);
   const isKnown = (unit: string): boolean => {
     const key = hasChinese(unit) ? unit : STEM_MARK + stem(unit);
     return known.has(key) || !own.has(key);
   };
-  const respelt = isSpeltRightly ? [] : await respell(pack, query, lexicon, isKnown);
+  const respelt = (await isSpeltRightly) ? [] : await respell(pack, query, lexicon, isKnown);
 
   const legalTerms = legalTermsOf([query, ...respelt].join(','), lexicon);
   const weights = weigh([subject, ...respelt].join(','), legalTerms, lexicon.synonyms.has(query));
