@@ -109,7 +109,7 @@ test.describe('with the device’s voice', () => {
     await listen(page, 1061);
     await button(page, '返回').click();
     await expect(shown(page, 'continue-reading')).toContainText('1061');
-    await speakUntil(page, '第一千零六十三条');
+    await speakUntil(page, '第一千零六十三条。');
     await expect(shown(page, 'continue-reading')).toContainText('1063');
     await shown(page, 'player-title').click();
     await expect(article(page, 1063).getByTestId('spoken-line')).toBeInViewport();

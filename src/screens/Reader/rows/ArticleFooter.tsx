@@ -3,21 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { articleName } from '../../../component/articleName';
 import { IconButton } from '../../../component/IconButton';
 import { isSecondClick } from '../../../component/secondClick';
-import { useAppDispatch } from '../../../store/hooks';
 import { quotation } from '../../../store/law/quotation';
 import type { Language } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';
 import { articleFavouriteId, type UserRecord } from '../../../store/notes/record';
-import { playFrom } from '../../../store/player/commands';
 import { useStrings } from '../../../theme/i18n';
 import { GUTTER, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
 import { useArticleActions } from '../useArticleActions';
 import { useReader } from '../visit';
 import { IsWholeContext, TextWidthContext, useMeasure } from './layout';
 import { LinkCounts } from './LinkCounts';
+import { PlayButton } from './PlayButton';
 
-/** The buttons at the end of the line. */
-const ACTIONS = 4;
 /** The footer reaches this far into the margins, so that its words and icons line up with the text. */
 const OUTSET = { left: SPACE.sm, right: SPACE.md };
 
@@ -33,8 +30,7 @@ export function ArticleFooter(props: Props): ReactElement {
 }
 
 function Controls({ article, languages, records }: Props): ReactElement {
-  const { source, text } = useReader();
-  const dispatch = useAppDispatch();
+  const { source } = useReader();
   const actions = useArticleActions(source);
   const { t, language } = useStrings();
   const name = { article: articleName(language, article).text || source.shortTitle };
@@ -43,19 +39,14 @@ function Controls({ article, languages, records }: Props): ReactElement {
   const isFavourite = records.some((record) => record.id === favouriteId);
   const notes = records.filter((record) => record.kind === 'note').length;
   const width = Math.min(useContext(TextWidthContext), useMeasure().maxWidth);
-  const room = width - 2 * GUTTER + OUTSET.left + OUTSET.right - ACTIONS * TOUCH_TARGET;
+  const buttons = article.numberLabel ? 3 : 4;
+  const room = width - 2 * GUTTER + OUTSET.left + OUTSET.right - buttons * TOUCH_TARGET;
 
   return (
     <View style={styles.footer}>
       <LinkCounts article={article} name={name.article} notes={notes} room={room} />
       <View style={styles.actions}>
-        <IconButton
-          testID="play"
-          icon="headset-outline"
-          size={18}
-          label={t('player.playFrom', name)}
-          onPress={() => isSecondClick() || void dispatch(playFrom(text, article.id))}
-        />
+        {!article.numberLabel && <PlayButton article={article} />}
         <IconButton
           testID="favourite"
           icon={isFavourite ? 'star' : 'star-outline'}

@@ -11,6 +11,7 @@ import { useStrings, worded } from '../../../theme/i18n';
 import { SPACE } from '../../../theme/metrics';
 import { useReadingSize } from '../../../theme/theme';
 import { useHasColumns, useParallel } from './layout';
+import { PLAY_BUTTON_ROOM } from './PlayButton';
 
 interface Props {
   article: Article;
@@ -54,29 +55,31 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
     <View style={styles.block}>
       <View accessible role="heading" aria-level={2} style={parallel.pair}>
         {cells.map((cell) => (
-          <View key={cell.join()} style={[styles.line, cell[0] && parallel[cell[0]]]}>
-            {cell
-              .filter(() => article.numberLabel)
-              .map((lang) => (
-                <Text key={lang} lang={lang} lawSize={size} tone="accent" style={styles.label}>
-                  {worded(lang, article.numberLabel, article.labelEn).text}
-                </Text>
-              ))}
-            {article.hasOfficialHeading === 1 && (
-              <Text lang="zh" lawSize={size} style={styles.label}>
-                【{marked(article.heading ?? '')}】
-              </Text>
-            )}
-            {ours(cell).length > 0 && (
-              <ModelWords style={[styles.heading, editorial]}>
-                {ours(cell).map((lang, index) => (
-                  <Text key={lang} tone="muted" lang={lang} style={editorial}>
-                    {index > 0 && ' · '}
-                    {marked(headings?.[lang] ?? '')}
+          <View key={cell.join()} style={cell[0] && parallel[cell[0]]}>
+            <View style={[styles.line, cell === cells.at(-1) && styles.last]}>
+              {cell
+                .filter(() => article.numberLabel)
+                .map((lang) => (
+                  <Text key={lang} lang={lang} lawSize={size} tone="accent" style={styles.label}>
+                    {worded(lang, article.numberLabel, article.labelEn).text}
                   </Text>
                 ))}
-              </ModelWords>
-            )}
+              {article.hasOfficialHeading === 1 && (
+                <Text lang="zh" lawSize={size} style={styles.label}>
+                  【{marked(article.heading ?? '')}】
+                </Text>
+              )}
+              {ours(cell).length > 0 && (
+                <ModelWords style={[styles.heading, editorial]}>
+                  {ours(cell).map((lang, index) => (
+                    <Text key={lang} tone="muted" lang={lang} style={editorial}>
+                      {index > 0 && ' · '}
+                      {marked(headings?.[lang] ?? '')}
+                    </Text>
+                  ))}
+                </ModelWords>
+              )}
+            </View>
           </View>
         ))}
       </View>
@@ -92,6 +95,7 @@ export function ArticleHeading({ article, languages, pattern }: Props): ReactEle
 const styles = StyleSheet.create({
   block: { marginBottom: SPACE.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
+  last: { marginRight: PLAY_BUTTON_ROOM },
   label: { fontWeight: '700', flexShrink: 1 },
   heading: { flexShrink: 1 },
 });

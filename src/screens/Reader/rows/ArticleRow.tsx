@@ -14,6 +14,7 @@ import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeading } from './ArticleHeading';
 import { ArticleText } from './ArticleText';
 import { useMeasure } from './layout';
+import { CornerPlayButton } from './PlayButton';
 import { useRecords } from './rowData';
 
 interface Props {
@@ -62,6 +63,7 @@ export const ArticleRow = memo(function ArticleRow({ article, batch }: Props): R
       <ArticleHeading article={article} languages={languages} pattern={pattern} />
       <ArticleText article={article} languages={languages} highlights={highlights} />
       <ArticleFooter article={article} languages={languages} records={records} />
+      <CornerPlayButton article={article} />
       <View style={styles.rule} />
     </View>
   );
