@@ -17,17 +17,25 @@ for (const [locale, width] of [
   test.describe(`${locale}, ${width} wide`, () => {
     test.use({ locale, viewport: { width, height: 844 } });
 
-    test('an article’s counts and buttons keep to one row, and the tabs’ labels to a margin', async ({ page }) => {
+    test('an article’s counts and buttons keep to one row, and the tabs’ labels to a margin', async ({
+      page,
+    }) => {
       await read(page, 585);
       const controls = article(page, 585).getByTestId(/^(related-.*|favourite|add-note|copy)$/);
       await expect(article(page, 585).getByTestId('related-cases')).toBeVisible();
-      const boxes = await controls.evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON()));
+      const boxes = await controls.evaluateAll((all) =>
+        all.map((each) => each.getBoundingClientRect().toJSON()),
+      );
       expect(new Set(boxes.map(({ top, height }) => `${top} ${height}`)).size).toBe(1);
       expect(Math.min(...boxes.map((box) => box.width))).toBeGreaterThanOrEqual(44);
       expect(Math.max(...boxes.map((box) => box.right))).toBeLessThanOrEqual(width);
 
       await page.goto('/library');
-      const label = await page.getByRole('tab').first().getByText(/法库|Library/).boundingBox();
+      const label = await page
+        .getByRole('tab')
+        .first()
+        .getByText(/法库|Library/)
+        .boundingBox();
       expect(label.y + label.height).toBeLessThanOrEqual(840);
     });
   });
@@ -82,7 +90,9 @@ test('quick taps on Next hit all count, across documents too', async ({ page }) 
 
 test('a result that matched on a title opens at the title, highlighted', async ({ page }) => {
   await search(page, '熊猫互娱');
-  await shown(page, /^search-result-/).first().click();
+  await shown(page, /^search-result-/)
+    .first()
+    .click();
   await expect(shown(page, /^highlight-/).first()).toBeInViewport();
   await expect(shown(page, /^highlight-/).first()).toHaveText('熊猫互娱');
 });
