@@ -96,6 +96,8 @@ test('a cited item is marked, and another document can be named', async ({ page 
   await search(page, 'Art. 563(1)(4)');
   await page.keyboard.press('Enter');
   await expect(shown(page, 'marked-line')).toHaveText(packLines(563)[4]);
+  await search(page, '民事诉讼法第144条');
+  await expect(result(page, 'procedure-law-2023:144')).toContainText(/2023年.*修正版/);
   await search(page, '担保制度解释17');
   await page.keyboard.press('Enter');
   await expectAtTop(page, article(page, 'security-2020:17'));

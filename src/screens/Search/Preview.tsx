@@ -52,7 +52,7 @@ export function Preview({ article, pinpoints = [], isBrief, onOpen }: Props): Re
       style={useStyles().preview}
       onPress={() => onOpen(citedParams(article, pinpoints))}
     >
-      <ResultTitle article={article} />
+      <ResultTitle article={article} namesEdition />
       <Text lang={lang} lawSize={isBrief ? SNIPPET_SIZE : 16}>
         <LawWords text={shown.text} lang={lang} highlights={shown.hits} />
       </Text>

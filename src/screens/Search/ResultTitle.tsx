@@ -16,10 +16,16 @@ import { useStrings } from '../../theme/i18n';
 interface Props {
   article: ArticleLabel;
   hits?: Record<Language, Span[]>;
+  /** A citation in an old paper may mean another edition's article of the same number. */
+  namesEdition?: boolean;
 }
 
 /** Document, number and heading, and under them any caution. */
-export function ResultTitle({ article, hits = { zh: [], en: [] } }: Props): ReactElement | null {
+export function ResultTitle({
+  article,
+  hits = { zh: [], en: [] },
+  namesEdition,
+}: Props): ReactElement | null {
   const { t, language } = useStrings();
   const source = useAppSelector(selectDocumentsById).get(documentIdOf(article.id));
   if (!source) return null;
@@ -66,6 +72,11 @@ export function ResultTitle({ article, hits = { zh: [], en: [] } }: Props): Reac
           </Text>
         )}
       </Text>
+      {namesEdition && source.edition && (
+        <Text variant="caption" tone="muted">
+          {t('search.edition', { edition: source.edition })}
+        </Text>
+      )}
       <Cautions source={source} notice={JSON.parse(article.notice ?? 'null')} />
     </>
   );
