@@ -33,7 +33,7 @@ export async function read(page: Page, id) {
 }
 
 export async function search(page: Page, query: string) {
-  if (!page.url().endsWith('/search')) await page.goto('/search');
+  if (new URL(page.url()).pathname !== '/search') await page.goto('/search');
   await shown(page, 'search-input').fill(query);
 }
 
