@@ -101,6 +101,20 @@ test('a long chain of links keeps three Readers mounted, and Back retraces it al
   await expect.poll(() => depth(page, article(page, 1062))).toBeCloseTo(before, 0);
 });
 
+test('a size chosen on a later screen shows after Back, at the same words', async ({ page }) => {
+  await read(page, 1065);
+  await scrollBy(page, 90);
+  const before = await topLine(page);
+  await article(page, 1065).getByRole('link', { name: '第一千零六十三条' }).click();
+  await expectAtTop(page, article(page, 1063));
+  for (let press = 0; press < 3; press++) await button(page, /A\+/).click();
+  await page.goBack();
+  await expect(article(page, 1065).getByText(before.text)).toHaveCSS('font-size', '24px');
+  await expect
+    .poll(() => topLine(page))
+    .toEqual({ ...before, gone: expect.closeTo(before.gone, 1) });
+});
+
 test('a double click on a link opens one screen', async ({ page }) => {
   await read(page, 1065);
   await article(page, 1065).getByRole('link', { name: '第一千零六十三条' }).dblclick();
