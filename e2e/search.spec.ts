@@ -34,10 +34,10 @@ test('acceptance 2: a number in Chinese numerals is previewed, and opens on Ente
 });
 
 test('acceptance 3: a number out of range says so, and offers full-text search', async ({
-  browser,
-  site,
+  page,
 }) => {
-  const page = await browser.newPage({ locale: 'en-GB', baseURL: site.url });
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'English' }).first().click();
   await search(page, '9999');
   await page.keyboard.press('Enter');
   await expect(page.getByText('No such article')).toBeVisible();

@@ -45,7 +45,7 @@ const stored = (page) =>
     return [...new Set(keys.map(([name]) => name.replace(/.*-(v\d+)-\w+/, '$1')))];
   });
 
-test('check 11: the real command serves version 3, one tap installs it, and notes remain', async ({
+test('acceptance 11: the real command serves version 3, one tap installs it, and notes remain', async ({
   launch,
   site,
 }, testInfo) => {

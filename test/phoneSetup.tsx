@@ -23,10 +23,11 @@ jest.mock('@legendapp/list/react-native', () => {
       const first = Math.max(0, keys.indexOf(top));
       useImperativeHandle(ref, () => ({
         scrollToKey: async ({ key }) => setTop(key),
-        getState: () => ({ startBuffered: first, endBuffered: first + 3 }),
+        scrollToOffset: () => setTop(keys[0]),
+        getState: () => ({ startBuffered: first, endBuffered: first + 5 }),
       }));
       const rows = data
-        .slice(first, first + 4)
+        .slice(first, first + 6)
         .map((item, at) => <View key={keys[first + at]}>{renderItem({ item })}</View>);
       return [typeof Header === 'function' && <Header key="header" />, ...rows];
     },

@@ -1,4 +1,11 @@
-import { test as base, chromium, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as base,
+  chromium,
+  expect,
+  type BrowserContext,
+  type Page,
+  type Request,
+} from '@playwright/test';
 import { startSite, type Site } from '../../scripts/browser/site';
 
 interface Fixtures {
@@ -11,13 +18,27 @@ interface Fixtures {
   launch: () => Promise<Page>;
 }
 
-/** Every test also shows that the app throws nothing, and asks nothing of any other origin. */
+/** A read of a file that says nothing of who asks, or of what they typed. A page's address is the user's own. */
+function isAnonymousRead(request: Request) {
+  const { cookie, authorization, referer } = request.headers();
+  const hasQuery = request.url().includes('?') && !request.isNavigationRequest();
+  // A stylesheet or a worker names itself, which says nothing of what is being read.
+  const namesPage = referer && !referer.includes('/assets/');
+  return request.method() === 'GET' && !(hasQuery || cookie || authorization || namesPage);
+}
+
+/**
+ * Every test also shows that the app throws nothing, only reads from its own server, and asks
+ * nothing of any other but a remote that the user has chosen.
+ */
 function watch(context: BrowserContext, site: Site, faults: string[], remotes: string[] = []) {
   context.on('weberror', (error) => faults.push(String(error.error().stack)));
   context.on('request', (request) => {
-    const allowed = [`${site.url}/`, `blob:${site.url}/`, ...remotes];
-    if (!allowed.some((url) => request.url().startsWith(url)))
-      faults.push(`Request to ${request.url()}`);
+    const url = request.url().replace(/^blob:/, '');
+    const isAllowed = url.startsWith(`${site.url}/`)
+      ? isAnonymousRead(request)
+      : remotes.some((remote) => url.startsWith(remote));
+    if (!isAllowed) faults.push(`${request.method()} ${url} ${JSON.stringify(request.headers())}`);
   });
   context.on('console', (message) => {
     if (message.text().includes('Content Security Policy')) faults.push(message.text());

@@ -2,24 +2,18 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { PACK, provision } from '../../test/pack';
+import { jumpTo, launch, SLOW } from '../../test/phoneScreens';
 import { nodeHost } from '../store/db/host.node';
 import { splitSentences } from '../store/law/sentences';
 import { startApp, whenReady } from '../store/startApp';
 import { App } from './App';
 
-const SLOW = { timeout: 20_000 };
-
 // The store's cache timers would outlive the tests by minutes.
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 
 async function openArticle(number, host = nodeHost(PACK)) {
-  const store = startApp(host);
-  await store.dispatch(whenReady());
-  await render(<App store={store} />);
-  await fireEvent.press(await screen.findByLabelText(/^Search/, {}, SLOW));
-  const field = await screen.findByTestId('search-input');
-  await fireEvent.changeText(field, String(number));
-  await fireEvent(field, 'submitEditing', { nativeEvent: { text: String(number) } });
+  await launch(host);
+  await jumpTo(String(number));
   const row = await screen.findByTestId(`article-cc-2020:${number}`, {}, SLOW);
   const { article } = await provision(`cc-2020:${number}`);
   const sentences = splitSentences(article.textZh).map(({ start, end }) =>
@@ -91,7 +85,7 @@ test('a long press in a later paragraph selects the sentence there', async () =>
   expect(selected()).toBe(sentences.at(-1));
 });
 
-test('a sentence saved by a long press stays marked', async () => {
+test('acceptance 7: a sentence saved by a long press stays marked', async () => {
   const { row, sentences } = await openArticle(1254);
   await fireEvent(row.getByText(sentences[2]), 'longPress');
   await fireEvent.press(screen.getByText('Save to favourites'));

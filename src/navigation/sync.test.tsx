@@ -1,32 +1,21 @@
 import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import * as Keychain from 'react-native-keychain';
 import { MemoryWebDav } from '../../scripts/remotes/memoryWebDav';
-import { PACK } from '../../test/pack';
+import { byId, launch, openTab, press, SLOW } from '../../test/phoneScreens';
 import { Device, webDavCloud } from '../../test/syncDevice';
-import { nodeHost } from '../store/db/host.node';
-import { startApp, whenReady } from '../store/startApp';
 import { claimDatabase, keepConnection, readConnection } from '../store/sync/account/secrets';
 import { writeBackup } from '../store/sync/backup/backupFile';
 import { readDevice } from '../store/sync/engine/device';
 import { watchSync } from '../store/sync/watchSync';
-import { App } from './App';
-
-const SLOW = { timeout: 20_000 };
-const press = async (testId) => fireEvent.press(await screen.findByTestId(testId, {}, SLOW));
-const openTab = async (name) =>
-  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}, tab`), {}, SLOW));
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.clearAllTimers());
 
-async function launch() {
-  const store = startApp(nodeHost(PACK));
-  watchSync(store);
-  await store.dispatch(whenReady());
-  await render(<App store={store} />);
+async function openSettings() {
+  watchSync(await launch());
   await openTab('Settings');
 }
 
@@ -36,12 +25,12 @@ test('acceptance 10: a note from another device appears, and the password is in 
     const { status, text, headers } = await server.send(url, request);
     return { status, headers, text: async () => text };
   };
-  await launch();
-  await press('sync-switch');
+  await openSettings();
+  await press(byId('sync-switch'));
   for (const [name, text] of Object.entries({ url: 'dav', user: 'u', password: 'secret-word' })) {
     await fireEvent.changeText(await screen.findByTestId(`webdav-${name}`), text);
   }
-  await press('sync-connect');
+  await press(byId('sync-connect'));
   await screen.findByText(/^Last synced/, {}, SLOW);
   expect([...Keychain.items.values()]).toMatchObject([
     {
@@ -71,10 +60,10 @@ test('a backup goes through the system’s pickers, and leaves no copy behind', 
     return [{ error: null }];
   });
 
-  await launch();
-  await press('import-backup');
+  await openSettings();
+  await press(byId('import-backup'));
   await screen.findByText(/^1 added/, {}, SLOW);
-  await press('export-backup');
+  await press(byId('export-backup'));
   await screen.findByText(/has been exported/, {}, SLOW);
   expect(saved.text).toContain('备份里的');
   expect([existsSync(copy), existsSync(saved.url)]).toEqual([false, false]);

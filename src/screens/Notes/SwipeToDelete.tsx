@@ -22,6 +22,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const [shift] = useState(() => new Animated.Value(0));
   const [isSwiping, setSwiping] = useState(false);
   const swipe = usePanGesture({
+    testID: 'swipe',
     activeOffsetX: -SWIPE_STARTS,
     failOffsetY: [-SWIPE_STARTS, SWIPE_STARTS],
     onActivate() {
