@@ -23,7 +23,7 @@ function isAnonymousRead(request: Request) {
   const { cookie, authorization, referer } = request.headers();
   const hasQuery = request.url().includes('?') && !request.isNavigationRequest();
   // A stylesheet or a worker names itself, which says nothing of what is being read.
-  const namesPage = referer && !referer.includes('/assets/');
+  const namesPage = referer && !/\.(js|css)$/.test(referer);
   return request.method() === 'GET' && !(hasQuery || cookie || authorization || namesPage);
 }
 
