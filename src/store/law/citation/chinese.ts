@@ -111,6 +111,16 @@ function locatorOf(path: Step[]): Locator {
   };
 }
 
+/** 第五百七十七、八条 is 577 and 578: a lone digit that follows on shares the tens before it. */
+function withSharedTens(step: Step, last: Step): Step {
+  const [before, digit] = [last.number ?? 0, step.number ?? 0];
+  const followsOn =
+    last.borrowsUnit && !step.ordinal && before > 10 && digit < 10 && digit > before % 10;
+  if (!followsOn) return step;
+  const number = before - (before % 10) + digit;
+  return { ...step, number, numeral: String(number) };
+}
+
 /** The first step of the member that follows `path` in a list, if there is one. */
 function nextInList(line: string, path: Step[]): { step: Step; separator: string } | undefined {
   const last = path.at(-1);
@@ -126,7 +136,9 @@ function nextInList(line: string, path: Step[]): { step: Step; separator: string
     last.borrowsUnit || (/[、至-]/.test(separator) && path.some(({ unit }) => unit === step.unit));
   if (!step.ordinal && !step.title && !repeatsUnit) return undefined;
   const needsArticle = ARTICLE_UNITS.indexOf(step.unit) > 0;
-  return needsArticle && !ARTICLE_UNITS.includes(last.unit) ? undefined : { step, separator };
+  return needsArticle && !ARTICLE_UNITS.includes(last.unit)
+    ? undefined
+    : { step: withSharedTens(step, last), separator };
 }
 
 function membersFrom(line: string, first: Step, outer: Step[] = [], separator = ''): Member[] {
