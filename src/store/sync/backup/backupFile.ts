@@ -29,7 +29,7 @@ export function readBackup(text: string): Entry[] {
   if (!v.is(HEAD, file)) {
     const opening = text.slice(0, 200);
     if (opening.includes(KIND))
-      throw new BackupError(/\]\s*\}\s*$/.test(text.slice(-100)) ? 'damaged' : 'cutShort');
+      throw new BackupError(/\]\s*,?\s*\}[\s`]*$/.test(text.slice(-100)) ? 'damaged' : 'cutShort');
     throw new BackupError(opening.replaceAll('\0', '').includes(KIND) ? 'encoding' : 'notABackup');
   }
   if (file.format > ENTRY_FORMAT) throw new BackupError('newer');

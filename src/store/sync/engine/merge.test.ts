@@ -28,3 +28,11 @@ test('two devices that settle one conflict make the same copy, and then agree', 
   expect(second.copy).toEqual(first.copy);
   expect(combine(first.entry, second.entry)).toEqual(combine(second.entry, first.entry));
 });
+
+test('a deleted text does not return by having won a conflict elsewhere', () => {
+  const [doomed, other] = [entry('a', 9, {}, '甲'), entry('b', 3, {}, '乙')];
+  const elsewhere = merge(doomed, other, () => ({ device: 'c', time: 11 }));
+  const here = combine(entry('a', 10, {}), other);
+  expect([elsewhere.copy.record.body, here.record.body]).toEqual(['乙', '乙']);
+  expect(combine(here, elsewhere.entry).record).toBeNull();
+});

@@ -72,7 +72,13 @@ export function merge(ours: Entry | undefined, theirs: Entry, now: () => Version
     return settle(hasSeen(ours, theirs) ? ours : theirs);
 
   const { body, tags } = earlier.record;
-  if (body.trim() && body !== later.record.body) return settle(later, conflictCopy(earlier));
+  if (body.trim() && body !== later.record.body) {
+    // Each side has already given up the other's text or kept it as a copy, so neither may return.
+    const isSpent = hasSeen(ours, theirs) && later.record.body.trim();
+    return isSpent
+      ? settle({ ...version, key: ours.key, seen, record: null })
+      : settle(later, conflictCopy(earlier));
+  }
 
   const united = uniteTags(later.record.tags, tags);
   if (united.length === uniteTags(later.record.tags).length) return settle(later);

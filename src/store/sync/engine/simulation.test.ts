@@ -143,6 +143,8 @@ async function simulate(cloud, seed) {
   // A device that joins now has only the remote to go by.
   devices.push(await Device.on(cloud, newId()));
   await devices.at(-1).sync();
+  // It may settle an old conflict afresh, with the tags in another order, which the rest then take.
+  for (const device of devices.slice(0, -1)) await on(device).sync();
   const states = [];
   for (const device of devices) {
     states.push({ records: await device.records(), ...valuesOf(await readPreferences(device.db)) });
