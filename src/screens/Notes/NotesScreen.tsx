@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ChipGroup } from '../../component/ChipGroup';
@@ -32,8 +32,7 @@ export const prepareNotes = (): AppThunk<void> => (dispatch) => {
 export function NotesScreen(): ReactElement {
   const { t } = useStrings();
   const [{ kind, tag }, setChosen] = useState<RecordFilter>({ kind: 'note', tag: null });
-  const [typed, setTyped] = useState('');
-  const query = termsOf(useDeferredValue(typed)).join(' ');
+  const [query, setQuery] = useState('');
   const [isExporting, setExporting] = useState(false);
   // What was found stays on screen until the next is, so that typing does not flicker.
   const { data: offered = [] } = useTagsQuery({ kind, query });
@@ -44,6 +43,10 @@ export function NotesScreen(): ReactElement {
   });
   const remove = useGuardedDelete();
   const records = useMemo(() => data?.pages.flat(), [data]);
+  // The list starts afresh when another filter's rows arrive, and is not drawn again before that.
+  const filterKey = JSON.stringify([kind, tag, query]);
+  const [listKey, setListKey] = useState(filterKey);
+  if (currentData && listKey !== filterKey) setListKey(filterKey);
   // The chosen tag goes when its last record does.
   if (tag !== null && !query && currentData?.pages[0]?.length === 0) setChosen({ kind, tag: null });
   const tags =
@@ -84,7 +87,7 @@ export function NotesScreen(): ReactElement {
     return (
       records && (
         <List
-          key={JSON.stringify([kind, tag, query])}
+          key={listKey}
           data={records}
           keyExtractor={(record) => record.id}
           estimatedItemSize={150}
@@ -115,7 +118,7 @@ export function NotesScreen(): ReactElement {
             inputMode="search"
             autoCapitalize="none"
             clearButtonMode="while-editing"
-            onChangeText={setTyped}
+            onChangeText={(typed) => setQuery(termsOf(typed).join(' '))}
             style={styles.field}
           />
           {Boolean(records?.length) && <PlayListButton filter={{ kind, tag, query }} />}
