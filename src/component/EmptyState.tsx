@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../theme/i18n';
 import { SPACE } from '../theme/metrics';
-import { Button, type Action } from './Button';
+import { Button, type Action } from './controls/Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../theme/i18n';
 import { GUTTER, PANEL_WIDTH, SPACE } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
-import { IconButton } from './IconButton';
-import { useFocusWhile, useDismiss } from './keyboard';
+import { IconButton } from './controls/IconButton';
+import { useFocusWhile, useDismiss } from './controls/keyboard';
 import { Text } from './Text';
 
 interface Props {

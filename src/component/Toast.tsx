@@ -10,10 +10,10 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
 import { themedStyles } from '../theme/theme';
-import type { Action } from './Button';
-import { useFocusWhile } from './keyboard';
+import type { Action } from './controls/Button';
+import { useFocusWhile } from './controls/keyboard';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './controls/Touchable';
 
 interface Toast {
   message: string;

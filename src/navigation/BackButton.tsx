@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../component/IconButton';
+import { IconButton } from '../component/controls/IconButton';
 import { useStrings } from '../theme/i18n';
 
 /** For a header that has no back button from the platform. */

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../component/Button';
-import { IconButton } from '../component/IconButton';
+import { Button } from '../component/controls/Button';
+import { IconButton } from '../component/controls/IconButton';
 import { Notice } from '../component/Notice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { saveOfflineCopy } from '../store/pack/offlineCopy';

@@ -6,9 +6,9 @@ import {
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../component/IconButton';
+import { IconButton } from '../component/controls/IconButton';
 import { Notice } from '../component/Notice';
-import { SyncBanner } from '../component/SyncBanner';
+import { SyncBanner } from './SyncBanner';
 import { ToastProvider } from '../component/Toast';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectIsPlayerOpen } from '../store/player/playerSlice';

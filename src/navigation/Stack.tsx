@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useShortcut } from '../component/keyboard';
+import { useShortcut } from '../component/controls/keyboard';
 import { ChangesScreen } from '../screens/Changes/ChangesScreen';
 import { DailyScreen } from '../screens/Daily/DailyScreen';
 import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen';

@@ -5,7 +5,7 @@ import {
   type WidgetInfo,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
-import { ArticleWidget } from '../../component/ArticleWidget';
+import { ArticleWidget } from './ArticleWidget';
 import { cardAt, type Snapshot } from '../../store/daily/widget/snapshot';
 import { readSnapshot, writeSnapshot } from '../../store/daily/widget/snapshotFile';
 import { defaultSettings, interfaceLanguageOf } from '../../store/settings/settings';

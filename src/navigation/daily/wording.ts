@@ -1,6 +1,6 @@
-import { articleHeading } from '../../component/articleHeading';
-import { articleName } from '../../component/articleName';
-import { documentName } from '../../component/documentName';
+import { articleHeading } from '../../component/law/articleHeading';
+import { articleName } from '../../component/law/articleName';
+import { documentName } from '../../component/law/documentName';
 import { ORIGIN } from '../../screens/shared/origin';
 import type { Card } from '../../store/daily/card';
 import type { Wording } from '../../store/daily/widget/snapshot';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { articleName } from '../../component/articleName';
-import { documentName } from '../../component/documentName';
+import { articleName } from '../../component/law/articleName';
+import { documentName } from '../../component/law/documentName';
 import { Icon } from '../../component/Icon';
-import { RecordSummary } from '../../component/RecordSummary';
+import { RecordSummary } from '../../component/law/RecordSummary';
 import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
+import { Touchable } from '../../component/controls/Touchable';
 import { useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';
 import { selectDocumentsById } from '../../store/library/librarySlice';

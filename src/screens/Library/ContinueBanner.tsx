@@ -1,13 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { articleName } from '../../component/articleName';
-import { documentName } from '../../component/documentName';
+import { articleName } from '../../component/law/articleName';
+import { documentName } from '../../component/law/documentName';
 import { Icon } from '../../component/Icon';
-import { LawWords } from '../../component/LawWords';
+import { LawWords } from '../../component/law/LawWords';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
+import { Touchable } from '../../component/controls/Touchable';
 import { useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';
 import { useArticlesQuery, useOutlineQuery } from '../../store/library/libraryApi';

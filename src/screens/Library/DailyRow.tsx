@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAfterPaint } from '../../component/afterPaint';
-import { articleHeading } from '../../component/articleHeading';
-import { articleName } from '../../component/articleName';
-import { documentName } from '../../component/documentName';
-import { ModelMark } from '../../component/ModelWritten';
+import { articleHeading } from '../../component/law/articleHeading';
+import { articleName } from '../../component/law/articleName';
+import { documentName } from '../../component/law/documentName';
+import { ModelMark } from '../../component/law/ModelWritten';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
+import { Touchable } from '../../component/controls/Touchable';
 import { useDailyArticle } from '../../store/daily/dailyApi';
 import { useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { List, type ListHandle } from '../../component/List';
-import { ModelLegend } from '../../component/ModelWritten';
+import { ModelLegend } from '../../component/law/ModelWritten';
 import { Column, Page } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { useAppSelector } from '../../store/hooks';

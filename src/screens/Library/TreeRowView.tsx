@@ -1,12 +1,12 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { articleHeading, type Heading } from '../../component/articleHeading';
-import { documentName } from '../../component/documentName';
+import { articleHeading, type Heading } from '../../component/law/articleHeading';
+import { documentName } from '../../component/law/documentName';
 import { Icon } from '../../component/Icon';
-import { Marked, ModelMark } from '../../component/ModelWritten';
+import { Marked, ModelMark } from '../../component/law/ModelWritten';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
+import { Touchable } from '../../component/controls/Touchable';
 import type { Language } from '../../store/law/types';
 import type { LawDocument } from '../../store/library/documents';
 import type { OutlineArticle, Range } from '../../store/library/outline';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { ProgressBar } from '../../component/ProgressBar';
 import { Text } from '../../component/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

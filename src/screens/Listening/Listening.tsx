@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { articleName } from '../../component/articleName';
-import { documentName } from '../../component/documentName';
-import { PlayerBar } from '../../component/PlayerBar';
+import { articleName } from '../../component/law/articleName';
+import { documentName } from '../../component/law/documentName';
+import { PlayerBar } from './PlayerBar';
 import { useToast } from '../../component/Toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';

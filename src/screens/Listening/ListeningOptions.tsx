@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { Panel } from '../../component/Panel';
-import { Segmented } from '../../component/Segmented';
+import { Segmented } from '../../component/controls/Segmented';
 import { Text } from '../../component/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { Notice } from '../../component/Notice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { resume } from '../../store/player/commands';

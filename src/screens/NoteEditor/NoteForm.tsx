@@ -7,13 +7,13 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { Notice } from '../../component/Notice';
 import { ScrollingPage } from '../../component/Page';
 import { Panel } from '../../component/Panel';
-import { RecordQuote } from '../../component/RecordSummary';
+import { RecordQuote } from '../../component/law/RecordSummary';
 import { Text } from '../../component/Text';
-import { TextField } from '../../component/TextField';
+import { TextField } from '../../component/controls/TextField';
 import { useArticlesQuery } from '../../store/library/libraryApi';
 import type { AutosaveStart } from '../../store/notes/autosave';
 import {

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { Notice } from '../../component/Notice';
 import { Panel } from '../../component/Panel';
 import { Text } from '../../component/Text';
 import { useToast } from '../../component/Toast';
 import { problemOf } from '../../store/api';
+import { datedName } from '../../store/files/datedName';
 import { asList, asMarkdown, type DigestWords } from '../../store/notes/digest';
 import { useDigestQuery } from '../../store/notes/notesApi';
-import { datedName } from '../../store/sync/backup/backup';
-import { saveFile } from '../../store/sync/backup/userFiles';
+import { saveFile } from '../../store/files/userFiles';
 import { formatCount } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';

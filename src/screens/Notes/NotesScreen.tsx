@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ChipGroup } from '../../component/ChipGroup';
+import { ChipGroup } from '../../component/controls/ChipGroup';
 import { EmptyState } from '../../component/EmptyState';
-import { IconButton } from '../../component/IconButton';
+import { IconButton } from '../../component/controls/IconButton';
 import { List } from '../../component/List';
 import { Column, Page } from '../../component/Page';
-import { Segmented } from '../../component/Segmented';
-import { TextField } from '../../component/TextField';
+import { Segmented } from '../../component/controls/Segmented';
+import { TextField } from '../../component/controls/TextField';
 import { problemOf } from '../../store/api';
 import { termsOf, type RecordFilter } from '../../store/notes/lists';
 import { notesApi, useRecordsInfiniteQuery, useTagsQuery } from '../../store/notes/notesApi';

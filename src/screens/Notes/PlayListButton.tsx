@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../component/IconButton';
+import { IconButton } from '../../component/controls/IconButton';
 import { useToast } from '../../component/Toast';
 import { problemOf } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../component/IconButton';
+import { IconButton } from '../../component/controls/IconButton';
 import { Column } from '../../component/Page';
-import { RecordSummary } from '../../component/RecordSummary';
-import { Touchable } from '../../component/Touchable';
+import { RecordSummary } from '../../component/law/RecordSummary';
+import { Touchable } from '../../component/controls/Touchable';
 import type { ListedRecord } from '../../store/notes/notesApi';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';

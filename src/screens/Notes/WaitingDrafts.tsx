@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { Notice } from '../../component/Notice';
 import { useDraftsQuery } from '../../store/notes/notesApi';
 import { useStrings } from '../../theme/i18n';

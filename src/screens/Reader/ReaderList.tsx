@@ -1,7 +1,7 @@
 import { memo, useContext, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAfterPaint } from '../../component/afterPaint';
-import { useFocusWhile, useScrollKeys } from '../../component/keyboard';
+import { useFocusWhile, useScrollKeys } from '../../component/controls/keyboard';
 import { List } from '../../component/List';
 import { Text } from '../../component/Text';
 import { useAppSelector } from '../../store/hooks';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../component/EmptyState';
-import { ModelMark } from '../../component/ModelWritten';
+import { ModelMark } from '../../component/law/ModelWritten';
 import { Notice } from '../../component/Notice';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
+import { Touchable } from '../../component/controls/Touchable';
 import type { ArticlePreview, Cited, FoundArticle, References } from '../../store/search/types';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { ChipGroup } from '../../component/ChipGroup';
+import { ChipGroup } from '../../component/controls/ChipGroup';
 import { Column } from '../../component/Page';
 import { DOCUMENT_TYPES } from '../../store/law/types';
 import type { SearchCounts, SearchView } from '../../store/search/types';

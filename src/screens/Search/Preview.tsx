@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { LawWords } from '../../component/LawWords';
+import { LawWords } from '../../component/law/LawWords';
 import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
+import { Touchable } from '../../component/controls/Touchable';
 import { useAppSelector } from '../../store/hooks';
 import { linesAt, splitLines } from '../../store/law/structure';
 import type { Pinpoint } from '../../store/law/types';

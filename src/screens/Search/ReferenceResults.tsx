@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../component/Button';
-import { ModelLegend } from '../../component/ModelWritten';
+import { Button } from '../../component/controls/Button';
+import { ModelLegend } from '../../component/law/ModelWritten';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
 import type { FoundArticle, References } from '../../store/search/types';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { articleHeading } from '../../component/articleHeading';
-import { articleName } from '../../component/articleName';
-import { Cautions } from '../../component/Cautions';
-import { documentName } from '../../component/documentName';
-import { Highlighted } from '../../component/Highlighted';
-import { ModelMark } from '../../component/ModelWritten';
+import { articleHeading } from '../../component/law/articleHeading';
+import { articleName } from '../../component/law/articleName';
+import { Cautions } from '../../component/law/Cautions';
+import { documentName } from '../../component/law/documentName';
+import { Highlighted } from '../../component/law/Highlighted';
+import { ModelMark } from '../../component/law/ModelWritten';
 import { Text } from '../../component/Text';
 import { useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';

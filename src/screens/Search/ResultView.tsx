@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Highlighted } from '../../component/Highlighted';
-import { LawWords } from '../../component/LawWords';
-import { ModelMark } from '../../component/ModelWritten';
+import { Highlighted } from '../../component/law/Highlighted';
+import { LawWords } from '../../component/law/LawWords';
+import { ModelMark } from '../../component/law/ModelWritten';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
+import { Touchable } from '../../component/controls/Touchable';
 import { hasChinese } from '../../store/law/fold';
 import type { DocumentType } from '../../store/law/types';
 import type { MarkedText, ResultRow } from '../../store/search/types';

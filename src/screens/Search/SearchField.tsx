@@ -1,10 +1,10 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputInstance } from 'react-native';
 import { Icon } from '../../component/Icon';
-import { IconButton } from '../../component/IconButton';
-import { enterField } from '../../component/keyboard';
+import { IconButton } from '../../component/controls/IconButton';
+import { enterField } from '../../component/controls/keyboard';
 import { Column } from '../../component/Page';
-import { TextField } from '../../component/TextField';
+import { TextField } from '../../component/controls/TextField';
 import { useAppSelector } from '../../store/hooks';
 import { selectFieldRequests } from '../../store/search/searchSlice';
 import { useStrings } from '../../theme/i18n';

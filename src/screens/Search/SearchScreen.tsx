@@ -2,7 +2,7 @@ import { useHeaderHeight } from '@react-navigation/elements';
 import { useCallback, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { EmptyState, ReadFailure } from '../../component/EmptyState';
-import { hideSoftKeyboard } from '../../component/keyboard';
+import { hideSoftKeyboard } from '../../component/controls/keyboard';
 import { Page } from '../../component/Page';
 import { useAppDispatch } from '../../store/hooks';
 import { MAX_QUERY_LENGTH } from '../../store/law/terms';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { Icon } from '../../component/Icon';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
+import { Touchable } from '../../component/controls/Touchable';
 import { useForgetQueriesMutation, useRecentQueriesQuery } from '../../store/search/searchApi';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../component/Button';
-import { ModelLegend } from '../../component/ModelWritten';
+import { Button } from '../../component/controls/Button';
+import { ModelLegend } from '../../component/law/ModelWritten';
 import { Notice } from '../../component/Notice';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { Text } from '../../component/Text';
 import { useToast } from '../../component/Toast';
 import { useAppDispatch } from '../../store/hooks';

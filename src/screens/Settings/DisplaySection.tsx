@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FontSizeStepper } from '../../component/FontSizeStepper';
-import { Segmented } from '../../component/Segmented';
+import { FontSizeStepper } from '../../component/controls/FontSizeStepper';
+import { Segmented } from '../../component/controls/Segmented';
 import { Text } from '../../component/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { articleId, CODE_ID } from '../../store/law/ids';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { Icon } from '../../component/Icon';
 import { Text } from '../../component/Text';
-import { Touchable } from '../../component/Touchable';
+import { Touchable } from '../../component/controls/Touchable';
 import { LIGHT } from '../../theme/colors';
 import { SPACE } from '../../theme/metrics';
 import { themedStyles, useColors } from '../../theme/theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ModelMark } from '../../component/ModelWritten';
+import { ModelMark } from '../../component/law/ModelWritten';
 import { ScrollingPage } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { useAppSelector } from '../../store/hooks';

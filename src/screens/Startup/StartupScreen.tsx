@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { EmptyState } from '../../component/EmptyState';
 import { ProgressBar } from '../../component/ProgressBar';
 import { Text } from '../../component/Text';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
-import { Button } from '../../component/Button';
+import { Button } from '../../component/controls/Button';
 import { Notice } from '../../component/Notice';
 import { Panel } from '../../component/Panel';
-import { Segmented } from '../../component/Segmented';
+import { Segmented } from '../../component/controls/Segmented';
 import { Text } from '../../component/Text';
-import { TextField } from '../../component/TextField';
+import { TextField } from '../../component/controls/TextField';
 import { useAppDispatch } from '../../store/hooks';
 import { hasICloud, tryAccount, turnSyncOn, type Tried } from '../../store/sync/connect';
 import { SyncError, type SyncProblem } from '../../store/sync/remotes/remote';

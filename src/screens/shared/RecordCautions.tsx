@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Cautions } from '../../component/Cautions';
+import { Cautions } from '../../component/law/Cautions';
 import { useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';
 import type { ProvisionNotice } from '../../store/law/types';

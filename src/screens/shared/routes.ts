@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { isSecondClick } from '../../component/secondClick';
+import { isSecondClick } from '../../component/controls/secondClick';
 import { useAppDispatch } from '../../store/hooks';
 import type { Place } from '../../store/library/readingPosition';
 import type { ListedRecord } from '../../store/notes/notesApi';

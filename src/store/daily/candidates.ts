@@ -1,5 +1,5 @@
 import type { Services } from '../api';
-import { selectAsJson } from '../db/json';
+import { IN_LIST, selectAsJson } from '../db/json';
 import type { Sql } from '../db/sql';
 import { CODE_ID } from '../law/ids';
 import { dayOf } from './calendar';
@@ -50,7 +50,7 @@ export async function readFavouriteCandidates({ pack, userData }: Services): Pro
     pack,
     { id: 'article.id' },
     `article JOIN document ON document.id = document_id
-     WHERE article.id IN (SELECT value FROM json_each(?))
+     WHERE article.id ${IN_LIST}
        AND document.type NOT IN ('repealed', 'knowledge') AND ${NOT_REPEALED}`,
     [JSON.stringify(saved.map(({ id }) => id))],
   );

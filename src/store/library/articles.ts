@@ -1,4 +1,4 @@
-import { selectAsJson } from '../db/json';
+import { IN_LIST, selectAsJson } from '../db/json';
 import type { Sql } from '../db/sql';
 import type { Correction } from '../law/corrections';
 import type { ProvisionNotice } from '../law/types';
@@ -52,7 +52,7 @@ export function readDocumentArticles(pack: Sql, documentId: string): Promise<Art
 
 /** The articles that the pack holds among `ids`, by id. */
 export async function readArticles(pack: Sql, ids: string[]): Promise<Record<string, Article>> {
-  const from = 'article WHERE id IN (SELECT value FROM json_each(?))';
+  const from = `article WHERE id ${IN_LIST}`;
   const articles = await selectAsJson<Article>(pack, ARTICLE_COLUMNS, from, [JSON.stringify(ids)]);
   return Object.fromEntries(articles.map((article) => [article.id, article]));
 }

@@ -1,10 +1,10 @@
 import type { Services } from '../api';
+import { IN_LIST } from '../db/json';
 import { documentIdOf } from '../law/ids';
 import { citedWords, quotation, referenceLine, type QuotedDocument } from '../law/quotation';
 import { readArticles } from '../library/articles';
 import { readFiltered } from './lists';
 import { locateRecord, type UserRecord, type Whereabouts } from './record';
-import { IN_LIST } from './recordTable';
 
 /** A note or favourite, ready to be written out. */
 export interface DigestItem {

@@ -1,7 +1,7 @@
-import { selectAsJson } from '../db/json';
+import { IN_LIST, selectAsJson } from '../db/json';
 import type { Sql, SqlValue } from '../db/sql';
 import type { RecordKind, UserRecord } from './record';
-import { IN_LIST, selectLive } from './recordTable';
+import { selectLive } from './recordTable';
 
 /** A list shows a few lines of each note, so it does not carry all 10,000 characters. */
 const OPENING_OF_BODY = 'substr(body, 1, 400)';

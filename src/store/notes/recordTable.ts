@@ -1,4 +1,4 @@
-import { selectAsJson } from '../db/json';
+import { IN_LIST, selectAsJson } from '../db/json';
 import type { Sql, SqlValue } from '../db/sql';
 import type { UserRecord } from './record';
 
@@ -26,9 +26,6 @@ const STORED = Object.entries({ ...COLUMNS, sortAt: 'sort_at' });
 
 /** The SQL for each field of a record. */
 export const RECORD_FIELDS = { ...COLUMNS, tags: 'json(tags)' };
-
-/** The condition that a column is in a list, which is passed as one JSON parameter. */
-export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 export function selectLive(
   sql: Sql,

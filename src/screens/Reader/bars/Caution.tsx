@@ -1,9 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../component/Icon';
-import { ModelLegend } from '../../../component/ModelWritten';
+import { ModelLegend } from '../../../component/law/ModelWritten';
 import { Text } from '../../../component/Text';
-import { Touchable } from '../../../component/Touchable';
+import { Touchable } from '../../../component/controls/Touchable';
 import { useAppSelector } from '../../../store/hooks';
 import { selectReadingLanguage } from '../../../store/settings/settingsSlice';
 import { useStrings, worded } from '../../../theme/i18n';

@@ -2,9 +2,9 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAfterPaint } from '../../../component/afterPaint';
-import { articleName } from '../../../component/articleName';
-import { documentName } from '../../../component/documentName';
-import { IconButton } from '../../../component/IconButton';
+import { articleName } from '../../../component/law/articleName';
+import { documentName } from '../../../component/law/documentName';
+import { IconButton } from '../../../component/controls/IconButton';
 import { Text } from '../../../component/Text';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../../store/hooks';
 import { documentIdOf } from '../../../store/law/ids';

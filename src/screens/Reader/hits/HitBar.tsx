@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../component/IconButton';
+import { IconButton } from '../../../component/controls/IconButton';
 import { Text } from '../../../component/Text';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../../store/hooks';
 import { documentIdOf } from '../../../store/law/ids';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Cautions } from '../../../component/Cautions';
+import { Cautions } from '../../../component/law/Cautions';
 import { Panel } from '../../../component/Panel';
 import { Text } from '../../../component/Text';
 import { useStrings, worded } from '../../../theme/i18n';

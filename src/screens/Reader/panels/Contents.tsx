@@ -1,12 +1,12 @@
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { articleHeading } from '../../../component/articleHeading';
+import { articleHeading } from '../../../component/law/articleHeading';
 import { Icon } from '../../../component/Icon';
 import { List, type ListHandle } from '../../../component/List';
-import { Marked, ModelLegend } from '../../../component/ModelWritten';
+import { Marked, ModelLegend } from '../../../component/law/ModelWritten';
 import { Text } from '../../../component/Text';
-import { Touchable } from '../../../component/Touchable';
+import { Touchable } from '../../../component/controls/Touchable';
 import { useOutlineQuery } from '../../../store/library/libraryApi';
 import {
   divisionPath,

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ExternalLink } from '../../../component/ExternalLink';
-import { ModelLegend, ModelWords } from '../../../component/ModelWritten';
+import { ExternalLink } from '../../../component/controls/ExternalLink';
+import { ModelLegend, ModelWords } from '../../../component/law/ModelWritten';
 import { Text } from '../../../component/Text';
 import type { LawDocument } from '../../../store/library/documents';
 import { formatDate } from '../../../theme/format';

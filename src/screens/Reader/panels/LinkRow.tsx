@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Cautions } from '../../../component/Cautions';
-import { LawWords } from '../../../component/LawWords';
-import { Marked } from '../../../component/ModelWritten';
+import { Cautions } from '../../../component/law/Cautions';
+import { LawWords } from '../../../component/law/LawWords';
+import { Marked } from '../../../component/law/ModelWritten';
 import { Text } from '../../../component/Text';
 import { useAppSelector } from '../../../store/hooks';
 import { sentenceAt } from '../../../store/law/sentences';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../component/Button';
-import { documentName } from '../../../component/documentName';
+import { Button } from '../../../component/controls/Button';
+import { documentName } from '../../../component/law/documentName';
 import { useAppSelector } from '../../../store/hooks';
 import type { LawDocument } from '../../../store/library/documents';
 import { selectDocumentsById } from '../../../store/library/librarySlice';

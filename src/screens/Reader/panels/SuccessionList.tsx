@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState, ReadFailure } from '../../../component/EmptyState';
-import { Highlighted } from '../../../component/Highlighted';
-import { Marked } from '../../../component/ModelWritten';
+import { Highlighted } from '../../../component/law/Highlighted';
+import { Marked } from '../../../component/law/ModelWritten';
 import { Text } from '../../../component/Text';
 import { useAppSelector } from '../../../store/hooks';
 import { documentIdOf } from '../../../store/law/ids';

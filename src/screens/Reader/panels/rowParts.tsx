@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { articleHeading } from '../../../component/articleHeading';
-import { articleName } from '../../../component/articleName';
-import { documentName } from '../../../component/documentName';
-import { Marked } from '../../../component/ModelWritten';
+import { articleHeading } from '../../../component/law/articleHeading';
+import { articleName } from '../../../component/law/articleName';
+import { documentName } from '../../../component/law/documentName';
+import { Marked } from '../../../component/law/ModelWritten';
 import { Text } from '../../../component/Text';
-import { Touchable } from '../../../component/Touchable';
+import { Touchable } from '../../../component/controls/Touchable';
 import type { Article } from '../../../store/library/articles';
 import type { LawDocument } from '../../../store/library/documents';
 import { useStrings } from '../../../theme/i18n';

@@ -1,8 +1,8 @@
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { articleName } from '../../../component/articleName';
-import { IconButton } from '../../../component/IconButton';
-import { isSecondClick } from '../../../component/secondClick';
+import { articleName } from '../../../component/law/articleName';
+import { IconButton } from '../../../component/controls/IconButton';
+import { isSecondClick } from '../../../component/controls/secondClick';
 import { quotation } from '../../../store/law/quotation';
 import type { Language } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { articleHeading } from '../../../component/articleHeading';
-import { Highlighted } from '../../../component/Highlighted';
-import { ModelWords } from '../../../component/ModelWritten';
+import { articleHeading } from '../../../component/law/articleHeading';
+import { Highlighted } from '../../../component/law/Highlighted';
+import { ModelWords } from '../../../component/law/ModelWritten';
 import { Text } from '../../../component/Text';
 import { findHits, type HitPattern } from '../../../store/law/hits';
 import type { Language } from '../../../store/law/types';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Highlight } from '../../../component/Highlighted';
+import type { Highlight } from '../../../component/law/Highlighted';
 import { useAppSelector } from '../../../store/hooks';
 import type { Language, Passage } from '../../../store/law/types';
 import type { Article } from '../../../store/library/articles';

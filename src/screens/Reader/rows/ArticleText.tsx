@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Highlight } from '../../../component/Highlighted';
+import type { Highlight } from '../../../component/law/Highlighted';
 import { Notice } from '../../../component/Notice';
 import { useAppSelector } from '../../../store/hooks';
 import type { Correction } from '../../../store/law/corrections';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Bracketed } from '../../../component/LawWords';
+import { Bracketed } from '../../../component/law/LawWords';
 import { useAppStore } from '../../../store/hooks';
 import { selectVisit } from '../../../store/reader/readerSlice';
 import { useStrings } from '../../../theme/i18n';

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { LawWords } from '../../../component/LawWords';
-import { ModelLegend } from '../../../component/ModelWritten';
+import { LawWords } from '../../../component/law/LawWords';
+import { ModelLegend } from '../../../component/law/ModelWritten';
 import { Panel } from '../../../component/Panel';
-import { isSecondClick } from '../../../component/secondClick';
+import { isSecondClick } from '../../../component/controls/secondClick';
 import { Text } from '../../../component/Text';
 import type { Correction } from '../../../store/law/corrections';
 import { useStrings } from '../../../theme/i18n';

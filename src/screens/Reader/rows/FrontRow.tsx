@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Highlighted } from '../../../component/Highlighted';
+import { Highlighted } from '../../../component/law/Highlighted';
 import { Text } from '../../../component/Text';
 import { findHits } from '../../../store/law/hits';
 import { useAppSelector } from '../../../store/hooks';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { Text } from '../../../component/Text';
-import { Touchable } from '../../../component/Touchable';
+import { Touchable } from '../../../component/controls/Touchable';
 import type { Article } from '../../../store/library/articles';
 import { LINK_GROUPS } from '../../../store/links/links';
 import type { RelatedTab } from '../../../store/reader/readerSlice';

@@ -1,8 +1,8 @@
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { articleName } from '../../../component/articleName';
-import { IconButton } from '../../../component/IconButton';
-import { isSecondClick } from '../../../component/secondClick';
+import { articleName } from '../../../component/law/articleName';
+import { IconButton } from '../../../component/controls/IconButton';
+import { isSecondClick } from '../../../component/controls/secondClick';
 import { useAppDispatch } from '../../../store/hooks';
 import type { Article } from '../../../store/library/articles';
 import { playFrom } from '../../../store/player/commands';

@@ -1,8 +1,8 @@
 import { useLinkBuilder } from '@react-navigation/native';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Highlighted, type Highlight } from '../../../component/Highlighted';
-import { inlineLink } from '../../../component/inlineLink';
+import { Highlighted, type Highlight } from '../../../component/law/Highlighted';
+import { inlineLink } from '../../../component/controls/inlineLink';
 import { Text } from '../../../component/Text';
 import { correctionsIn, type Correction } from '../../../store/law/corrections';
 import { textIn } from '../../../store/law/quotation';

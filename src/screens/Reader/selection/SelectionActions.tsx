@@ -1,8 +1,8 @@
 import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
-import { Button } from '../../../component/Button';
-import { IconButton } from '../../../component/IconButton';
-import { useDismiss } from '../../../component/keyboard';
+import { Button } from '../../../component/controls/Button';
+import { IconButton } from '../../../component/controls/IconButton';
+import { useDismiss } from '../../../component/controls/keyboard';
 import { useAppDispatch } from '../../../store/hooks';
 import type { Passage } from '../../../store/law/types';
 import { textSelected } from '../../../store/reader/readerSlice';

@@ -1,4 +1,4 @@
-import { MODEL_MARK } from '../../../component/ModelWritten';
+import { MODEL_MARK } from '../../../component/law/ModelWritten';
 import { textIn } from '../../../store/law/quotation';
 import type { Language, Passage } from '../../../store/law/types';
 import type { DocumentText } from '../../../store/library/documentText';

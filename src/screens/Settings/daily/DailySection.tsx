@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Button } from '../../../component/Button';
-import { IconButton } from '../../../component/IconButton';
+import { Button } from '../../../component/controls/Button';
+import { IconButton } from '../../../component/controls/IconButton';
 import { Notice } from '../../../component/Notice';
 import { calendarFile } from '../../../store/daily/reminder/calendarFile';
 import { openSystemSettings } from '../../../store/daily/reminder/notifications';
@@ -9,7 +9,7 @@ import { switchReminder } from '../../../store/daily/reminder/permission';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { changePreferences } from '../../../store/settings/preferences';
 import { selectSettings } from '../../../store/settings/settingsSlice';
-import { saveFile } from '../../../store/sync/backup/userFiles';
+import { saveFile } from '../../../store/files/userFiles';
 import { useStrings } from '../../../theme/i18n';
 import { SPACE } from '../../../theme/metrics';
 import { ORIGIN } from '../../shared/origin';

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../component/Icon';
 import { Panel } from '../../../component/Panel';
 import { Text } from '../../../component/Text';
-import { Touchable } from '../../../component/Touchable';
+import { Touchable } from '../../../component/controls/Touchable';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { CODE_ID } from '../../../store/law/ids';
 import { useOutlineQuery } from '../../../store/library/libraryApi';

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Button } from '../../../component/Button';
+import { Button } from '../../../component/controls/Button';
 import { DARK } from '../../../theme/colors';
 import { useColors } from '../../../theme/theme';
 

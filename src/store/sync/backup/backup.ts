@@ -1,22 +1,16 @@
 import { askToKeepStorage } from '../../db/user/persistence';
+import { datedName } from '../../files/datedName';
 import type { SortedRecord } from '../../notes/recordTable';
 import type { AppThunk } from '../../store';
 import { userDataWritten } from '../syncSlice';
 import { userDataArrived } from '../userDataArrived';
 import { BackupError, LARGEST_BACKUP_MB } from './BackupError';
 import type { ImportReport } from './backupFile';
-import { pickFile, saveFile } from './userFiles';
+import { pickFile, saveFile } from '../../files/userFiles';
 
 const fileFailed = (): never => {
   throw new BackupError('file');
 };
-
-/** A name such as civil-code-backup-2027-01-05.json, by the user's own calendar. */
-export function datedName(stem: string, extension: string): string {
-  const now = new Date();
-  const day = new Date(now.getTime() - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
-  return `civil-code-${stem}-${day}.${extension}`;
-}
 
 /** False if the user cancels. */
 export function exportBackup(): AppThunk<Promise<boolean>> {

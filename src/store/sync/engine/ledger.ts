@@ -1,6 +1,6 @@
-import { selectAsJson } from '../../db/json';
+import { IN_LIST, jsonFields, selectAsJson } from '../../db/json';
 import type { Sql, SqlValue } from '../../db/sql';
-import { IN_LIST, markDeleted, putRecords, RECORD_FIELDS } from '../../notes/recordTable';
+import { markDeleted, putRecords, RECORD_FIELDS } from '../../notes/recordTable';
 import { PREFERENCE_PREFIX, putPreference } from '../../settings/storedPreferences';
 import { preferenceNameOf, type Entry } from './entry';
 
@@ -13,17 +13,12 @@ export interface Held {
   storedAt: string | null;
 }
 
-const pairs = (fields: Record<string, string>): string =>
-  Object.entries(fields)
-    .map(([name, column]) => `'${name}', ${column}`)
-    .join(', ');
-
-const HEAD = pairs({ key: 'version.key', time: 'time', device: 'device', seen: 'json(seen)' });
+const HEAD = jsonFields({ key: 'version.key', time: 'time', device: 'device', seen: 'json(seen)' });
 const ENTRY = `json(iif(version.key GLOB '${PREFERENCE_PREFIX}*',
   json_object(${HEAD}, 'value',
     json((SELECT value FROM setting WHERE key = substr(version.key, ${PREFERENCE_PREFIX.length + 1})))),
   json_object(${HEAD}, 'record',
-    json((SELECT json_object(${pairs({ ...RECORD_FIELDS, sortAt: 'sort_at' })}) FROM record
+    json((SELECT json_object(${jsonFields({ ...RECORD_FIELDS, sortAt: 'sort_at' })}) FROM record
       WHERE id = version.key AND deleted_at IS NULL)))))`;
 
 function selectHeld(sql: Sql, rest: string, params: SqlValue[]): Promise<Held[]> {

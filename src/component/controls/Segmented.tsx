@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, SPACE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
-import { Text } from './Text';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { GUTTER, RADIUS, SPACE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
-import { Text } from './Text';
+import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 export interface Chip<Value> {

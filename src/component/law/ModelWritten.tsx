@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useStrings, type Worded } from '../theme/i18n';
-import { SPACE } from '../theme/metrics';
-import { Text, type Props as TextProps } from './Text';
-import { useToast } from './Toast';
+import { useStrings, type Worded } from '../../theme/i18n';
+import { SPACE } from '../../theme/metrics';
+import { Text, type Props as TextProps } from '../Text';
+import { useToast } from '../Toast';
 
 export const MODEL_MARK = '✦';
 

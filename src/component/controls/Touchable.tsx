@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TOUCH_TARGET } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
+import { TOUCH_TARGET } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
 
 export interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;

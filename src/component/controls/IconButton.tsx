@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../theme/metrics';
-import { Icon, type IconName } from './Icon';
-import type { Tone } from './Text';
+import { RADIUS } from '../../theme/metrics';
+import { Icon, type IconName } from '../Icon';
+import type { Tone } from '../Text';
 import { Touchable } from './Touchable';
 
 interface Props {

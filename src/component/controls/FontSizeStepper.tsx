@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStrings } from '../theme/i18n';
-import { RADIUS } from '../theme/metrics';
-import { Text } from './Text';
+import { useStrings } from '../../theme/i18n';
+import { RADIUS } from '../../theme/metrics';
+import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 interface Props {

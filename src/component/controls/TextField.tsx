@@ -14,9 +14,9 @@ import {
   type TextInputInstance,
   type TextInputProps,
 } from 'react-native';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
-import { themedStyles, useColors } from '../theme/theme';
-import { TYPE } from '../theme/type';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { themedStyles, useColors } from '../../theme/theme';
+import { TYPE } from '../../theme/type';
 
 /** A controlled `value`, or `maxLength`, would interrupt pinyin while it is being composed. */
 interface Props extends Omit<TextInputProps, 'value' | 'maxLength'> {

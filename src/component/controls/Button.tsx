@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { RADIUS, SPACE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
-import { Text } from './Text';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
 export interface Action {

@@ -1,5 +1,5 @@
-import type { Language } from '../store/law/types';
-import { STRINGS, worded, type Worded } from '../theme/i18n';
+import type { Language } from '../../store/law/types';
+import { STRINGS, worded, type Worded } from '../../theme/i18n';
 
 interface Named {
   number: number | null;

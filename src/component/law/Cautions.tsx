@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { ProvisionNotice } from '../store/law/types';
-import { useStrings, worded } from '../theme/i18n';
-import { Text } from './Text';
+import type { ProvisionNotice } from '../../store/law/types';
+import { useStrings, worded } from '../../theme/i18n';
+import { Text } from '../Text';
 
 interface Props {
   source: { noticeZh: string | null; noticeEn: string | null };

@@ -1,5 +1,5 @@
-import type { DocumentType, Language } from '../store/law/types';
-import { STRINGS, worded, type Worded } from '../theme/i18n';
+import type { DocumentType, Language } from '../../store/law/types';
+import { STRINGS, worded, type Worded } from '../../theme/i18n';
 
 interface Titled {
   type: DocumentType;

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { findBracketed } from '../store/law/corrections';
-import type { Language } from '../store/law/types';
-import { formatMoment } from '../theme/format';
-import { useStrings } from '../theme/i18n';
-import { SPACE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
+import { findBracketed } from '../../store/law/corrections';
+import type { Language } from '../../store/law/types';
+import { formatMoment } from '../../theme/format';
+import { useStrings } from '../../theme/i18n';
+import { SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
 import { LawWords } from './LawWords';
 import { ModelLegend } from './ModelWritten';
-import { Notice } from './Notice';
-import { Text } from './Text';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
 
 interface Quoted {
   reference: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, TextWidget, type HexColor } from 'react-native-android-widget';
-import type { Colors } from '../theme/colors';
+import type { Colors } from '../../theme/colors';
 
 interface Props {
   card: Record<'label' | 'source' | 'title' | 'heading' | 'text' | 'footnote' | 'url', string>;

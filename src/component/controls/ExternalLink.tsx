@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { Text } from './Text';
+import { Text } from '../Text';
 
 /** Shows an address by its host, and hands it to the user's browser when pressed. */
 export function ExternalLink({ url }: { url: string }): ReactElement {

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { DARK, LIGHT } from '../theme/colors';
-import { ColorsContext } from '../theme/theme';
+import { DARK, LIGHT } from '../../theme/colors';
+import { ColorsContext } from '../../theme/theme';
 import { TextField } from './TextField';
 
 const field = (colors, defaultValue) => (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
-import { cutSpan } from '../store/law/spans';
-import type { Span } from '../store/law/types';
-import { themedStyles } from '../theme/theme';
+import { cutSpan } from '../../store/law/spans';
+import type { Span } from '../../store/law/types';
+import { themedStyles } from '../../theme/theme';
 
 export interface Highlight extends Span {
   /** A plain search hit if absent. Where highlights overlap, the later one shows. */

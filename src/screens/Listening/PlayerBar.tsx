@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { ReadingLanguage } from '../store/law/types';
-import { useStrings } from '../theme/i18n';
-import { COLUMN_WIDTH, RADIUS, SPACE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import type { ReadingLanguage } from '../../store/law/types';
+import { useStrings } from '../../theme/i18n';
+import { COLUMN_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { IconButton } from '../../component/controls/IconButton';
+import { Text } from '../../component/Text';
+import { Touchable } from '../../component/controls/Touchable';
 
 interface Props {
   title: string;

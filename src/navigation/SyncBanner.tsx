@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../theme/i18n';
-import { Button } from './Button';
-import { IconButton } from './IconButton';
-import { Notice } from './Notice';
+import { Button } from '../component/controls/Button';
+import { IconButton } from '../component/controls/IconButton';
+import { Notice } from '../component/Notice';
 
 /** Says that sync has paused. Once closed, it stays so until it is mounted for another pause. */
 export function SyncBanner({ onDetails }: { onDetails: () => void }): ReactElement | null {

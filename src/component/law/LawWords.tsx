@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { findBracketed } from '../store/law/corrections';
-import { cutSpan } from '../store/law/spans';
-import type { Language, Span } from '../store/law/types';
-import { themedStyles } from '../theme/theme';
+import { findBracketed } from '../../store/law/corrections';
+import { cutSpan } from '../../store/law/spans';
+import type { Language, Span } from '../../store/law/types';
+import { themedStyles } from '../../theme/theme';
 import { Highlighted, type Highlight } from './Highlighted';
 import { ModelMark } from './ModelWritten';
 
