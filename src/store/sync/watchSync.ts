@@ -4,7 +4,7 @@ import { onChangeInOtherTab } from '../db/otherTabs';
 import { notesApi } from '../notes/notesApi';
 import { whenReady } from '../startApp';
 import { listen, type AppStore } from '../store';
-import { onAccountChanged } from './account/appleIdentity';
+import { onAccountChanged, usesDeviceAccount } from './account/appleIdentity';
 import { claimDatabase, keepConnection, readConnection } from './account/secrets';
 import { scheduler } from './scheduler';
 import { selectSync, userDataWritten } from './syncSlice';
@@ -20,6 +20,12 @@ const isWrite = isAnyOf(
   setDeleted.matchFulfilled,
 );
 
+/** The last account's token may still be good after the device has left it, and must not be used. */
+async function forgetDeviceToken(): Promise<void> {
+  if (usesDeviceAccount && (await readConnection())?.kind === 'icloud')
+    await keepConnection({ kind: 'icloud', token: null });
+}
+
 /** Syncs at launch, on leaving and returning to the app, and after writes, once the user turns it on. */
 export function watchSync({ dispatch, getState }: AppStore): void {
   const sync = dispatch(scheduler());
@@ -31,7 +37,8 @@ export function watchSync({ dispatch, getState }: AppStore): void {
 
   dispatch(async (_, __, { userData }) => {
     await dispatch(whenReady());
-    await sync.alone(() => claimDatabase(userData)).catch(ignore);
+    // No event tells of a change of account that was made while the app was closed.
+    await sync.alone(() => claimDatabase(userData).then(forgetDeviceToken)).catch(ignore);
     sync.ask('soon');
   }).catch(ignore);
   dispatch(listen({ matcher: isWrite, effect: () => syncSoon(AFTER_WRITE_MS) }));
@@ -40,13 +47,5 @@ export function watchSync({ dispatch, getState }: AppStore): void {
     // This tab takes over if the one that is syncing closes.
     if (changed === 'sync') sync.ask('idle');
   });
-  // The old account's token may still be good, and must not be used.
-  onAccountChanged(() =>
-    sync
-      .interrupt(async () => {
-        if ((await readConnection())?.kind === 'icloud')
-          await keepConnection({ kind: 'icloud', token: null });
-      })
-      .catch(ignore),
-  );
+  onAccountChanged(() => sync.interrupt(forgetDeviceToken).catch(ignore));
 }

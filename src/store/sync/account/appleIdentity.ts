@@ -6,6 +6,9 @@ import iCloud from './NativeICloud';
 /** Asks for a web token, given how to learn the address of Apple's sign-in page. */
 export type SignIn = (pageUrl: () => Promise<string>, stop: AbortSignal) => Promise<string | null>;
 
+/** Whether iCloud is the device's own account, and not one that the user signed in to here. */
+export const usesDeviceAccount = Boolean(iCloud);
+
 /** A token for the device's own account, where the device has one to give without a sign-in. */
 export async function deviceToken({
   container,

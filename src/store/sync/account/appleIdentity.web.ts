@@ -1,6 +1,8 @@
 import { SyncError } from '../remotes/remote';
 import type { SignIn } from './appleIdentity';
 
+export const usesDeviceAccount = false;
+
 export const deviceToken = async (): Promise<string | null> => null;
 
 export const onAccountChanged: (listener: () => void) => void = () => undefined;
