@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { PACK_FILE, REPOSITORY_ROOT } from '../content/paths';
+import { fromCaller, PACK_FILE, REPOSITORY_ROOT } from '../content/paths';
 import { nodeHost } from '../src/store/db/host.node';
 import { AUDIO_FOLDER } from '../src/store/player/clips/names';
 import { narrate } from './job';
@@ -15,9 +15,6 @@ const USAGE = `Usage: npm run narrate -- [range…] [options]
   --out        the content server's folder, in which audio/ is written; dist/web by default
   --model      a name on huggingface.co, or a folder that holds Kokoro-82M v1.0 as ONNX
   --threads    every core by default`;
-
-// npm runs scripts in the repository, wherever it was called from.
-const fromCaller = (folder: string): string => path.resolve(process.env.INIT_CWD ?? '.', folder);
 
 async function main(): Promise<void> {
   const { positionals, values } = parseArgs({

@@ -37,7 +37,7 @@ const FINALS = table(
 );
 const TONES = ['', '→', '↗', '↓', '↘'];
 
-export function syllableSounds(syllable: string): string {
+function syllableSounds(syllable: string): string {
   const plain = syllable
     .replace(/^yu/, 'ü')
     .replace(/^yi?/, 'i')

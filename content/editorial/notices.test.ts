@@ -15,3 +15,8 @@ test.each([
 ])('refuses a notice for an unknown %s', (_, notices, message) => {
   expect(() => withNotices(library, notices)).toThrow(message);
 });
+
+test('refuses a second notice on one article', () => {
+  const provisions = [notice, notice].map((each) => ({ on: ['doc:1'], ...each }));
+  expect(() => withNotices(library, { documents: {}, provisions })).toThrow('doc:1 has two');
+});

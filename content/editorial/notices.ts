@@ -34,6 +34,10 @@ export function withNotices(library: ParsedDocument[], notices: Notices): Parsed
     { ...notices.documents, ...Object.fromEntries(pointedTo) },
     library.map(({ document }) => document.id),
   );
+  // A row holds one notice, and the later would silently take the earlier's place.
+  const noticed = notices.provisions.flatMap(({ on }) => on);
+  const twice = noticed.find((id, at) => noticed.indexOf(id) < at);
+  if (twice) throw new ContentError(`notices.yaml: ${twice} has two notices`);
   const onProvision = Object.fromEntries(
     notices.provisions.flatMap(({ on, ...wording }) => on.map((id) => [id, wording])),
   );

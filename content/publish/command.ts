@@ -1,9 +1,8 @@
 /** `npm run publish:content -- <folder> [--version N]` */
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { environment } from '../../scripts/buildSettings';
 import { ContentError } from '../ContentError';
-import { PACK_FILE } from '../paths';
+import { fromCaller, PACK_FILE } from '../paths';
 import { publicKeyOf, publicKeys, signingKey } from './keys';
 import { publish, readPublished } from './publish';
 
@@ -20,8 +19,7 @@ function readArguments(): { folder: string; version?: number } {
     throw new ContentError(`The version must be a whole number from 1, not "${values.version}".`);
   }
   return {
-    // npm runs scripts in the repository, wherever it was called from.
-    folder: path.resolve(process.env.INIT_CWD ?? '.', folder),
+    folder: fromCaller(folder),
     version: values.version ? Number(values.version) : undefined,
   };
 }

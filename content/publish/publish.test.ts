@@ -4,10 +4,12 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { readPackFacts } from '../../src/store/db/host.node';
 import { signedText } from '../../src/store/pack/manifest';
 import { smallPack } from '../../test/smallPack';
+import { sha256Of } from '../sha256Of';
 import { publicKeyOf, publicKeys, signingKey } from './keys';
-import { publish, readPackFacts, readPublished, sha256Of } from './publish';
+import { publish, readPublished } from './publish';
 
 const key = generateKeyPairSync('ed25519').privateKey;
 const pem = key.export({ type: 'pkcs8', format: 'pem' });

@@ -1,4 +1,4 @@
-import { createHash, sign, type KeyObject } from 'node:crypto';
+import { sign, type KeyObject } from 'node:crypto';
 import {
   copyFileSync,
   existsSync,
@@ -11,9 +11,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { factsOf, META_QUERY, type PackFacts } from '../../src/store/pack/format';
+import { readPackFacts } from '../../src/store/db/host.node';
 import { MANIFEST_PATH, signedText, type Manifest } from '../../src/store/pack/manifest';
 import { ContentError } from '../ContentError';
+import { sha256Of } from '../sha256Of';
 import { writeAtomically } from '../writeAtomically';
 import { droppedIds } from './droppedIds';
 
@@ -25,18 +26,6 @@ export interface Publication {
   key: KeyObject;
   /** In place of the pack's own. */
   version?: number;
-}
-
-export const sha256Of = (bytes: Uint8Array): string =>
-  createHash('sha256').update(bytes).digest('hex');
-
-export function readPackFacts(file: string): PackFacts {
-  const pack = new DatabaseSync(file, { readOnly: true });
-  try {
-    return factsOf(pack.prepare(META_QUERY).all());
-  } finally {
-    pack.close();
-  }
 }
 
 /** Devices trust a signed pack without reading it through, so that is done here. */

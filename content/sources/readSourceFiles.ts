@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { ContentError } from '../ContentError';
+import { sha256Of } from '../sha256Of';
 import { writeAtomically } from '../writeAtomically';
 import type { SourceFile } from './catalogue';
 import type { Mirror, Origin, Remote } from './origin';
@@ -11,7 +11,7 @@ export type Progress = (message: string) => void;
 const USE_A_MIRROR = 'set CONTENT_MIRROR to a folder that holds it as <owner>/<repo>/<path>';
 
 function verified(bytes: Buffer, file: SourceFile, location: string, remedy: string): Buffer {
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const sha256 = sha256Of(bytes);
   if (sha256 === file.sha256) return bytes;
   throw new ContentError(
     `${location} is not the file that content/sources.json pins.\n` +

@@ -2,9 +2,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import sharp from 'sharp';
+import { REPOSITORY_ROOT } from '../../content/paths';
 import { sealIcon, sealStencil } from './artwork';
 
-const ROOT = resolve(__dirname, '../..');
 const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
 // A mask may cut all but a central circle: 80% wide on the web, and 66 dp of 108 on Android.
@@ -15,7 +15,7 @@ const freestanding = sealIcon('rounded', 0.78);
 const roundedBySystem = sealIcon('square', 0.7);
 
 async function write(path: string, contents: string | Buffer): Promise<void> {
-  const file = resolve(ROOT, path);
+  const file = resolve(REPOSITORY_ROOT, path);
   await mkdir(dirname(file), { recursive: true });
   await writeFile(file, contents);
 }

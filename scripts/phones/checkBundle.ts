@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { CHECK_OUTPUT, ROOT } from './paths';
+import { REPOSITORY_ROOT } from '../../content/paths';
+import { CHECK_OUTPUT } from './paths';
 import { reactNative, run } from './run';
 
 const BYTECODE_LIMIT = 4_500_000;
@@ -36,7 +37,7 @@ export function checkBundle(platform: 'ios' | 'android', packFileName: string): 
   const compiler = HERMESC[process.platform];
   assert(compiler, `Hermes ships no compiler for ${process.platform}.`);
   // Gradle moves the debug information out to a source map, and `ios/.xcode.env` has Xcode do so.
-  run(join(ROOT, 'node_modules/hermes-compiler/hermesc', compiler), [
+  run(join(REPOSITORY_ROOT, 'node_modules/hermes-compiler/hermesc', compiler), [
     '-O',
     '-output-source-map',
     '-w',

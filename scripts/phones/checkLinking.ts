@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { REPOSITORY_ROOT } from '../../content/paths';
 import { codegenConfig } from '../../package.json';
-import { CHECK_OUTPUT, ROOT } from './paths';
+import { CHECK_OUTPUT } from './paths';
 import { reactNative } from './run';
 
 interface Config {
@@ -32,7 +33,9 @@ const ESSENTIAL = [
 /** The app's own iOS modules are registered, and have each method that codegen declares for them. */
 function checkOwnModules(readGenerated: (file: string) => string): void {
   const tidy = (code: string): string => code.replace(/\s+/g, ' ');
-  const source = tidy(readFileSync(join(ROOT, 'ios/CivilCode/NativeModules.mm'), 'utf8'));
+  const source = tidy(
+    readFileSync(join(REPOSITORY_ROOT, 'ios/CivilCode/NativeModules.mm'), 'utf8'),
+  );
   const header = tidy(readGenerated(`${codegenConfig.name}.h`));
   const providers = readGenerated('RCTModuleProviders.mm');
 
@@ -56,7 +59,7 @@ export function checkLinking(): string {
   for (const name of ESSENTIAL) assert(dependencies[name], `${name} is not autolinked.`);
 
   const output = join(CHECK_OUTPUT, 'codegen');
-  reactNative('codegen', `--path=${ROOT}`, `--outputPath=${output}`);
+  reactNative('codegen', `--path=${REPOSITORY_ROOT}`, `--outputPath=${output}`);
   const generated = readdirSync(output, { recursive: true, encoding: 'utf8' });
 
   for (const [name, { platforms }] of Object.entries(dependencies)) {

@@ -5,17 +5,16 @@ import { join } from 'node:path';
 import { parse as parseProject } from '@bacons/xcode/json';
 import plist from 'plist';
 import { name as moduleName } from '../../app.json';
-import { PACK_FILE } from '../../content/paths';
+import { PACK_FILE, REPOSITORY_ROOT } from '../../content/paths';
 import { version } from '../../package.json';
 import { ORIGIN } from '../../src/screens/shared/origin';
 import { DARK, LIGHT } from '../../src/theme/colors';
 import * as words from '../../src/theme/strings/daily';
 import snapshot from '../../test/fixtures/widget-snapshot.json';
 import { iCloudSettings } from '../buildSettings';
-import { ROOT } from './paths';
 import { stagePack } from './stagePack';
 
-const IOS = join(ROOT, 'ios');
+const IOS = join(REPOSITORY_ROOT, 'ios');
 const read = (path) => fs.readFileSync(join(IOS, path), 'utf8');
 
 const info = plist.parse(read('CivilCode/Info.plist'));
@@ -145,7 +144,7 @@ describe('the iOS project', () => {
   });
 
   it('registers the font that the Ionicons pod copies', () => {
-    const fonts = join(ROOT, 'node_modules/@react-native-vector-icons/ionicons/fonts');
+    const fonts = join(REPOSITORY_ROOT, 'node_modules/@react-native-vector-icons/ionicons/fonts');
     expect(info.UIAppFonts).toEqual(fs.readdirSync(fonts));
   });
 
@@ -244,7 +243,7 @@ describe("Xcode's pack phase, run by a shell on a small project", () => {
         PATH: process.env.PATH,
         SRCROOT: join(folder, 'ios'),
         PODFILE_DIR: IOS,
-        REACT_NATIVE_PATH: join(ROOT, 'node_modules/react-native'),
+        REACT_NATIVE_PATH: join(REPOSITORY_ROOT, 'node_modules/react-native'),
         TARGET_BUILD_DIR: join(folder, 'build'),
         UNLOCALIZED_RESOURCES_FOLDER_PATH: 'CivilCode.app',
       },

@@ -1,11 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
-import { ROOT } from './paths';
+import { REPOSITORY_ROOT } from '../../content/paths';
 
 /** Returns what a program printed. Its warnings are shown only if it fails. */
 export function run(program: string, args: string[]): string {
   const { status, error, stdout, stderr } = spawnSync(program, args, {
-    cwd: ROOT,
+    cwd: REPOSITORY_ROOT,
     encoding: 'utf8',
     maxBuffer: Infinity,
   });
@@ -16,4 +16,4 @@ export function run(program: string, args: string[]): string {
 }
 
 export const reactNative = (...args: string[]): string =>
-  run(process.execPath, [join(ROOT, 'node_modules/react-native/cli.js'), ...args]);
+  run(process.execPath, [join(REPOSITORY_ROOT, 'node_modules/react-native/cli.js'), ...args]);

@@ -1,8 +1,9 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { publicKeys } from '../../content/publish/keys';
-import { readPackFacts, sha256Of } from '../../content/publish/publish';
+import { sha256Of } from '../../content/sha256Of';
 import type { BuildSettings } from '../../src/store/buildSettings';
+import { readPackFacts } from '../../src/store/db/host.node';
 import { iCloudSettings, type Environment } from '../buildSettings';
 
 /** Where `npm run web` serves, for a debug build. */

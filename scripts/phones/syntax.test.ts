@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
-import { ROOT } from './paths';
+import { REPOSITORY_ROOT } from '../../content/paths';
 
 registerDynamicLanguage({ kt: kotlin, swift });
 
@@ -18,9 +18,13 @@ function faultsIn(node) {
 const faults = (language, code) => faultsIn(parse(language, code).root());
 
 it.each(
-  globSync(['ios/{CivilCode,Shared,Widgets}/*.swift', 'android/app/src/**/*.kt'], { cwd: ROOT }),
+  globSync(['ios/{CivilCode,Shared,Widgets}/*.swift', 'android/app/src/**/*.kt'], {
+    cwd: REPOSITORY_ROOT,
+  }),
 )('%s parses', (file) =>
-  expect(faults(file.split('.').pop(), readFileSync(join(ROOT, file), 'utf8'))).toEqual([]),
+  expect(faults(file.split('.').pop(), readFileSync(join(REPOSITORY_ROOT, file), 'utf8'))).toEqual(
+    [],
+  ),
 );
 
 it.each([

@@ -22,12 +22,14 @@ export function formatMoment(language: Language, milliseconds: number): string {
   return formatDay(language, date.getFullYear(), date.getMonth() + 1, date.getDate());
 }
 
+/** A moment's time as `HH:mm`, where the user is. */
+export function formatClock(milliseconds: number): string {
+  return new Date(milliseconds).toTimeString().slice(0, 5);
+}
+
 /** A moment to the minute, where the user is. Today's has no date. */
 export function formatTime(language: Language, milliseconds: number): string {
-  const [day, time] = [
-    formatMoment(language, milliseconds),
-    new Date(milliseconds).toTimeString().slice(0, 5),
-  ];
+  const [day, time] = [formatMoment(language, milliseconds), formatClock(milliseconds)];
   return day === formatMoment(language, Date.now()) ? time : `${day} ${time}`;
 }
 

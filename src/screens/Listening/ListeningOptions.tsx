@@ -8,12 +8,10 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { documentIdOf } from '../../store/law/ids';
 import { player, selectPlayer, SLEEPS, type Sleep } from '../../store/player/playerSlice';
 import { LIST, REPEATS, type Track } from '../../store/player/queue';
+import { formatClock } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { DownloadRow } from './DownloadRow';
-
-const clockTime = (milliseconds: number): string =>
-  new Date(milliseconds).toTimeString().slice(0, 5);
 
 function Heading({ text }: { text: string }): ReactElement {
   return (
@@ -54,7 +52,9 @@ export function ListeningOptions(props: { track: Track; onClose: () => void }): 
           onChoose={(value) => dispatch(player.repeatChosen(value))}
         />
         <Heading
-          text={sleepsAt ? t('player.sleepsAt', { time: clockTime(sleepsAt) }) : t('player.sleep')}
+          text={
+            sleepsAt ? t('player.sleepsAt', { time: formatClock(sleepsAt) }) : t('player.sleep')
+          }
         />
         <Segmented
           label={t('player.sleep')}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../component/controls/IconButton';
 import { useToast } from '../../component/Toast';
-import { problemOf } from '../../store/api';
+import { storageProblemOf } from '../../store/db/user/userData';
 import { useAppDispatch } from '../../store/hooks';
 import type { RecordFilter } from '../../store/notes/lists';
 import { playRecords } from '../../store/player/commands';
@@ -15,7 +15,7 @@ export function PlayListButton({ filter }: { filter: RecordFilter }): ReactEleme
   const play = (): void =>
     void dispatch(playRecords(filter)).then(
       (hasAny) => hasAny || toast({ message: t('player.emptyList') }),
-      (error: unknown) => toast({ message: t(`storage.${problemOf(error)}`) }),
+      (error: unknown) => toast({ message: t(`storage.${storageProblemOf(error)}`) }),
     );
   return (
     <IconButton

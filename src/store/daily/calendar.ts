@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** A date on the calendar, as days since 1970-01-01. It has no time zone. */
 export type Day = number;

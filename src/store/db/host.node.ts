@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import type { BuildSettings } from '../buildSettings';
 import { folderStorage } from '../pack/folderStorage';
-import { factsOf, META_QUERY } from '../pack/format';
+import { factsOf, META_QUERY, type PackFacts } from '../pack/format';
 import { folderClips } from '../player/clips/clipStore';
 import type { Folder } from './folder';
 import { PACK_SETTINGS } from './packSettings';
@@ -22,7 +22,7 @@ export function nodeSql(connection: DatabaseSync): Sql {
   };
 }
 
-export function nodeFolder(path: string): Folder {
+function nodeFolder(path: string): Folder {
   const pathOf = (name: string): string => join(path, name);
   return {
     path,
@@ -59,11 +59,13 @@ async function openPackFile(path: string): Promise<Connection> {
   return { ...nodeSql(pack), close: () => pack.close() };
 }
 
-function versionOf(packPath: string): number {
-  const pack = new DatabaseSync(packPath, { readOnly: true });
-  const { version } = factsOf(pack.prepare(META_QUERY).all());
-  pack.close();
-  return version;
+export function readPackFacts(file: string): PackFacts {
+  const pack = new DatabaseSync(file, { readOnly: true });
+  try {
+    return factsOf(pack.prepare(META_QUERY).all());
+  } finally {
+    pack.close();
+  }
 }
 
 interface NodeHost extends Host {
@@ -81,7 +83,12 @@ export function nodeHost(
   }: Partial<BuildSettings> & { downloads?: string } = {},
 ): NodeHost {
   const openPack = (): Promise<Connection> => openPackFile(packPath);
-  const bundledPack = { version: versionOf(packPath), url: '', sha256: '0'.repeat(64), size: 0 };
+  const bundledPack = {
+    version: readPackFacts(packPath).version,
+    url: '',
+    sha256: '0'.repeat(64),
+    size: 0,
+  };
   return {
     settings: { contentUrl: '', contentKeys: [], bundledPack, ...settings },
     packs: folderStorage(nodeFolder(downloads), {

@@ -1,6 +1,6 @@
+import { DAY_MS } from '../daily/calendar';
 import type { Database } from '../db/sql';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const KEPT_MS = 30 * DAY_MS;
 /** A tombstone that seems this old, or that lies in the future, was dated by a wrong clock. */
 const BELIEVABLE_MS = 180 * DAY_MS;

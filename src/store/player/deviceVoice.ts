@@ -19,7 +19,7 @@ const TAGS = {
 const NOVELTY = /speech\.synthesis\.voice|eloquence/i;
 
 /** The best voice for a language: one that works offline, above all. Never another language's. */
-export function chooseVoice(voices: DeviceVoice[], lang: Language): DeviceVoice | undefined {
+function chooseVoice(voices: DeviceVoice[], lang: Language): DeviceVoice | undefined {
   const tagOf = ({ language }: DeviceVoice): string => language.replace(/_/g, '-');
   const merit = (voice: DeviceVoice): number =>
     [

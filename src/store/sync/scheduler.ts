@@ -1,5 +1,6 @@
 import type { Services } from '../api';
 import { inOneTab, tellOtherTabs } from '../db/otherTabs';
+import { oneAtATime } from '../db/transactions';
 import { askToKeepStorage } from '../db/user/persistence';
 import type { AppDispatch, AppThunk } from '../store';
 import { keepConnection, readConnection } from './account/secrets';
@@ -19,7 +20,7 @@ export class Scheduler {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private timerAt = Infinity;
   private urgency: Urgency = 'idle';
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
   private running = new AbortController();
 
   constructor(
@@ -41,9 +42,7 @@ export class Scheduler {
 
   /** Runs a task while no cycle runs, in this tab or another. */
   alone<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.turn.then(() => inOneTab('sync', task));
-    this.turn = result.catch(() => undefined);
-    return result;
+    return this.inTurn(() => inOneTab('sync', task));
   }
 
   /** Stops this tab's cycle, to change the account or turn sync off. */

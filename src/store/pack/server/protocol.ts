@@ -1,5 +1,5 @@
 /** A transfer that delivers nothing for this long has been cut off without an error. */
-export const STALL_MS = 15_000;
+const STALL_MS = 15_000;
 
 export interface FileRequest {
   url: string;

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY_MS } from '../../daily/calendar';
 import type { AppThunk } from '../../store';
 import { offerFound, type Offer } from '../packSlice';
 import { fetchManifest } from './fetchManifest';
 
 const KEY = 'content-check';
-const DAY_MS = 86_400_000;
 
 interface LastCheck {
   at: number;
