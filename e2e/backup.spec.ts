@@ -1,20 +1,17 @@
-import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { truncateSync, writeFileSync } from 'node:fs';
 import {
   button,
   choose,
   clipboard,
+  download,
   expectSaved,
+  importFile,
   packLines,
   read,
   shown,
   writeNote,
 } from './support/app';
 import { expect, test } from './support/test';
-
-async function download(page, target) {
-  const [file] = await Promise.all([page.waitForEvent('download'), target.click()]);
-  return readFileSync(await file.path(), 'utf8');
-}
 
 test.beforeEach(async ({ page }) => {
   for (const [number, body, tags] of [
@@ -39,11 +36,7 @@ test('a backup opens on another device, once, and a bad file changes nothing', a
   const load = async (text, message, size?) => {
     writeFileSync(file, text);
     if (size) truncateSync(file, size);
-    const [chooser] = await Promise.all([
-      other.waitForEvent('filechooser'),
-      shown(other, 'import-backup').click(),
-    ]);
-    await chooser.setFiles(file);
+    await importFile(other, file);
     await expect(other.getByText(message)).toBeVisible();
   };
   await load(backup.slice(0, -200), '文件不完整');

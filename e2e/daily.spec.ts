@@ -1,32 +1,10 @@
 import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { article, button, choose, openTab, packRow, shown } from './support/app';
+import { allowNotifications, notified, numberOfTheDay } from './support/daily';
 import { expect, test } from './support/test';
 
 test.use({ timezoneId: 'Asia/Shanghai' });
-
-async function numberOfTheDay(page) {
-  await expect(shown(page, 'daily-article')).toContainText(/第\d+条/);
-  return Number(/第(\d+)条/.exec(await shown(page, 'daily-article').innerText())[1]);
-}
-
-/** Headless Chromium shows no notification, so this takes their place. */
-const allowNotifications = (context) =>
-  context.addInitScript(() => {
-    window.notified = [];
-    window.Notification = class {
-      static permission = localStorage.getItem('test-permission') ?? 'default';
-      static async requestPermission() {
-        localStorage.setItem('test-permission', (this.permission = 'granted'));
-        return this.permission;
-      }
-      constructor(title, options) {
-        window.notified.push(Object.assign(this, { title }, options));
-      }
-      close() {}
-    };
-  });
-const notified = (page) => page.evaluate(() => window.notified.map(({ title }) => title));
 
 test('check 9: with permission denied, the switch goes back and a prompt appears', async ({
   page,

@@ -14,65 +14,19 @@ import {
   scrollBy,
   shown,
 } from './support/app';
+import {
+  bar,
+  installSpeech,
+  lastSaid,
+  listen,
+  openOptions,
+  said,
+  skipWithoutAac,
+  speakUntil,
+} from './support/listening';
 import { expect, test } from './support/test';
 
-/** Headless Chromium has no voices. This engine speaks until the test calls `finishSpeaking`. */
-function installSpeech(languages: string[]) {
-  const voices = languages.map((lang) => ({ lang, name: lang, localService: true }));
-  let current;
-  window.said = [];
-  window.SpeechSynthesisUtterance = function (text) {
-    this.text = text;
-  };
-  window.finishSpeaking = () => {
-    const ended = current;
-    current = undefined;
-    ended?.onend();
-  };
-  const engine = Object.assign(new EventTarget(), {
-    getVoices: () => voices,
-    cancel: () => (current = undefined),
-    speak(utterance) {
-      current = utterance;
-      window.said.push({ text: utterance.text, lang: utterance.voice.lang, rate: utterance.rate });
-      utterance.onstart();
-    },
-  });
-  Object.defineProperty(engine, 'speaking', { get: () => Boolean(current) });
-  Object.defineProperty(window, 'speechSynthesis', { value: engine });
-
-  window.actions = {};
-  navigator.mediaSession.setActionHandler = (name, act) => (window.actions[name] = act);
-  const { play } = HTMLMediaElement.prototype;
-  HTMLMediaElement.prototype.play = function () {
-    window.element = this;
-    return play.call(this);
-  };
-}
-
-const bar = (page: Page) => shown(page, 'player-bar');
-const said = (page: Page) => page.evaluate(() => window.said);
-const lastSaid = async (page: Page) => (await said(page)).at(-1)?.text ?? '';
-const openOptions = (page: Page) => button(bar(page), '循环、定时与下载').click();
 const sessionState = (page: Page) => page.evaluate(() => navigator.mediaSession.playbackState);
-
-async function listen(page: Page, id) {
-  await read(page, id);
-  await article(page, id).getByTestId('play').click();
-}
-
-async function speakUntil(page: Page, words: string) {
-  await expect
-    .poll(
-      () =>
-        page.evaluate(
-          (wanted) => window.said.at(-1)?.text.includes(wanted) || window.finishSpeaking(),
-          words,
-        ),
-      { intervals: [50], timeout: 30_000 },
-    )
-    .toBe(true);
-}
 
 test.describe('with the device’s voice', () => {
   test.beforeEach(({ context }) => context.addInitScript(installSpeech, ['en-US', 'zh-CN']));
@@ -175,8 +129,7 @@ test.describe('with the device’s voice', () => {
   test.describe('and narration', () => {
     let clips, requests, answer;
     test.beforeEach(async ({ page, site }, testInfo) => {
-      const canPlay = () => new Audio().canPlayType('audio/mp4; codecs="mp4a.40.2"');
-      test.skip(!(await page.evaluate(canPlay)), 'This build of Chromium has no AAC decoder.');
+      await skipWithoutAac(page);
       const folder = testInfo.outputPath('server');
       // The first chapter of Book Five.
       clips = await publishTones(folder, '1040-1045');

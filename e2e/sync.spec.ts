@@ -2,45 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import { readdirSync } from 'node:fs';
 import { buildSite } from '../scripts/browser/site';
 import { CloudKitStandIn } from '../scripts/remotes/cloudKitStandIn';
-import { startRclone } from '../scripts/remotes/rclone';
-import { metered, serve } from '../scripts/remotes/server';
-import { sender } from '../src/store/sync/remotes/http';
+import { serve } from '../scripts/remotes/server';
 import { button, choose, expectSaved, read, shown, writeNote } from './support/app';
-import { expect, test as base } from './support/test';
-
-const test = base.extend({
-  /** rclone, behind a front that allows cross-origin requests and can be made to fail. */
-  dav: async ({ chosenRemotes }, use) => {
-    const rclone = await startRclone();
-    const dav = { ...rclone, bareUrl: rclone.url, status: 0 };
-    const send = metered(async (path, request) =>
-      dav.status
-        ? { status: dav.status, text: '', headers: new Headers() }
-        : sender()(rclone.url + path.slice(1), request),
-    );
-    const front = await serve(send);
-    chosenRemotes.push(front.url, rclone.url);
-    await use(Object.assign(dav, { url: front.url, traffic: send.traffic }));
-    front.stop();
-    rclone.stop();
-  },
-});
-
-async function fillWebDav(page, { url, user, password }) {
-  await shown(page, 'sync-webdav').click();
-  await shown(page, 'webdav-url').fill(url);
-  await shown(page, 'webdav-user').fill(user);
-  await shown(page, 'webdav-password').fill(password);
-  await shown(page, 'sync-connect').click();
-}
-
-async function turnOn(page, connect) {
-  await page.goto('/settings');
-  await shown(page, 'sync-switch').click();
-  await connect(page);
-  await expect(shown(page, 'sync-switch')).toBeChecked();
-  await expect(page.getByText(/^上次同步/)).toBeVisible();
-}
+import { fillWebDav, test, turnOn } from './support/servers';
+import { expect } from './support/test';
 
 /** B is open and idle, and nothing prompts it. */
 async function expectNoteToCross(a, b, connect) {

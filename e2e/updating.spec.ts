@@ -2,9 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
-import { signingKey } from '../content/publish/keys';
-import { environment } from '../scripts/buildSettings';
-import { ContentServer, FAULTS, PADDING } from '../test/contentServer';
+import { FAULTS, PADDING } from '../test/contentServer';
 import { changedPack } from '../test/smallPack';
 import {
   article,
@@ -19,21 +17,11 @@ import {
   topLine,
   writeNote,
 } from './support/app';
-import { test as base, expect } from './support/test';
-
-const test = base.extend<{ server: ContentServer }>({
-  server: async ({ site }, use, testInfo) => {
-    const server = new ContentServer(testInfo.outputPath('content'), signingKey(environment()));
-    site.intercept = server.intercept;
-    await use(server);
-  },
-});
+import { check, expectVersion, test } from './support/servers';
+import { expect } from './support/test';
 
 const SAYS = { invalid: /^更新失败/, later: /^请稍后再试/, newerApp: /请先升级应用/ };
-const check = (page) => shown(page, 'check-updates').click();
 const status = (page) => shown(page, 'update-status');
-const expectVersion = (page, version) =>
-  expect(shown(page, 'content-version')).toHaveText(String(version), { timeout: 30_000 });
 
 /** Each stored file, as its version and kind. */
 const stored = (page) =>

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
 
 /** Covered screens stay in the page, so look only at what shows. */
@@ -107,4 +108,17 @@ export async function compose(page: Page, pinyin: string, text: string) {
 
 export async function expectOfflineCopy(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+}
+
+export async function download(page, target) {
+  const [file] = await Promise.all([page.waitForEvent('download'), target.click()]);
+  return readFileSync(await file.path(), 'utf8');
+}
+
+export async function importFile(page: Page, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    shown(page, 'import-backup').click(),
+  ]);
+  await chooser.setFiles(file);
 }

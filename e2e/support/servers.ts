@@ -1,0 +1,51 @@
+import { signingKey } from '../../content/publish/keys';
+import { environment } from '../../scripts/buildSettings';
+import { startRclone } from '../../scripts/remotes/rclone';
+import { metered, serve } from '../../scripts/remotes/server';
+import { sender } from '../../src/store/sync/remotes/http';
+import { ContentServer } from '../../test/contentServer';
+import { shown } from './app';
+import { test as base, expect } from './test';
+
+export const test = base.extend<{ server: ContentServer }>({
+  server: async ({ site }, use, testInfo) => {
+    const server = new ContentServer(testInfo.outputPath('content'), signingKey(environment()));
+    site.intercept = server.intercept;
+    await use(server);
+  },
+  /** rclone, behind a front that allows cross-origin requests and can be made to fail. */
+  dav: async ({ chosenRemotes }, use) => {
+    const rclone = await startRclone();
+    const dav = { ...rclone, bareUrl: rclone.url, status: 0 };
+    const send = metered(async (path, request) =>
+      dav.status
+        ? { status: dav.status, text: '', headers: new Headers() }
+        : sender()(rclone.url + path.slice(1), request),
+    );
+    const front = await serve(send);
+    chosenRemotes.push(front.url, rclone.url);
+    await use(Object.assign(dav, { url: front.url, traffic: send.traffic }));
+    front.stop();
+    rclone.stop();
+  },
+});
+
+export const check = (page) => shown(page, 'check-updates').click();
+export const expectVersion = (page, version) =>
+  expect(shown(page, 'content-version')).toHaveText(String(version), { timeout: 30_000 });
+
+export async function fillWebDav(page, { url, user, password }) {
+  await shown(page, 'sync-webdav').click();
+  await shown(page, 'webdav-url').fill(url);
+  await shown(page, 'webdav-user').fill(user);
+  await shown(page, 'webdav-password').fill(password);
+  await shown(page, 'sync-connect').click();
+}
+
+export async function turnOn(page, connect) {
+  await page.goto('/settings');
+  await shown(page, 'sync-switch').click();
+  await connect(page);
+  await expect(shown(page, 'sync-switch')).toBeChecked();
+  await expect(page.getByText(/^上次同步/)).toBeVisible();
+}
