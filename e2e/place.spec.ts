@@ -239,7 +239,7 @@ test.describe('on a desktop', () => {
     await expect.poll(async () => (await topLine(page)).article).not.toBe('cc-2020:100');
   });
 
-  test('the contents stand beside the text, follow the reading, and lead to an article', async ({
+  test('the contents stand beside the text, follow the reading, lead to an article, and are remembered', async ({
     page,
   }) => {
     await read(page, 1046);
@@ -258,5 +258,9 @@ test.describe('on a desktop', () => {
     await shown(page, `contents-cc-2020:${next}`).click();
     await expectAtTop(page, article(page, next));
     await expect(page).toHaveURL(new RegExp(`:${next}$`));
+
+    await page.reload();
+    await expect(current).toHaveAttribute('data-testid', `contents-cc-2020:${next}`);
+    await expectAtTop(page, article(page, next));
   });
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAfterPaint } from '../../component/afterPaint';
 import { Page } from '../../component/Page';
 import { useAppSelector } from '../../store/hooks';
-import { selectShowsContents } from '../../store/reader/readerSlice';
+import { selectShowsContents } from '../../store/settings/settingsSlice';
 import { CONTENTS_WIDTH, PANEL_WIDTH, WIDE_WIDTH } from '../../theme/metrics';
 import { ReadingSizeContext, useReadingSize } from '../../theme/theme';
 import { Caution } from './bars/Caution';

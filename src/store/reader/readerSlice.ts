@@ -53,12 +53,11 @@ export interface Visit {
 interface ReaderState {
   /** By the key of the Reader's route. */
   visits: Record<string, Visit>;
-  showsContents: boolean;
 }
 
 type On<Payload = unknown> = PayloadAction<{ key: string } & Payload>;
 
-const initialState: ReaderState = { visits: {}, showsContents: false };
+const initialState: ReaderState = { visits: {} };
 const NEW_VISIT: Visit = {};
 
 const visitOf = (state: ReaderState, key: string): Visit => (state.visits[key] ??= {});
@@ -85,9 +84,6 @@ export const readerSlice = createSlice({
     textSelected(state, { payload: { key, passages } }: On<{ passages: Passage[] }>) {
       visitOf(state, key).selected = passages.length ? passages : undefined;
     },
-    contentsToggled(state) {
-      state.showsContents = !state.showsContents;
-    },
     /** Forgets the Readers that are no longer among these routes. */
     stackChanged(state, { payload: keys }: PayloadAction<string[]>) {
       const kept = new Set(keys);
@@ -98,7 +94,6 @@ export const readerSlice = createSlice({
   },
   selectors: {
     selectVisit: (state, key: string) => state.visits[key] ?? NEW_VISIT,
-    selectShowsContents: (state) => state.showsContents,
   },
 });
 
@@ -109,7 +104,6 @@ export const {
   panelScrolled,
   hitReached,
   textSelected,
-  contentsToggled,
   stackChanged,
 } = readerSlice.actions;
-export const { selectVisit, selectShowsContents } = readerSlice.selectors;
+export const { selectVisit } = readerSlice.selectors;

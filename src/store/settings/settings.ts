@@ -15,6 +15,8 @@ export interface Settings {
   theme: (typeof THEMES)[number];
   fontSize: number;
   readingLanguage: ReadingLanguage;
+  /** Whether a wide Reader has the contents beside the text. */
+  showsContents: boolean;
   /** `reading` follows the language on the page. */
   listeningLanguage: ReadingLanguage | 'reading';
   speed: (typeof SPEEDS)[number];
@@ -45,6 +47,7 @@ export function defaultSettings(): Settings {
     theme: 'system',
     fontSize: 18,
     readingLanguage: deviceLanguage() === 'zh' ? 'zh' : 'both',
+    showsContents: false,
     listeningLanguage: 'reading',
     speed: 1,
     interfaceLanguage: 'system',

@@ -12,8 +12,10 @@ export const settingsSlice = createSlice({
   selectors: {
     selectSettings: (settings) => settings,
     selectReadingLanguage: (settings) => settings.readingLanguage,
+    selectShowsContents: (settings) => settings.showsContents,
   },
 });
 
 export const { settingsChanged } = settingsSlice.actions;
-export const { selectSettings, selectReadingLanguage } = settingsSlice.selectors;
+export const { selectSettings, selectReadingLanguage, selectShowsContents } =
+  settingsSlice.selectors;

@@ -36,6 +36,7 @@ const RULES: Record<string, { values: v.GenericSchema; syncs: boolean } | undefi
     values: v.pipe(v.number(), v.minValue(FONT_SIZES.min), v.maxValue(FONT_SIZES.max)),
     syncs: false,
   },
+  showsContents: { values: v.boolean(), syncs: false },
   dailySource: { values: v.pipe(v.string(), v.maxLength(100)), syncs: true },
   reminder: { values: v.picklist(REMINDER_STATES), syncs: false },
   reminderTime: { values: v.pipe(v.string(), v.isoTime()), syncs: true },

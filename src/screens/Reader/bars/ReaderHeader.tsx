@@ -12,11 +12,9 @@ import type { DocumentText } from '../../../store/library/documentText';
 import { libraryApi } from '../../../store/library/libraryApi';
 import { selectDocumentsById } from '../../../store/library/librarySlice';
 import { divisionPath, type Division } from '../../../store/library/outline';
-import {
-  contentsToggled,
-  selectShowsContents,
-  selectVisit,
-} from '../../../store/reader/readerSlice';
+import { selectVisit } from '../../../store/reader/readerSlice';
+import { changePreferences } from '../../../store/settings/preferences';
+import { selectShowsContents } from '../../../store/settings/settingsSlice';
 import type { RootState } from '../../../store/store';
 import { useStrings, worded, type Worded } from '../../../theme/i18n';
 import { TOUCH_TARGET } from '../../../theme/metrics';
@@ -115,7 +113,7 @@ function Actions(): ReactElement {
           icon={showsContents ? 'reader' : 'reader-outline'}
           tone={showsContents ? 'accent' : 'muted'}
           label={t(showsContents ? 'reader.hideOutline' : 'reader.showOutline')}
-          onPress={() => dispatch(contentsToggled())}
+          onPress={() => void dispatch(changePreferences({ showsContents: !showsContents }))}
         />
       )}
       <IconButton
