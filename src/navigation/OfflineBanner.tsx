@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { Banner } from '../component/Banner';
 import { Button } from '../component/controls/Button';
 import { IconButton } from '../component/controls/IconButton';
-import { Notice } from '../component/Notice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { saveOfflineCopy } from '../store/pack/offlineCopy';
 import { selectOfflineCopy } from '../store/pack/packSlice';
@@ -15,16 +15,15 @@ export function OfflineBanner(): ReactElement | null {
   const [dismissed, setDismissed] = useState<string>();
   if ((copy !== 'saving' && copy !== 'failed') || copy === dismissed) return null;
   return (
-    <Notice
+    <Banner
       icon="cloud-offline-outline"
       isAlert={copy === 'failed'}
       text={t(`updates.notSaved.${copy}`)}
-      style={{ borderRadius: 0 }}
     >
       {copy === 'failed' && (
         <Button label={t('common.retry')} onPress={() => void dispatch(saveOfflineCopy())} />
       )}
       <IconButton icon="close" label={t('common.close')} onPress={() => setDismissed(copy)} />
-    </Notice>
+    </Banner>
   );
 }

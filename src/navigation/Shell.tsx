@@ -5,9 +5,8 @@ import {
 } from '@react-navigation/native';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../component/Banner';
 import { IconButton } from '../component/controls/IconButton';
-import { Notice } from '../component/Notice';
 import { SyncBanner } from './SyncBanner';
 import { ToastProvider } from '../component/Toast';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -37,20 +36,15 @@ function StorageBanner(): ReactElement | null {
   const { t } = useStrings();
   const dispatch = useAppDispatch();
   const problem = useAppSelector(selectUndismissedProblem);
-  const { bottom } = useSafeAreaInsets();
   if (!problem) return null;
   return (
-    <Notice
-      isAlert
-      text={`${t('storage.title')} ${t(`storage.${problem}`)}`}
-      style={{ borderRadius: 0, paddingBottom: bottom }}
-    >
+    <Banner isAlert text={`${t('storage.title')} ${t(`storage.${problem}`)}`}>
       <IconButton
         icon="close"
         label={t('common.close')}
         onPress={() => dispatch(problemDismissed())}
       />
-    </Notice>
+    </Banner>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { Banner } from '../../component/Banner';
 import { Button } from '../../component/controls/Button';
-import { Notice } from '../../component/Notice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { resume } from '../../store/player/commands';
 import { player, selectPlayer } from '../../store/player/playerSlice';
@@ -20,7 +20,7 @@ export function PlayerNotice(): ReactElement | null {
     void dispatch(resume());
   };
   return (
-    <Notice
+    <Banner
       key={problem}
       isAlert={problem !== null}
       text={
@@ -28,9 +28,9 @@ export function PlayerNotice(): ReactElement | null {
           ? t(`player.problems.${problem}`, { how: t(`player.getVoice.${HOST}`) })
           : t('player.clipFailed')
       }
-      style={{ borderRadius: 0 }}
+      isRaised
     >
       <Button label={t('player.retry')} onPress={retry} />
-    </Notice>
+    </Banner>
   );
 }
