@@ -42,6 +42,8 @@ export function TextField({
   useEffect(() => {
     if (takesFocus) input.current?.focus();
   }, [takesFocus]);
+  // A browser would put the caret before the text. This one value is applied once.
+  const [caret] = useState(takesFocus && defaultValue ? { start: defaultValue.length } : undefined);
 
   const colors = useColors();
   const typed = useRef(defaultValue);
@@ -56,6 +58,7 @@ export function TextField({
       aria-label={label}
       autoFocus={autoFocus && !isWeb}
       defaultValue={shown}
+      selection={caret}
       onChangeText={(text) => {
         typed.current = text;
         onChangeText?.(text);

@@ -23,6 +23,7 @@ import {
   LIMITS,
   parseTags,
   tagsProblem,
+  type Content,
 } from '../../store/notes/content';
 import { locateRecord } from '../../store/notes/record';
 import { formatCount } from '../../theme/format';
@@ -41,7 +42,16 @@ export function NoteForm({ start, address }: Props): ReactElement {
   const { t } = useStrings();
   const navigation = useNavigation();
   const { state: editing, autosave, discard } = useAutosave(start);
-  const { record, typed, status, failure, forked, replaced, generation } = editing;
+  const { record, typed, status, failure, forked, replaced, generations } = editing;
+  // A field that is made afresh, for text from elsewhere, takes back the focus that it had.
+  const [focused, setFocused] = useState<keyof Content | null>(
+    start.status === 'new' ? 'body' : null,
+  );
+  const keepsFocus = (field: keyof Content) => ({
+    autoFocus: focused === field,
+    onFocus: () => setFocused(field),
+    onBlur: () => setFocused(null),
+  });
   // A conflict copy has an id of its own, and a reload must open that.
   useEffect(() => {
     if (address.id !== record.id) navigation.dispatch(CommonActions.setParams({ id: record.id }));
@@ -113,11 +123,11 @@ export function NoteForm({ start, address }: Props): ReactElement {
                 />
               )}
               <TextField
-                key={generation}
+                key={generations.body}
                 testID="note-body"
                 label={t('editor.body')}
                 multiline
-                autoFocus={start.status === 'new'}
+                {...keepsFocus('body')}
                 defaultValue={typed.body}
                 onChangeText={(body) => autosave.change({ body })}
                 style={styles.body}
@@ -127,11 +137,12 @@ export function NoteForm({ start, address }: Props): ReactElement {
           <View style={styles.field}>
             <Text variant="label">{t('editor.tags')}</Text>
             <TextField
-              key={generation}
+              key={generations.tags}
               testID="note-tags"
               label={t('editor.tags')}
               placeholder={t('editor.tagsHint')}
               autoCapitalize="none"
+              {...keepsFocus('tags')}
               defaultValue={formatTags(typed.tags)}
               onChangeText={(tags) => autosave.change({ tags: parseTags(tags) })}
             />

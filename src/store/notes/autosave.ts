@@ -32,8 +32,8 @@ export interface AutosaveState {
   forked: boolean;
   /** Text typed here has been replaced by a later edit from elsewhere. */
   replaced: boolean;
-  /** Rises when `typed` is replaced from outside, and the fields must show it afresh. */
-  generation: number;
+  /** Each rises when that field of `typed` is replaced from outside, and must be shown afresh. */
+  generations: Record<keyof Content, number>;
 }
 
 export interface AutosaveStart {
@@ -78,7 +78,7 @@ export class Autosave {
       failure: null,
       forked: false,
       replaced: false,
-      generation: 0,
+      generations: { body: 0, tags: 0 },
     };
     this.shownVersions.add(record.updatedAt);
     this.takeTyped();
@@ -140,8 +140,12 @@ export class Autosave {
     this.isDeleted = isDeleted;
     this.knownVersions = [record.updatedAt];
     const status = isDeleted ? 'deleted' : 'saved';
-    const generation = this.state.generation + 1;
-    this.update({ record, typed: record, status, failure: null, generation });
+    const { typed, generations: before } = this.state;
+    const generations = {
+      body: before.body + Number(typed.body !== record.body),
+      tags: before.tags + Number(formatTags(typed.tags) !== formatTags(record.tags)),
+    };
+    this.update({ record, typed: record, status, failure: null, generations });
   }
 
   private takeTyped(): void {
