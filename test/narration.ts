@@ -11,9 +11,10 @@ export const TONE = fs.readFileSync('test/fixtures/tone.m4a');
 export async function publishTones(
   folder: string,
   range: string,
+  packFile = 'dist/pack.sqlite',
 ): Promise<{ name: string; articleId: string; file: string }[]> {
   const audio = path.join(folder, 'audio');
-  const pack = await nodeHost('dist/pack.sqlite').openPack();
+  const pack = await nodeHost(packFile).openPack();
   const clips = (await select(pack, [`cc-2020:${range}`], ['zh'])).map((utterance) => {
     const name = clipName(utterance);
     return { name, articleId: utterance.articleId, file: path.join(audio, name) };

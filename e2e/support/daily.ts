@@ -11,9 +11,11 @@ export const allowNotifications = (context) =>
   context.addInitScript(() => {
     window.notified = [];
     window.Notification = class {
-      static permission = localStorage.getItem('test-permission') ?? 'default';
+      static get permission() {
+        return localStorage.getItem('test-permission') ?? 'default';
+      }
       static async requestPermission() {
-        localStorage.setItem('test-permission', (this.permission = 'granted'));
+        localStorage.setItem('test-permission', 'granted');
         return this.permission;
       }
       constructor(title, options) {

@@ -9,6 +9,7 @@ import { recoverDrafts } from './notes/drafts';
 import { purgeTombstones } from './notes/tombstones';
 import { openInstalledPack, swapPack, tidyPacks } from './pack/installedPack';
 import { saveOfflineCopy } from './pack/offlineCopy';
+import { recountClips } from './player/clips/clipsApi';
 import { openSearch } from './search/engine';
 import { restoreAppearance } from './settings/lastAppearance';
 import { inBackground, loadPreferences, recoverPreferences } from './settings/preferences';
@@ -77,6 +78,7 @@ export function startApp(host: Host): AppStore {
 
   onChangeInOtherTab((changed) => {
     if (changed === 'pack') return void dispatch(swapPack());
+    if (changed === 'clips') return void dispatch(recountClips);
     if (changed !== 'user-data') return;
     dispatch(api.util.invalidateTags(['Records', 'Drafts']));
     void dispatch(loadPreferences());

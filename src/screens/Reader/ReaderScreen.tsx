@@ -14,6 +14,7 @@ import type { ScreenProps } from '../shared/routes';
 import { DocumentReader } from './DocumentReader';
 import { openingAt } from './place/opening';
 import { usePlace } from './place/usePlace';
+import { articleOf } from './rows/rows';
 import { ReaderContext } from './visit';
 
 /** Reads any document: the Code, an interpretation, a regulation, a case or a knowledge point. */
@@ -41,10 +42,15 @@ export function ReaderScreen({ route: { key, params } }: ScreenProps<'Reader'>):
   const reader = useMemo(() => {
     if (!source || !text || !isReady) return null;
     const language = selectReadingLanguage(store.getState());
-    const opening = openingAt({ source, text, matching, language }, opened);
-    const aim = start.aim ?? opening?.aim;
+    const loaded = { source, text, matching, language };
+    // An update can remove the row that the Reader was opened or left at, and the reading goes on.
+    const left = start.aim && articleOf(text, start.aim.rowKey) && start.aim;
+    const opening =
+      openingAt(loaded, opened) ??
+      ((left ?? keeper.aim) && openingAt(loaded, { id: source.id, q, type }));
+    const aim = left ?? opening?.aim;
     return opening && aim && { key, source, text, keeper, opening: { ...opening, aim } };
-  }, [isReady, keeper, key, matching, opened, source, start.aim, store, text]);
+  }, [isReady, keeper, key, matching, opened, q, source, start.aim, store, text, type]);
 
   if (reader) {
     return (

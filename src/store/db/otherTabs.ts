@@ -1,4 +1,5 @@
-export type Changed = 'user-data' | 'pack' | 'sync';
+/** `playing`: that tab has begun to read aloud. */
+export type Changed = 'user-data' | 'pack' | 'sync' | 'clips' | 'playing';
 
 /** A phone runs one copy of the app, so there is nobody to tell. The web twin has the work. */
 export const tellOtherTabs: (changed?: Changed) => void = () => undefined;

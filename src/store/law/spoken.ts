@@ -17,7 +17,7 @@ interface Speakable {
   textEn: string | null;
 }
 
-const REPEALED = {
+export const REPEALED = {
   zh: { article: '已废止', paragraph: '本款已废止' },
   en: { article: 'Repealed', paragraph: 'This paragraph is repealed' },
 };

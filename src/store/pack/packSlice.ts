@@ -57,6 +57,11 @@ export const packSlice = createSlice({
       state.offlineCopy = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(packSwapped, (state) => {
+      // Another tab has made the update, so this one's last outcome no longer holds.
+      if (['failed', 'upToDate'].includes(state.update.step)) state.update = { step: 'updated' };
+    }),
   selectors: {
     selectPackVersion: (state) => state.version,
     selectUpdate: (state) => state.update,

@@ -1,10 +1,9 @@
 import type { ReadingLanguage } from '../law/types';
-import { readArticles } from '../library/articles';
 import type { DocumentText } from '../library/documentText';
 import { listArticleIds, type RecordFilter } from '../notes/lists';
 import type { AppThunk, RootState } from '../store';
 import { player } from './playerSlice';
-import { documentQueue, listQueue, type Track } from './queue';
+import { documentQueue, readListQueue, type Track } from './queue';
 
 /** The language being read on the page, until the listener has chosen one. */
 export function selectListeningLanguage({ settings }: RootState): ReadingLanguage {
@@ -49,8 +48,7 @@ export function playFrom(text: DocumentText, articleId: string): AppThunk {
 export function playRecords(filter: RecordFilter): AppThunk<Promise<boolean>> {
   return async (dispatch, _, services) => {
     const ids = await listArticleIds(services.userData, filter);
-    const articles = await readArticles(services.pack, ids);
-    const queue = listQueue(ids.flatMap((id) => articles[id] ?? []));
+    const queue = await readListQueue(services.pack, ids);
     if (queue.length) await dispatch(play(queue, 0));
     return queue.length > 0;
   };

@@ -1,10 +1,12 @@
 import { addListener } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { Services } from '../api';
+import { onChangeInOtherTab, tellOtherTabs } from '../db/otherTabs';
 import { documentIdOf } from '../law/ids';
-import type { Utterance } from '../law/spoken';
+import { REPEALED, type Utterance } from '../law/spoken';
 import { readArticles } from '../library/articles';
 import { selectDocumentsById } from '../library/librarySlice';
+import { packSwapped } from '../pack/packSlice';
 import { changePreferences } from '../settings/preferences';
 import { interfaceLanguageOf } from '../settings/settings';
 import type { AppDispatch, AppThunk, RootState } from '../store';
@@ -15,7 +17,7 @@ import { openOutput } from './device/output';
 import type { Bookmark, Controls, Output, Remote } from './device/types';
 import { SpeechError, speakOnDevice } from './deviceVoice';
 import { player, selectTrack } from './playerSlice';
-import { indexAfter } from './queue';
+import { indexAfter, rereadQueue } from './queue';
 import { scriptOf } from './script';
 
 /** What the sound depends on. When any of it changes, the sound stops, and starts again if wanted. */
@@ -26,6 +28,12 @@ function wishesOf(state: RootState) {
   return { turn, isPlaying, retries, speed, language, queue };
 }
 
+interface Script {
+  utterances: Utterance[];
+  /** The same in any language, until an update changes what is said of the article. */
+  wording: string;
+}
+
 /** Makes the sound follow the store. It goes on when a voice ends, with no screen and no timer. */
 class Engine {
   private readonly output: Output;
@@ -34,7 +42,7 @@ class Engine {
   private wishes?: ReturnType<typeof wishesOf>;
   private sounding = new AbortController();
   /** Where to take up the article after a pause, or a change of speed or language. */
-  private place?: { turn: number; utterance: Utterance; bookmark: Bookmark };
+  private place?: { turn: number; wording: string; utterance: Utterance; bookmark: Bookmark };
   private isInterrupted = false;
 
   constructor(
@@ -58,6 +66,7 @@ class Engine {
       },
       carryOn: () => this.isInterrupted && remote.play(),
     };
+    onChangeInOtherTab((changed) => changed === 'playing' && pause());
     this.output = openOutput(remote);
     this.controls = openControls(remote);
     this.narration = new Narration(services.host, this.output, {
@@ -85,6 +94,7 @@ class Engine {
       if (before?.isPlaying) this.savePosition();
       return this.output.rest();
     }
+    if (!before?.isPlaying) tellOtherTabs('playing');
     if (!before?.isPlaying && this.isPastBedtime()) this.dispatch(player.sleepPassed());
     const { signal } = (this.sounding = new AbortController());
     this.readArticle(signal).catch((error: unknown) => {
@@ -93,14 +103,23 @@ class Engine {
     });
   }
 
+  async takeUpNewPack(): Promise<void> {
+    const { queue } = this.getState().player;
+    if (!queue.length) return;
+    const reread = await rereadQueue(this.services.pack, queue);
+    if (this.getState().player.queue === queue) this.dispatch(player.requeued(reread));
+  }
+
   private showControls(): void {
     const state = this.getState();
     const track = selectTrack(state);
     const source = track && selectDocumentsById(state).get(documentIdOf(track.id));
     if (!source) return;
-    const isEnglish = interfaceLanguageOf(state.settings) === 'en';
+    const language = interfaceLanguageOf(state.settings);
+    const isEnglish = language === 'en';
     const album = (isEnglish && source.shortTitleEn) || source.shortTitle;
-    const title = (isEnglish && track.labelEn) || track.numberLabel || album;
+    const name = (isEnglish && track.labelEn) || track.numberLabel || album;
+    const title = source.type === 'repealed' ? `${name} · ${REPEALED[language].article}` : name;
     this.controls.show({ title, album, isPlaying: state.player.isPlaying });
   }
 
@@ -115,20 +134,24 @@ class Engine {
     return Date.now() >= (this.getState().player.sleepsAt ?? Infinity);
   }
 
-  private async readScript(id: string): Promise<Utterance[]> {
+  private async readScript(id: string): Promise<Script> {
     const article = (await readArticles(this.services.pack, [id]))[id];
+    if (!article) return { utterances: [], wording: '' };
     const state = this.getState();
-    return article
-      ? scriptOf(article, selectDocumentsById(state), selectListeningLanguage(state))
-      : [];
+    const documents = selectDocumentsById(state);
+    const { type } = documents.get(documentIdOf(id)) ?? {};
+    return {
+      utterances: scriptOf(article, documents, selectListeningLanguage(state)),
+      wording: JSON.stringify([type, article.notice, article.textZh, article.textEn]),
+    };
   }
 
-  /** The same utterance as before, or else the same paragraph in the new language. */
-  private startOf(script: Utterance[], turn: number): number {
-    if (this.place?.turn !== turn) return 0;
+  /** The same utterance as before, or else the same paragraph in the new language. Changed law begins again. */
+  private startOf({ utterances, wording }: Script, turn: number): number {
+    if (this.place?.turn !== turn || this.place.wording !== wording) return 0;
     const { line, lang } = this.place.utterance;
-    const same = script.findIndex((one) => one.line === line && one.lang === lang);
-    return Math.max(0, same < 0 ? script.findIndex((one) => one.line >= line) : same);
+    const same = utterances.findIndex((one) => one.line === line && one.lang === lang);
+    return Math.max(0, same < 0 ? utterances.findIndex((one) => one.line >= line) : same);
   }
 
   private async readArticle(signal: AbortSignal): Promise<void> {
@@ -138,13 +161,15 @@ class Engine {
     if (signal.aborted) return;
     this.narration.beginArticle(documentIdOf(articleId));
 
+    const { utterances, wording } = script;
     const first = this.startOf(script, turn);
-    for (const [at, utterance] of script.entries()) {
+    for (const [at, utterance] of utterances.entries()) {
       if (signal.aborted) return;
       if (at < first) continue;
-      if (this.place?.turn !== turn || !shallowEqual(this.place.utterance, utterance)) {
-        this.place = { turn, utterance, bookmark: { seconds: 0, breath: 0 } };
-      }
+      const { place } = this;
+      const isResumed = place?.turn === turn && shallowEqual(place.utterance, utterance);
+      const bookmark = isResumed ? place.bookmark : { seconds: 0, breath: 0 };
+      this.place = { turn, wording, utterance, bookmark };
       const { lang, line, start: offset } = utterance;
       this.dispatch(player.lineBegan({ articleId, lang, line, offset }));
       if (this.isPastBedtime()) {
@@ -153,11 +178,11 @@ class Engine {
       }
 
       const { speed } = this.getState().settings;
-      const delivery = { speed, signal, bookmark: this.place.bookmark };
+      const delivery = { speed, signal, bookmark };
       const wasNarrated = await this.narration.play(utterance, delivery, () => {
         this.dispatch(player.voiceBegan('narration'));
         if (at === first) this.savePosition();
-        this.prepare(script[at + 1]).catch(() => undefined);
+        this.prepare(utterances[at + 1]).catch(() => undefined);
       });
       if (wasNarrated || signal.aborted) continue;
       await speakOnDevice(utterance, delivery, this.output, (kind) => {
@@ -165,14 +190,14 @@ class Engine {
         if (at === first) this.savePosition();
       });
     }
-    if (!signal.aborted) this.dispatch(player.articleEnded({ wasEmpty: !script.length }));
+    if (!signal.aborted) this.dispatch(player.articleEnded({ wasEmpty: !utterances.length }));
   }
 
   /** Fetches the next clip while this one plays. */
   private async prepare(next: Utterance | undefined): Promise<void> {
     const { queue, index, repeat } = this.getState().player;
     const following = queue[indexAfter(queue, index, repeat)];
-    const [utterance] = next ? [next] : following ? await this.readScript(following.id) : [];
+    const utterance = next ?? (following && (await this.readScript(following.id)).utterances[0]);
     if (utterance) await this.narration.prefetch(utterance);
   }
 }
@@ -185,6 +210,13 @@ export function startEngine(): AppThunk<void> {
     const engine = new Engine(dispatch, getState, services);
     running.add(services);
     dispatch(addListener({ predicate: () => true, effect: () => engine.follow() }));
+    dispatch(
+      addListener({
+        actionCreator: packSwapped,
+        effect: () =>
+          engine.takeUpNewPack().catch(() => void dispatch(player.playbackFailed('failed'))),
+      }),
+    );
     engine.follow();
   };
 }

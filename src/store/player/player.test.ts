@@ -6,10 +6,13 @@ import { startSite } from '../../../scripts/browser/site';
 import { FakeAudio } from '../../../test/fakeAudio';
 import { publishTones, TONE } from '../../../test/narration';
 import { openPack, PACK } from '../../../test/pack';
+import { changedPack } from '../../../test/smallPack';
 import { nodeHost } from '../db/host.node';
 import { spokenForm } from '../law/spoken';
 import { readDocumentText } from '../library/documentText';
+import { packName } from '../pack/names';
 import { player } from './playerSlice';
+import { readListQueue } from './queue';
 
 let phone, store, host, site, folder, app;
 
@@ -22,10 +25,13 @@ async function launch(os = 'android') {
     AppState: { addEventListener: () => undefined },
     DeviceEventEmitter: { addListener: (name, listener) => phone.events.on(name, listener) },
   }));
-  app = ['../startApp', './commands', './clips/clipsApi', '../settings/preferences'].reduce(
-    (all, name) => ({ ...all, ...jest.requireActual(name) }),
-    {},
-  );
+  app = [
+    '../startApp',
+    './commands',
+    './clips/clipsApi',
+    '../settings/preferences',
+    '../pack/installedPack',
+  ].reduce((all, name) => ({ ...all, ...jest.requireActual(name) }), {});
   host = nodeHost(PACK, ':memory:', { contentUrl: site.url, downloads: join(folder, 'phone') });
   store = app.startApp(host);
   await store.dispatch(app.whenReady());
@@ -187,6 +193,46 @@ describe('the queue', () => {
     await store.dispatch(app.resume());
     await speaking();
     expect(texts()[1]).toMatch(/^一，/);
+  });
+
+  describe('after an update', () => {
+    async function update(changes) {
+      const { queue } = state();
+      fs.mkdirSync(join(folder, 'phone'));
+      changedPack(
+        join(folder, 'phone', packName({ version: 99, sha256: 'a'.repeat(64) })),
+        `UPDATE meta SET value = '99' WHERE key = 'content_version'; ${changes}`,
+      );
+      await store.dispatch(app.swapPack());
+      await until(() => state().queue !== queue);
+    }
+
+    it('keeps its place in an article that is the same', async () => {
+      await play(1062);
+      await speakUntil(() => texts().at(-1)?.startsWith('二，'));
+      await update(`DELETE FROM article WHERE id = 'cc-2020:1'`);
+      await speaking();
+      expect(texts().at(-1)).toMatch(/^二，/);
+      expect(await afterOne()).toEqual(['cc-2020:1063', true]);
+    });
+
+    it('is still the same list, less what has gone', async () => {
+      const ids = ['cc-2020:10', 'lending-2020:1', 'cc-2020:5'];
+      await play(10);
+      store.dispatch(
+        player.queued({ queue: await readListQueue(await openPack(), ids), index: 0 }),
+      );
+      await update(`DELETE FROM article WHERE id = 'lending-2020:1'`);
+      expect(state().queue.map(({ id }) => id)).toEqual(['cc-2020:10', 'cc-2020:5']);
+    });
+
+    it('closes if the whole text has gone', async () => {
+      await play('lending-2020:25');
+      await speaking();
+      await update(`DELETE FROM article WHERE document_id = 'lending-2020'`);
+      await until(() => !phone.notification && !phone.speaking);
+      expect(state().queue).toEqual([]);
+    });
   });
 
   it('gives back the audio and the lock screen when it closes', async () => {

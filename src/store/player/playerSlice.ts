@@ -76,6 +76,10 @@ function moveTo(state: PlayerState, index: number): void {
   state.spoken = { articleId, lang: 'zh', line: 0, offset: 0 };
 }
 
+function closed({ turn, summons, download }: PlayerState): PlayerState {
+  return { ...initialState, turn, summons, download };
+}
+
 /** Every control only changes this state. `engine.ts` makes the sound follow it. */
 export const playerSlice = createSlice({
   name: 'player',
@@ -95,9 +99,15 @@ export const playerSlice = createSlice({
     paused(state) {
       state.isPlaying = false;
     },
-    closed(state) {
-      const { turn, summons, download } = state;
-      return { ...initialState, turn, summons, download };
+    closed,
+    /** After an update. An article that it has removed gives way to the next one that is left. */
+    requeued(state, { payload: queue }: PayloadAction<Track[]>) {
+      const indexes = new Map(queue.map(({ id }, index) => [id, index]));
+      const ahead = state.queue.slice(state.index).map(({ id }) => indexes.get(id));
+      const index = ahead.find((one) => one !== undefined);
+      if (index === undefined) return closed(state);
+      Object.assign(state, { queue: Object.freeze(queue), index });
+      if (ahead[0] === undefined) moveTo(state, index);
     },
     stepped(state, { payload }: PayloadAction<1 | -1>) {
       moveTo(state, Math.max(0, state.index + payload));

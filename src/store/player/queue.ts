@@ -1,5 +1,7 @@
+import type { Sql } from '../db/sql';
 import { documentIdOf } from '../law/ids';
-import type { ArticleNames } from '../library/articles';
+import { readArticles, type ArticleNames } from '../library/articles';
+import { readDocumentText } from '../library/documentText';
 import { divisionPath, type Divisions } from '../library/outline';
 
 /** An article in the queue, and the smaller and larger stretch that it belongs to. */
@@ -30,8 +32,18 @@ export function documentQueue(text: { articles: ArticleNames[]; divisions: Divis
   });
 }
 
-export const listQueue = (articles: ArticleNames[]): Track[] =>
-  articles.map((article) => trackOf(article, LIST, LIST));
+/** Those of the articles that the pack holds, in this order. */
+export async function readListQueue(pack: Sql, ids: string[]): Promise<Track[]> {
+  const articles = await readArticles(pack, ids);
+  return ids.flatMap((id) => (articles[id] ? trackOf(articles[id], LIST, LIST) : []));
+}
+
+/** The same document or list, as another pack has it. */
+export async function rereadQueue(pack: Sql, queue: readonly Track[]): Promise<Track[]> {
+  const ids = queue.map(({ id }) => id);
+  if (queue[0]?.chapter === LIST) return readListQueue(pack, ids);
+  return documentQueue(await readDocumentText(pack, documentIdOf(ids[0] ?? '')));
+}
 
 export const endsChapter = (queue: readonly Track[], index: number): boolean =>
   queue[index + 1]?.chapter !== queue[index]?.chapter;

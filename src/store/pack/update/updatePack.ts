@@ -71,8 +71,9 @@ function update(signal: AbortSignal): AppThunk<Promise<'upToDate' | 'updated'>> 
       await dispatch(swapPack());
       if (!isNewer()) return;
       await dispatch(install(manifest, signal));
-      if (!(await dispatch(swapPack()))) throw new UpdateError('storage');
+      // First, since the user may close this tab as soon as it shows the new version.
       tellOtherTabs('pack');
+      if (!(await dispatch(swapPack()))) throw new UpdateError('storage');
       askToKeepStorage();
       if (services.openPack) await removeOlder(packs, services.openPack);
     }, signal);

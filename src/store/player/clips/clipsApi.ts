@@ -1,4 +1,5 @@
 import { api, type Services } from '../../api';
+import { tellOtherTabs } from '../../db/otherTabs';
 import type { AppThunk } from '../../store';
 import { player } from '../playerSlice';
 import type { ClipOffer, Stretch } from './downloads';
@@ -23,7 +24,15 @@ export const clipsApi = api.enhanceEndpoints({ addTagTypes: ['Clips'] }).injectE
 
 export const { useClipOfferQuery, useClipStorageQuery } = clipsApi;
 
-const recount = clipsApi.util.invalidateTags(['Clips']);
+export const recountClips = clipsApi.util.invalidateTags(['Clips']);
+
+function clipsChanged(): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(recountClips);
+    tellOtherTabs('clips');
+  };
+}
+
 let downloading: AbortController | undefined;
 
 export function cancelDownload(): AppThunk<void> {
@@ -40,13 +49,13 @@ export function startDownload(id: string, stretch: Stretch): AppThunk {
     const { signal } = (downloading = new AbortController());
     dispatch(player.downloadMoved({ id, percent: 0 }));
     await dispatch((await import('./downloads')).download(id, stretch, signal));
-    dispatch(recount);
+    dispatch(clipsChanged());
   };
 }
 
 export function deleteClips(): AppThunk {
   return async (dispatch, _, { host: { clips } }) => {
     dispatch(cancelDownload());
-    await clips.remove(await clips.list()).finally(() => dispatch(recount));
+    await clips.remove(await clips.list()).finally(() => dispatch(clipsChanged()));
   };
 }
