@@ -1,4 +1,4 @@
-// The specification's checks on the phones' screens. Checks 7 to 10 stand with their features' tests.
+// The specification's checks on the phones' screens. Checks 7, 9 and 10 stand with their features' tests.
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { generateKeyPairSync } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -8,6 +8,7 @@ import { BackHandler } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { startSite } from '../../scripts/browser/site';
 import { ContentServer } from '../../test/contentServer';
+import { FakeAudio } from '../../test/fakeAudio';
 import { PACK, provision } from '../../test/pack';
 import {
   byId,
@@ -102,6 +103,29 @@ test('acceptance 6: a tagged note is listed, filtered and deleted by a swipe', a
     fireGestureHandler(getByGestureTestId('swipe'), [{ translationX: 0 }, { translationX: -200 }]),
   );
   expect(await byText('No notes yet')).toBeTruthy();
+});
+
+test('acceptance 8: offline, with no clip, the device’s voice reads the article in Chinese', async () => {
+  const phone = new FakeAudio();
+  jest.doMock('react-native-audio-api', () => phone.audioApi());
+  jest.doMock('@mhpdev/react-native-speech', () => phone.speechEngine());
+  const site = await startSite(folder);
+  site.intercept = (request) => Boolean(request.destroy());
+  try {
+    await launch(nodeHost(PACK, ':memory:', { contentUrl: site.url }));
+    await jumpTo('4');
+    await press(within(await article(4)).findByTestId('play', {}, SLOW));
+    await waitFor(() => expect(phone.said).toHaveLength(1), SLOW);
+    expect(phone.said[0]).toMatchObject({
+      text: `第四条。${await firstLine('cc-2020:4')}`,
+      language: 'zh-CN',
+    });
+
+    await press(within(await byId('player-bar')).findByLabelText('Pause'));
+    expect(phone.speaking).toBeNull();
+  } finally {
+    site.stop();
+  }
 });
 
 test('acceptance 11: Check for updates installs the next version, and notes remain', async () => {
