@@ -80,6 +80,12 @@ describe('the iOS project', () => {
     expect(Object.keys(info).filter((key) => unwanted.test(key))).toEqual([]);
   });
 
+  it('keeps no HTTP cache, where a WebDAV password would be stored', () => {
+    expect(read('CivilCode/AppDelegate.swift')).toMatch(
+      /URLCache\.shared = URLCache\(.*diskCapacity: 0\b/,
+    );
+  });
+
   it('opens its own scheme alone, also while it runs', () => {
     const schemes = info.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
     expect(schemes.map((scheme) => `${scheme}://`)).toEqual([ORIGIN]);
