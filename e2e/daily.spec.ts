@@ -44,6 +44,10 @@ test('an open app notifies once, at the chosen time, and the click opens the art
   expect(await notified(page)).toHaveLength(1);
   await page.evaluate(() => window.notified[0].onclick());
   await expect(article(page, number)).toBeVisible();
+  // A reload would have ended playback, and emptied this list.
+  expect(await notified(page)).toHaveLength(1);
+  await button(page, '返回').click();
+  await expect(shown(page, 'reminder-switch')).toBeChecked();
 
   await page.evaluate(() => localStorage.setItem('test-permission', 'denied'));
   await page.goto('/settings');

@@ -12,12 +12,14 @@ import { SyncScreen } from '../screens/Sync/SyncScreen';
 import { useStrings } from '../theme/i18n';
 import { useHeaderOptions } from './header';
 import { Root, screenLayout } from './navigator';
+import { useReminderLinks } from './outsideLinks';
 import { Tabs } from './Tabs';
 
 export function Stack(): ReactElement {
   const { t } = useStrings();
   const header = useHeaderOptions();
   useShortcut('/', useOpenSearch());
+  useReminderLinks();
   return (
     <Root.Navigator
       screenLayout={screenLayout}

@@ -23,3 +23,6 @@ export const OUTSIDE_LINKS: Omit<LinkingOptions<object>, 'config'> = {
     };
   },
 };
+
+/** On phones `subscribe` hears of reminders. A browser's linking never calls it. */
+export const useReminderLinks = (): void => undefined;

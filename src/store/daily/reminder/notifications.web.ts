@@ -1,5 +1,6 @@
 import { inOneTab } from '../../db/otherTabs';
 import type { Reminder } from './plan';
+import { reminderPressed } from './presses.web';
 
 /** The last reminder that any tab showed. */
 const SHOWN = 'reminded';
@@ -26,7 +27,7 @@ async function show({ id, title, body, url }: Reminder): Promise<void> {
     notification.onclick = () => {
       window.focus();
       notification.close();
-      location.assign(url);
+      reminderPressed(url);
     };
   } catch {
     // Browsers on phones leave it to the service worker. See `web/public/reminder.js`.
