@@ -14,6 +14,7 @@ import {
   openTab,
   read,
   scrollBy,
+  selectText,
   shown,
   topLine,
   writeNote,
@@ -177,6 +178,18 @@ test('a Reader stays open when an update removes the article that it was opened 
   );
   await expect(article(page, before.article)).toContainText('新标题');
   await expect.poll(async () => (await topLine(page)).text).toBe(before.text);
+});
+
+test('an update ends a selection, whose offsets could now be other words', async ({
+  page,
+  server,
+}) => {
+  await read(page, 1062);
+  await selectText(article(page, 1062), '知识产权的收益');
+  await expect(button(page, /^复制$/)).toBeVisible();
+  await update(page, server, change(1062, `text_zh = '新增的几个字，' || text_zh`));
+  await expect(article(page, 1062)).toContainText('新增的几个字');
+  await expect(button(page, /^复制$/)).toBeHidden();
 });
 
 test('two tabs that update at once download once, and a third forgets its failure', async ({

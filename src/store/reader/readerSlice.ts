@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language, Passage } from '../law/types';
 import type { LinkGroup } from '../links/links';
+import { packSwapped } from '../pack/packSlice';
 
 /** A point part of the way through a line (a paragraph or item). It survives any reflow. */
 export interface LinePoint {
@@ -92,6 +93,11 @@ export const readerSlice = createSlice({
       }
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(packSwapped, (state) => {
+      // In the new text the same offsets may be other words, which Copy would then quote.
+      for (const visit of Object.values(state.visits)) visit.selected = undefined;
+    }),
   selectors: {
     selectVisit: (state, key: string) => state.visits[key] ?? NEW_VISIT,
   },
