@@ -78,7 +78,9 @@ export function download(id: string, stretch: Stretch, signal: AbortSignal): App
           const bytes = await fetchClip(services.host, clip.name, clip.size, signal);
           if (!signal.aborted) await services.host.clips.write(clip.name, bytes);
         } catch (error) {
-          if (!signal.aborted) dispatch(player.clipFailed(clip.name));
+          // One that only found no room can still be streamed.
+          if (error instanceof TransferError && !signal.aborted)
+            dispatch(player.clipFailed(clip.name));
           fail(error);
         }
         received += clip.size;
