@@ -46,7 +46,7 @@ export const en = {
     tagTooLong: 'A tag holds at most {{limit}} characters. These are not saved until then.',
     failed: 'Not saved. Your text is still here: copy it somewhere safe.',
     forked:
-      'This note was also changed in another window. Both texts are kept: yours is now a separate note.',
+      'This note was also changed on another device or in another window. Both texts are kept: yours is now a separate note.',
     deleted: 'This has been deleted. Keep it, or go on typing, to bring it back.',
     replaced:
       'This now shows a later edit from another device or window. If that had not seen your text, yours is in Notes as a conflict copy.',
@@ -59,7 +59,7 @@ export const en = {
     keepEditing: 'Keep editing',
     discard: 'Discard changes',
     missing: 'This note is no longer here',
-    missingAdvice: 'It may have been deleted in another window.',
+    missingAdvice: 'It may have been deleted on another device or in another window.',
   },
   storage: {
     title: 'Notes and settings cannot be saved.',
@@ -120,7 +120,7 @@ export const zh: typeof en = {
     tooManyTags: '最多 {{limit}} 个标签，删减后才会保存。',
     tagTooLong: '每个标签最多 {{limit}} 字，缩短后才会保存。',
     failed: '未能保存。您的文字仍在此处，请先复制到别处。',
-    forked: '这条笔记也在另一个窗口中被修改。两份内容均已保留，您的内容已另存为一条笔记。',
+    forked: '这条笔记也在其他设备或窗口中被修改。两份内容均已保留，您的内容已另存为一条笔记。',
     deleted: '这条记录已被删除。选择保留或继续输入，即可恢复。',
     replaced:
       '现在显示的是其他设备或窗口较晚的修改。如果那次修改未见到您的内容，您的内容已作为冲突副本保留在笔记中。',
@@ -132,7 +132,7 @@ export const zh: typeof en = {
     keepEditing: '继续编辑',
     discard: '放弃修改',
     missing: '这条笔记已不存在',
-    missingAdvice: '它可能已在另一个窗口中被删除。',
+    missingAdvice: '它可能已在其他设备或窗口中被删除。',
   },
   storage: {
     title: '无法保存笔记和设置。',
