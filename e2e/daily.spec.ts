@@ -59,7 +59,7 @@ test('an open app notifies once, at the chosen time, and the click opens the art
 test('the calendar file opens the Library’s article, from the chosen Book', async ({ page }) => {
   await page.clock.install({ time: '2027-01-05T09:00+08:00' });
   await page.goto('/settings');
-  await page.getByRole('link', { name: '选取范围' }).click();
+  await button(page, '选取范围').click();
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   await choose(page, '第六编 继承');
   const [file] = await Promise.all([

@@ -35,7 +35,7 @@ export function Notice({ text, lang, icon, isAlert, style, children }: Props): R
       <Text variant="small" tone={isAlert ? 'ink' : 'muted'} lang={lang} style={styles.text}>
         {text}
       </Text>
-      {children}
+      {children && <View style={styles.buttons}>{children}</View>}
     </View>
   );
 }
@@ -49,6 +49,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.sunken,
   },
+  // Their own padding is the margin.
+  buttons: { flexDirection: 'row', marginLeft: -SPACE.sm, marginRight: -SPACE.md },
   alert: { backgroundColor: colors.tint },
   text: { flex: 1, paddingVertical: SPACE.sm },
 }));

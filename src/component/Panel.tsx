@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../theme/i18n';
-import { GUTTER, PANEL_WIDTH, SPACE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
+import { FORM_WIDTH, GUTTER, PANEL_WIDTH, SPACE } from '../theme/metrics';
+import { themedStyles, useIsWide } from '../theme/theme';
 import { IconButton } from './controls/IconButton';
 import { useFocusWhile, useDismiss } from './controls/keyboard';
 import { Text } from './Text';
@@ -12,8 +12,8 @@ interface Props {
   title: string;
   subtitle?: ReactNode;
   /**
-   * A sheet over the whole app, unless it is `beside` the page or a sheet `over` the page alone.
-   * Those two are part of their screen, and stay as they are while another screen covers it.
+   * A sheet over the whole app, or a dialog in a wide window, unless it is `beside` the page or a
+   * sheet `over` it. Those two are part of their screen, and stay while another screen covers it.
    */
   placement?: 'beside' | 'over';
   /** False while another screen covers this one. */
@@ -29,6 +29,7 @@ export function Panel(props: Props): ReactElement {
   const { t } = useStrings();
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
+  const isCentred = useIsWide() && !placement;
   // A modal takes focus and answers Escape by itself.
   const isOwnFocus = placement !== undefined && isActive;
   const view = useFocusWhile(isOwnFocus);
@@ -63,12 +64,18 @@ export function Panel(props: Props): ReactElement {
     );
   }
   const sheet = (
-    <View style={[styles.scrim, { paddingLeft: left, paddingRight: right }]}>
+    <View
+      style={[styles.scrim, isCentred && styles.around, { paddingLeft: left, paddingRight: right }]}
+    >
       <View
         {...(placement && { ref: view, role: 'dialog', 'aria-label': title })}
         testID="panel"
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, isTall && styles.tall, { paddingBottom: bottom }]}
+        style={[
+          styles.sheet,
+          isTall && styles.tall,
+          isCentred ? styles.centred : { paddingBottom: bottom },
+        ]}
       >
         {content}
       </View>
@@ -99,15 +106,16 @@ const useStyles = themedStyles((colors) => ({
     borderLeftColor: colors.rule,
     borderLeftWidth: StyleSheet.hairlineWidth,
   },
-  // Reversed, so that the sheet comes first for the keyboard and screen readers.
   scrim: {
     position: 'absolute',
     inset: 0,
-    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     backgroundColor: colors.scrim,
   },
-  outside: { flex: 1 },
+  around: { justifyContent: 'center' },
+  outside: { position: 'absolute', inset: 0 },
   sheet: {
+    zIndex: 1,
     alignSelf: 'center',
     width: '100%',
     maxWidth: 640,
@@ -116,6 +124,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: SPACE.lg,
     borderTopRightRadius: SPACE.lg,
   },
+  centred: { maxWidth: FORM_WIDTH, borderRadius: SPACE.lg },
   tall: { height: '85%' },
   header: {
     flexDirection: 'row',

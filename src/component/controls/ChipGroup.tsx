@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/theme';
+import { themedStyles, useIsWide } from '../../theme/theme';
 import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +16,7 @@ interface Props<Value> {
   chips: Chip<Value>[];
   chosen: Value;
   onChoose: (value: Value) => void;
-  /** Keeps to one line and scrolls, for a set of any size. Otherwise the chips wrap. */
+  /** Keeps to one line and scrolls in a narrow window. Otherwise the chips wrap. */
   scrolls?: boolean;
 }
 
@@ -26,8 +26,10 @@ export function ChipGroup<Value>({
   chips,
   chosen,
   onChoose,
-  scrolls,
+  scrolls: mayScroll,
 }: Props<Value>): ReactElement {
+  // A mouse cannot easily scroll sideways.
+  const scrolls = !useIsWide() && mayScroll;
   const styles = useStyles();
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, !scrolls && styles.wraps]}>

@@ -34,7 +34,9 @@ export function Segmented<Value extends string>(props: Props<Value>): ReactEleme
             <Text
               variant={value === chosen ? 'label' : 'small'}
               tone={value === chosen ? 'accent' : 'muted'}
-              numberOfLines={1}
+              // Words may take a line each, but none is broken.
+              numberOfLines={labelOf(value).includes(' ') ? 2 : 1}
+              style={styles.words}
             >
               {labelOf(value)}
             </Text>
@@ -55,5 +57,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS,
     paddingHorizontal: SPACE.xs / 2,
   },
+  words: { textAlign: 'center' },
   chosen: { backgroundColor: colors.surface },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { findBracketed } from '../../store/law/corrections';
 import type { Language } from '../../store/law/types';
@@ -61,10 +61,12 @@ interface Props {
     copyOf: string | null;
     whereabouts: Whereabouts;
   };
+  /** Cautions on the law, which stand under its quotation. */
+  children?: ReactNode;
 }
 
 /** A note or favourite in a list. */
-export function RecordSummary({ record }: Props): ReactElement {
+export function RecordSummary({ record, children }: Props): ReactElement {
   const { t, language } = useStrings();
   const styles = useStyles();
   const details = [
@@ -74,6 +76,7 @@ export function RecordSummary({ record }: Props): ReactElement {
   return (
     <View style={styles.stack}>
       <RecordQuote record={record} whereabouts={record.whereabouts} lines={record.body ? 2 : 4} />
+      {children}
       {record.body !== '' && <Text numberOfLines={4}>{record.body}</Text>}
       <Text variant="caption" tone="muted">
         {record.copyOf && <Text variant="caption" tone="accent">{`${t('notes.copy')}   `}</Text>}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../component/EmptyState';
 import { List } from '../../component/List';
 import { Column, Page } from '../../component/Page';
+import { SectionTitle } from '../../component/SectionTitle';
 import { Text } from '../../component/Text';
 import type { ListedRecord } from '../../store/notes/notesApi';
 import { CHANGE_KINDS, type Change, type Changes } from '../../store/pack/changes';
@@ -43,9 +44,7 @@ function RowView({ row }: { row: Row }): ReactElement {
   if ('record' in row) return <AffectedRecord record={row.record} />;
   if ('change' in row) return <ChangedText change={row.change} />;
   return 'heading' in row ? (
-    <Text variant="label" tone="muted" level={2} style={styles.heading}>
-      {row.heading}
-    </Text>
+    <SectionTitle text={row.heading} />
   ) : (
     <Text variant="small" tone="muted" style={styles.remark}>
       {row.remark}
@@ -87,5 +86,4 @@ export function ChangesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   remark: { paddingHorizontal: GUTTER, paddingTop: SPACE.lg },
-  heading: { paddingHorizontal: GUTTER, paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
 });

@@ -14,7 +14,6 @@ import type { ListedRecord } from '../../store/notes/notesApi';
 import type { Change } from '../../store/pack/changes';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/theme';
 import { RecordCautions } from '../shared/RecordCautions';
 import { useOpenReader } from '../shared/routes';
 
@@ -25,18 +24,18 @@ export function AffectedRecord({ record }: { record: ListedRecord }): ReactEleme
     <Touchable
       role="link"
       testID="affected-record"
-      style={useStyles().row}
+      style={styles.row}
       onPress={() => navigation.navigate('NoteEditor', { id: record.id })}
     >
-      <RecordSummary record={record} />
-      <RecordCautions articleId={record.articleId} notice={record.notice} />
+      <RecordSummary record={record}>
+        <RecordCautions articleId={record.articleId} notice={record.notice} />
+      </RecordSummary>
     </Touchable>
   );
 }
 
 export function ChangedText({ change }: { change: Change }): ReactElement | null {
   const { t, language } = useStrings();
-  const styles = useStyles();
   const openReader = useOpenReader();
   const { id, kind, article, goneFrom } = change;
   const source = useAppSelector(selectDocumentsById).get(documentIdOf(id)) ?? goneFrom;
@@ -50,7 +49,12 @@ export function ChangedText({ change }: { change: Change }): ReactElement | null
   const words = (
     <View style={styles.words}>
       <Text lang={title.lang}>
-        {title.text} {name && <Text lang={name.lang}>{name.text}</Text>}
+        {title.text}{' '}
+        {name && (
+          <Text lang={name.lang} tone="accent">
+            {name.text}
+          </Text>
+        )}
       </Text>
       {remark && (
         <Text variant="small" tone="muted">
@@ -69,13 +73,8 @@ export function ChangedText({ change }: { change: Change }): ReactElement | null
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  row: {
-    marginHorizontal: GUTTER,
-    paddingVertical: SPACE.md,
-    borderTopColor: colors.rule,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
   across: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   words: { flex: 1 },
-}));
+});

@@ -53,7 +53,7 @@ export function DownloadRow({ id, name }: { id: string; name: string }): ReactEl
   const [label, onPress] = action() ?? [];
 
   return (
-    <View>
+    <View style={styles.download}>
       <View style={styles.row}>
         <View style={styles.words}>
           <Text>{name}</Text>
@@ -71,6 +71,7 @@ export function DownloadRow({ id, name }: { id: string; name: string }): ReactEl
 }
 
 const styles = StyleSheet.create({
+  download: { gap: SPACE.xs, paddingBottom: SPACE.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

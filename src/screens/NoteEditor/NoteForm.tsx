@@ -7,10 +7,10 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { ChoicePanel } from '../../component/ChoicePanel';
 import { Button } from '../../component/controls/Button';
 import { Notice } from '../../component/Notice';
 import { ScrollingPage } from '../../component/Page';
-import { Panel } from '../../component/Panel';
 import { RecordQuote } from '../../component/law/RecordSummary';
 import { Text } from '../../component/Text';
 import { TextField } from '../../component/controls/TextField';
@@ -28,7 +28,7 @@ import {
 import { locateRecord } from '../../store/notes/record';
 import { formatCount } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
-import { GUTTER, SPACE } from '../../theme/metrics';
+import { SPACE } from '../../theme/metrics';
 import { RecordCautions } from '../shared/RecordCautions';
 import type { Params } from '../shared/routes';
 import { useAutosave } from './useAutosave';
@@ -166,16 +166,17 @@ export function NoteForm({ start, address }: Props): ReactElement {
         </View>
       </ScrollingPage>
       {leaving && (
-        <Panel title={t('editor.leave')} onClose={() => setLeaving(null)}>
-          <View style={styles.question}>
-            <Text tone="muted">{t('editor.leaveAdvice')}</Text>
-            <Button filled label={t('editor.keepEditing')} onPress={() => setLeaving(null)} />
-            <Button
-              label={t('editor.discard')}
-              onPress={() => void discard().then(() => navigation.dispatch(leaving))}
-            />
-          </View>
-        </Panel>
+        <ChoicePanel
+          title={t('editor.leave')}
+          main={{ label: t('editor.keepEditing'), onPress: () => setLeaving(null) }}
+          other={{
+            label: t('editor.discard'),
+            onPress: () => void discard().then(() => navigation.dispatch(leaving)),
+          }}
+          onClose={() => setLeaving(null)}
+        >
+          <Text tone="muted">{t('editor.leaveAdvice')}</Text>
+        </ChoicePanel>
       )}
     </KeyboardAvoidingView>
   );
@@ -194,5 +195,4 @@ const styles = StyleSheet.create({
   },
   // The field shrinks above a keyboard and scrolls its own text, so the caret stays in sight.
   body: { flexGrow: 1, flexBasis: 0, minHeight: 120, lineHeight: 25, textAlignVertical: 'top' },
-  question: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingBottom: SPACE.lg },
 });

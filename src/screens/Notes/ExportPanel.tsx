@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../component/controls/Button';
+import { ChoicePanel } from '../../component/ChoicePanel';
 import { Notice } from '../../component/Notice';
-import { Panel } from '../../component/Panel';
 import { Text } from '../../component/Text';
 import { useToast } from '../../component/Toast';
 import { problemOf } from '../../store/api';
@@ -12,7 +10,6 @@ import { useDigestQuery } from '../../store/notes/notesApi';
 import { saveFile } from '../../store/files/userFiles';
 import { formatCount } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
-import { GUTTER, SPACE } from '../../theme/metrics';
 import { writeClipboard } from '../shared/clipboard';
 
 interface Props {
@@ -40,47 +37,32 @@ export function ExportPanel({ tag, onClose }: Props): ReactElement {
       () => setFailure(failed),
     );
   };
+  const save = (): void =>
+    finish(
+      saveFile(datedName('notes', 'md'), 'text/markdown', asMarkdown(items ?? [], words)),
+      t('digest.saved'),
+      t('backup.problems.file'),
+    );
+  const copy = (): void =>
+    finish(writeClipboard(asList(items ?? [], words)), t('digest.copied'), t('digest.copyFailed'));
 
   return (
-    <Panel title={t('digest.title')} onClose={onClose}>
-      <View style={styles.body}>
-        <Text>{words.title}</Text>
-        {error ? (
-          <Notice isAlert text={t(`storage.${problemOf(error)}`)} />
-        ) : (
-          <Text variant="small" tone="muted">
-            {items ? t('digest.advice', { total: formatCount(items.length) }) : t('digest.reading')}
-          </Text>
-        )}
-        {failure && <Notice isAlert text={failure} />}
-        <Button
-          filled
-          disabled={!items?.length}
-          label={t('digest.markdown')}
-          onPress={() =>
-            finish(
-              saveFile(datedName('notes', 'md'), 'text/markdown', asMarkdown(items ?? [], words)),
-              t('digest.saved'),
-              t('backup.problems.file'),
-            )
-          }
-        />
-        <Button
-          disabled={!items?.length}
-          label={t('digest.copy')}
-          onPress={() =>
-            finish(
-              writeClipboard(asList(items ?? [], words)),
-              t('digest.copied'),
-              t('digest.copyFailed'),
-            )
-          }
-        />
-      </View>
-    </Panel>
+    <ChoicePanel
+      title={t('digest.title')}
+      main={{ label: t('digest.markdown'), onPress: save }}
+      other={{ label: t('digest.copy'), onPress: copy }}
+      disabled={!items?.length}
+      onClose={onClose}
+    >
+      <Text>{words.title}</Text>
+      {error ? (
+        <Notice isAlert text={t(`storage.${problemOf(error)}`)} />
+      ) : (
+        <Text variant="small" tone="muted">
+          {items ? t('digest.advice', { total: formatCount(items.length) }) : t('digest.reading')}
+        </Text>
+      )}
+      {failure && <Notice isAlert text={failure} />}
+    </ChoicePanel>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingBottom: SPACE.lg },
-});

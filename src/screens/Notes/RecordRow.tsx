@@ -36,8 +36,9 @@ export const RecordRow = memo(function RecordRow({ record, onDelete }: Props): R
         {(isSwiping) => (
           <View testID="note-row" style={styles.row}>
             <Touchable role="link" style={styles.summary} onPress={() => isSwiping || open()}>
-              <RecordSummary record={record} />
-              <RecordCautions articleId={record.articleId} notice={record.notice} />
+              <RecordSummary record={record}>
+                <RecordCautions articleId={record.articleId} notice={record.notice} />
+              </RecordSummary>
             </Touchable>
             <View style={styles.buttons}>
               <IconButton

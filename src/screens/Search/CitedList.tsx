@@ -6,8 +6,10 @@ import { Notice } from '../../component/Notice';
 import { Column } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/controls/Touchable';
+import { useAppSelector } from '../../store/hooks';
+import { selectDocumentsById } from '../../store/library/librarySlice';
 import type { ArticlePreview, Cited, FoundArticle, References } from '../../store/search/types';
-import { useStrings } from '../../theme/i18n';
+import { useStrings, worded } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import type { ReaderParams } from '../shared/routes';
 import { Preview } from './Preview';
@@ -49,7 +51,8 @@ function Found({ cited, isBrief, onOpen }: Shared & { cited: FoundArticle }): Re
 }
 
 function CitedView({ cited, ...shared }: Shared & { cited: Cited }): ReactElement {
-  const { t } = useStrings();
+  const { t, language } = useStrings();
+  const documents = useAppSelector(selectDocumentsById);
   const previews = (articles: ArticlePreview[], isBrief: boolean): ReactElement[] =>
     articles.map((article) => (
       <Preview key={article.id} article={article} isBrief={isBrief} onOpen={shared.onOpen} />
@@ -72,7 +75,9 @@ function CitedView({ cited, ...shared }: Shared & { cited: Cited }): ReactElemen
         </>
       );
     case 'no-such-article': {
-      const { documentTitle: title, lastNumber: last } = cited;
+      const { documentTitle, lastNumber: last } = cited;
+      const source = [...documents.values()].find(({ shortTitle }) => shortTitle === documentTitle);
+      const title = worded(language, documentTitle, source?.shortTitleEn ?? null).text;
       const [number, inserted] = cited.number.split('之');
       const brief = t('search.noSuchNumber', {
         title,

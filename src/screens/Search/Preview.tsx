@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { linesAt, splitLines } from '../../store/law/structure';
 import type { Pinpoint } from '../../store/law/types';
 import type { ArticlePreview } from '../../store/search/types';
-import { selectReadingLanguage } from '../../store/settings/settingsSlice';
+import { listLanguageOf } from '../../store/settings/settings';
 import { worded } from '../../theme/i18n';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
@@ -35,7 +35,7 @@ interface Props {
 }
 
 export function Preview({ article, pinpoints = [], isBrief, onOpen }: Props): ReactElement {
-  const reading = useAppSelector(selectReadingLanguage);
+  const reading = useAppSelector(({ settings }) => listLanguageOf(settings));
   const { lang, text: whole } = worded(reading, article.textZh, article.textEn);
   const marked = linesOf(article, pinpoints);
   const cited = splitLines(whole).filter((_, index) => marked.includes(index));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { FontSizeStepper } from '../../component/controls/FontSizeStepper';
 import { Segmented } from '../../component/controls/Segmented';
 import { Text } from '../../component/Text';
@@ -10,16 +10,21 @@ import { changePreferences } from '../../store/settings/preferences';
 import {
   FONT_SIZES,
   INTERFACE_LANGUAGES,
+  listLanguageOf,
   READING_LANGUAGES,
   THEMES,
   type Settings,
 } from '../../store/settings/settings';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { useStrings, worded } from '../../theme/i18n';
+import { GUTTER } from '../../theme/metrics';
 import { Row, Section } from './rows';
 
 /** A short article, to show the font size on. */
 const SAMPLE_ID = articleId(CODE_ID, 4);
+
+/** The room for the longest label, and the least and most for the choice beside it. */
+const WIDTHS = { label: 150, least: 180, most: 360 };
 
 export function DisplaySection(): ReactElement {
   const { t } = useStrings();
@@ -27,7 +32,13 @@ export function DisplaySection(): ReactElement {
   const settings = useAppSelector(selectSettings);
   const change = (changes: Partial<Settings>): void => void dispatch(changePreferences(changes));
   const article = useArticlesQuery([SAMPLE_ID]).data?.[SAMPLE_ID];
-  const sample = article && worded(settings.readingLanguage, article.textZh, article.textEn);
+  const sample = article && worded(listLanguageOf(settings), article.textZh, article.textEn);
+
+  // One width for the three, so that they all stand beside their labels or all under them.
+  const { width, fontScale } = useWindowDimensions();
+  const room = width - 2 * GUTTER - WIDTHS.label * fontScale;
+  const choiceWidth =
+    room < WIDTHS.least * fontScale ? '100%' : Math.min(room, WIDTHS.most * fontScale);
 
   const choice = <Key extends 'theme' | 'readingLanguage' | 'interfaceLanguage'>(
     key: Key,
@@ -41,14 +52,14 @@ export function DisplaySection(): ReactElement {
           {...{ label, values, labelOf }}
           chosen={settings[key]}
           onChoose={(value) => change({ [key]: value })}
-          style={styles.choice}
+          style={{ width: choiceWidth }}
         />
       </Row>
     );
   };
 
   return (
-    <Section title={t('settings.display')}>
+    <Section isFirst title={t('settings.display')}>
       {choice('theme', THEMES, (value) => t(`settings.themes.${value}`))}
       {choice('interfaceLanguage', INTERFACE_LANGUAGES, (value) =>
         t(`settings.interfaceLanguages.${value}`),
@@ -71,5 +82,3 @@ export function DisplaySection(): ReactElement {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ choice: { width: '100%', maxWidth: 420 } });

@@ -31,6 +31,7 @@ export function SyncSection(): ReactElement {
         <LinkRow
           label={summary}
           detail={problem ? t(`sync.problems.${problem}`) : account}
+          isAmiss={Boolean(problem)}
           onPress={open}
         />
       )}

@@ -86,5 +86,5 @@ export function UpdateRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  status: { gap: SPACE.sm, paddingBottom: SPACE.sm },
 });

@@ -1,19 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { Icon } from '../../component/Icon';
+import { SectionTitle } from '../../component/SectionTitle';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/controls/Touchable';
 import { LIGHT } from '../../theme/colors';
-import { SPACE } from '../../theme/metrics';
-import { themedStyles, useColors } from '../../theme/theme';
+import { GUTTER, SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { useColors } from '../../theme/theme';
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  const styles = useStyles();
+interface SectionProps {
+  title: string;
+  isFirst?: boolean;
+  children: ReactNode;
+}
+
+export function Section({ title, isFirst, children }: SectionProps): ReactElement {
   return (
-    <View style={styles.section}>
-      <Text variant="label" tone="muted" level={2} style={styles.sectionTitle}>
-        {title}
-      </Text>
+    <View>
+      <View style={styles.bleeds}>
+        <SectionTitle text={title} isFirst={isFirst} />
+      </View>
       {children}
     </View>
   );
@@ -32,8 +38,8 @@ export function Row({
   children?: ReactNode;
 }): ReactElement {
   return (
-    <View style={useStyles().row}>
-      <Text>{label}</Text>
+    <View style={[styles.row, styles.bleeds, styles.wraps]}>
+      <Text style={styles.label}>{label}</Text>
       {children ?? (
         <Text tone="muted" testID={testID}>
           {value}
@@ -45,7 +51,7 @@ export function Row({
 
 export function Remark({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="small" tone="muted" style={useStyles().remark}>
+    <Text variant="small" tone="muted" style={styles.remark}>
       {text}
     </Text>
   );
@@ -56,22 +62,34 @@ interface PressableRow {
   onPress: () => void;
 }
 
-export function LinkRow({
-  label,
-  detail,
-  onPress,
-}: PressableRow & { detail?: string }): ReactElement {
-  const styles = useStyles();
+interface LinkProps extends PressableRow {
+  detail?: string;
+  /** The detail is of something that has gone wrong. */
+  isAmiss?: boolean;
+  /** What is chosen, for a row that opens a panel of choices and not a screen. */
+  choice?: string;
+}
+
+export function LinkRow({ label, detail, isAmiss, choice, onPress }: LinkProps): ReactElement {
   return (
-    <Touchable role="link" style={styles.row} onPress={onPress}>
-      <View style={styles.words}>
+    <Touchable
+      {...(choice ? { 'aria-haspopup': 'dialog' } : { role: 'link' })}
+      style={[styles.row, styles.bleeds]}
+      onPress={onPress}
+    >
+      <View style={choice ? styles.label : styles.words}>
         <Text>{label}</Text>
         {detail && (
-          <Text variant="small" tone="muted">
+          <Text variant="small" tone={isAmiss ? 'accent' : 'muted'}>
             {detail}
           </Text>
         )}
       </View>
+      {choice && (
+        <Text tone="muted" style={styles.choice}>
+          {choice}
+        </Text>
+      )}
       <Icon name="chevron-forward" size={17} />
     </Touchable>
   );
@@ -86,7 +104,6 @@ interface SwitchProps {
 
 /** The whole row is the switch, so that it is large enough for a thumb. */
 export function SwitchRow({ label, isOn, testID, onChange }: SwitchProps): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
   // The second is react-native-web's name for the thumb of a switch that is on.
   const thumb = { thumbColor: LIGHT.surface, activeThumbColor: LIGHT.surface };
@@ -95,7 +112,7 @@ export function SwitchRow({ label, isOn, testID, onChange }: SwitchProps): React
       role="switch"
       aria-checked={isOn}
       testID={testID}
-      style={styles.row}
+      style={[styles.row, styles.bleeds]}
       onPress={() => onChange(!isOn)}
     >
       <Text style={styles.words}>{label}</Text>
@@ -113,28 +130,28 @@ export function SwitchRow({ label, isOn, testID, onChange }: SwitchProps): React
 /** A row that does something at once. */
 export function ActionRow({ label, ...rest }: PressableRow & { testID?: string }): ReactElement {
   return (
-    <Touchable style={useStyles().row} {...rest}>
+    <Touchable style={[styles.row, styles.bleeds]} {...rest}>
       <Text tone="accent">{label}</Text>
     </Touchable>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  section: { paddingTop: SPACE.xl },
-  sectionTitle: { paddingBottom: SPACE.sm },
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-start',
     gap: SPACE.sm,
-    minHeight: 52,
-    paddingVertical: SPACE.sm,
-    borderTopColor: colors.rule,
-    borderTopWidth: StyleSheet.hairlineWidth,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.xs,
   },
+  // To the edge of the page, so that a hover or a focus ring stands clear of the words.
+  bleeds: { marginHorizontal: -GUTTER },
+  wraps: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACE.xs },
+  label: { flexGrow: 1 },
+  choice: { flexShrink: 1, textAlign: 'right' },
   inert: { pointerEvents: 'none' },
   words: { flex: 1 },
-  remark: { paddingTop: SPACE.sm },
-}));
+  remark: { paddingBottom: SPACE.sm },
+});

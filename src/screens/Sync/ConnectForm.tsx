@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { ChoicePanel } from '../../component/ChoicePanel';
 import { Button } from '../../component/controls/Button';
+import { Fact } from '../../component/Fact';
 import { Notice } from '../../component/Notice';
-import { Panel } from '../../component/Panel';
 import { Segmented } from '../../component/controls/Segmented';
 import { Text } from '../../component/Text';
 import { TextField } from '../../component/controls/TextField';
@@ -13,7 +14,6 @@ import { SyncError, type SyncProblem } from '../../store/sync/remotes/remote';
 import { readAddress, type AddressFault } from '../../store/sync/remotes/webdav/address';
 import type { WebDavLogin } from '../../store/sync/remotes/webdav/folder';
 import { useStrings } from '../../theme/i18n';
-import { GUTTER, SPACE } from '../../theme/metrics';
 
 const KINDS = ['icloud', 'webdav'] as const;
 
@@ -112,19 +112,20 @@ export function ConnectForm({ onConnected }: { onConnected: () => void }): React
         />
       )}
       {question && (
-        <Panel title={t('sync.replace')} onClose={() => setQuestion(null)}>
-          <View style={styles.question}>
-            <Text tone="muted">
-              {t('sync.replaceAdvice', { before: question.replaces, after: question.account })}
-            </Text>
-            <Button
-              filled
-              label={t('sync.replaceYes')}
-              onPress={() => run(() => turnOn(question))}
-            />
-            <Button label={t('sync.replaceNo')} onPress={() => setQuestion(null)} />
-          </View>
-        </Panel>
+        <ChoicePanel
+          title={t('sync.replace')}
+          main={{ label: t('sync.replaceYes'), onPress: () => run(() => turnOn(question)) }}
+          other={{ label: t('sync.replaceNo'), onPress: () => setQuestion(null) }}
+          onClose={() => setQuestion(null)}
+        >
+          <Text tone="muted">{t('sync.replaceAdvice')}</Text>
+          <Fact label={t('sync.replaceBefore')}>
+            <Text>{question.replaces}</Text>
+          </Fact>
+          <Fact label={t('sync.replaceAfter')}>
+            <Text>{question.account}</Text>
+          </Fact>
+        </ChoicePanel>
       )}
     </>
   );
@@ -132,5 +133,4 @@ export function ConnectForm({ onConnected }: { onConnected: () => void }): React
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  question: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingBottom: SPACE.lg },
 });

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { syncNow } from '../../store/sync/connect';
 import { selectSync } from '../../store/sync/syncSlice';
 import { useStrings } from '../../theme/i18n';
-import { SPACE } from '../../theme/metrics';
+import { FORM_WIDTH, SPACE } from '../../theme/metrics';
 import { useSyncSummary } from '../shared/useSyncSummary';
 import { ConnectForm } from './ConnectForm';
 
@@ -29,14 +29,20 @@ export function SyncScreen(): ReactElement {
     >
       <ScrollingPage>
         <View style={styles.stack}>
-          <Text tone="muted">{t('sync.about')}</Text>
+          <Text variant="small" tone="muted">
+            {t('sync.about')}
+          </Text>
           {account === null || isChanging ? (
             <ConnectForm onConnected={() => setChanging(false)} />
           ) : (
             <>
               <View>
-                <Text variant="strong">{account}</Text>
-                <Text tone="muted">{summary}</Text>
+                <Text variant="strong" aria-live="polite">
+                  {summary}
+                </Text>
+                <Text variant="small" tone="muted">
+                  {account}
+                </Text>
               </View>
               {problem && <Notice isAlert text={t(`sync.problems.${problem}`)} />}
               <Button
@@ -55,5 +61,11 @@ export function SyncScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
-  stack: { gap: SPACE.lg, paddingTop: SPACE.lg },
+  stack: {
+    width: '100%',
+    maxWidth: FORM_WIDTH,
+    alignSelf: 'center',
+    gap: SPACE.lg,
+    paddingTop: SPACE.lg,
+  },
 });

@@ -1,8 +1,8 @@
 export const en = {
   notes: {
-    search: 'Search words, quotations and tags',
+    search: 'Search notes, quotes and tags',
     noMatch: 'Nothing matches',
-    noMatchAdvice: 'Every word must be in the note, its quotation or its tags. Try fewer words.',
+    noMatchAdvice: 'Try fewer words, or others.',
     copy: 'Conflict copy',
     kinds: 'Kind of record',
     note: 'Notes',
@@ -77,7 +77,7 @@ export const zh: typeof en = {
   notes: {
     search: '搜索笔记、引文和标签',
     noMatch: '没有匹配的记录',
-    noMatchAdvice: '每个词都须出现在笔记、引文或标签中。请减少关键词。',
+    noMatchAdvice: '请减少关键词，或改用其他词语。',
     copy: '冲突副本',
     kinds: '记录类型',
     note: '笔记',

@@ -17,7 +17,7 @@ export const en = {
       laws: 'Laws',
       minutes: 'Min.',
       knowledge: 'Points',
-      successors: 'Today',
+      successors: 'Current',
       predecessors: 'Former',
       referencedBy: 'Cited',
       cites: 'Cites',

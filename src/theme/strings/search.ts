@@ -1,7 +1,7 @@
 export const en = {
   search: {
     label: 'Search the library',
-    placeholder: 'Article number, words, or a question',
+    placeholder: 'Number, words or a question',
     clear: 'Clear the search',
     filter: 'Type of document',
     total: 'Exact matches: {{total}}',

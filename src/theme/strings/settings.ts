@@ -19,14 +19,13 @@ export const en = {
     unreadable: 'Cannot be read',
     safekeeping: {
       'device-backup':
-        'Your notes live on this device. Its backup, if you have it on, includes them. Deleting the app deletes them.',
+        'Your notes are on this device, and in its backup if that is on. Deleting the app deletes them.',
       'browser-persistent':
-        'Your notes live in this browser, under this address, and the browser has agreed to keep them. Clearing the site’s data deletes them. Your device’s backup includes them if it covers the browser’s profile.',
+        'Your notes are in this browser, and in any device backup that covers it. Clearing this site’s data deletes them.',
       'browser-evictable':
-        'Your notes live in this browser, under this address. The browser may clear them when space runs low; installing the app makes that less likely. Clearing the site’s data deletes them. Your device’s backup includes them if it covers the browser’s profile.',
+        'Your notes are in this browser, and in any device backup that covers it. Clearing this site’s data deletes them, as may a lack of space: sync them or export a backup.',
     },
-    privacy:
-      'No account and no tracking. Requests for law updates carry no identifier, and notes leave this device only by your own sync or backup.',
+    privacy: 'No account and no tracking. Notes leave this device only by your own sync or backup.',
   },
 };
 
@@ -53,11 +52,10 @@ export const zh: typeof en = {
       'device-backup':
         '笔记保存在本设备上。如已开启设备备份，备份会包含笔记。删除应用会同时删除笔记。',
       'browser-persistent':
-        '笔记保存在本浏览器的当前网址下，浏览器已同意长期保留。清除本站数据会删除笔记。设备备份如涵盖浏览器的用户资料，即包含笔记。',
+        '笔记保存在本浏览器中，涵盖浏览器的设备备份也包含笔记。清除本站数据会删除笔记。',
       'browser-evictable':
-        '笔记保存在本浏览器的当前网址下。空间不足时浏览器可能将其清除，安装本应用可降低这种可能。清除本站数据会删除笔记。设备备份如涵盖浏览器的用户资料，即包含笔记。',
+        '笔记保存在本浏览器中，涵盖浏览器的设备备份也包含笔记。清除本站数据或空间不足都可能使笔记丢失，请开启同步或导出备份。',
     },
-    privacy:
-      '无需账号，没有跟踪。检查法律文本更新时不附带任何标识；笔记只会通过您自己的同步或备份离开本机。',
+    privacy: '无需账号，没有跟踪。笔记只会通过您自己的同步或备份离开本机。',
   },
 };

@@ -4,7 +4,7 @@ export const en = {
     section: 'Sync and backup',
     switch: 'Sync across devices',
     about:
-      'Notes, favourites, settings and your place go to storage of your own, and through no server of ours.',
+      'Your notes, favourites, settings and reading place are synced through your own cloud storage. They pass through no server of ours.',
     remote: 'Where to sync',
     icloud: 'iCloud',
     webdav: 'WebDAV',
@@ -12,9 +12,9 @@ export const en = {
       'An iPhone or iPad uses its own iCloud account. Elsewhere, Apple’s sign-in page opens.',
     icloudMissing: 'iCloud is not set up in this build of the app. Use WebDAV instead.',
     webdavAdvice:
-      'The app makes its own folder at this address. Use an app password if the service offers one.',
+      'Your cloud drive or file server gives its WebDAV address in its settings. The app makes its own folder there. Use an app password if you can.',
     url: 'Address',
-    user: 'User',
+    user: 'User name',
     password: 'Password',
     connect: 'Connect',
     connecting: 'Connecting…',
@@ -25,19 +25,20 @@ export const en = {
     waiting: '{{total}} waiting to be sent',
     unreadable:
       '{{total}} on the server cannot be read, and are left alone. They may be damaged, or from a newer release.',
-    paused: 'Sync is paused. Your notes are safe on this device.',
+    paused: 'Sync is paused. Notes are safe.',
     details: 'Details',
     reconnect: 'Sign in again, or change the account',
     replace: 'Send your notes to another account?',
-    replaceAdvice:
-      'This device last synced with {{before}}. Its notes and favourites will be sent to {{after}}, and merged with what is there.',
+    replaceAdvice: 'The notes and favourites on this device will be merged with what is there.',
+    replaceBefore: 'Last synced with',
+    replaceAfter: 'To be sent to',
     replaceYes: 'Send and merge',
     replaceNo: 'Cancel',
     faults: {
       notAnAddress: 'Enter the folder’s address, such as https://dav.example.com/dav/.',
       notHttps:
         'The address must start with https://, so that your password and notes are encrypted.',
-      hasPassword: 'Leave the user and password out of the address, and enter them below.',
+      hasPassword: 'Leave the user name and password out of the address, and enter them below.',
     },
     problems: {
       unreachable: 'The server cannot be reached. Check the connection and the address.',
@@ -45,7 +46,7 @@ export const en = {
         'The server does not let a web page connect. It must allow cross-origin requests (CORS) from this app’s address. The phone app does not need that.',
       throttled: 'The server has asked for a pause. Sync will go on by itself.',
       refused:
-        'The server refused the user or password. Some also do this for a while after many requests.',
+        'The server refused the user name or password. Some also do this for a while after many requests.',
       signedOut: 'This device is not signed in.',
       popupBlocked: 'The browser blocked the sign-in window. Allow pop-ups for this address.',
       otherAccount:
@@ -85,7 +86,7 @@ export const en = {
     all: 'All notes and favourites',
     tagged: 'Notes and favourites tagged {{tag}}',
     reading: 'Reading…',
-    advice: 'In the order of the law, each with its quotation and citation. Total: {{total}}.',
+    advice: '{{total}} in all, in the order of the law, each with its quotation and citation.',
     markdown: 'Save as Markdown',
     copy: 'Copy as a list',
     saved: 'Exported',
@@ -105,7 +106,8 @@ export const zh: typeof en = {
     webdav: 'WebDAV',
     icloudAdvice: 'iPhone 和 iPad 使用本机的 iCloud 账户；其他设备将打开 Apple 的登录页面。',
     icloudMissing: '此版本的应用未配置 iCloud。请改用 WebDAV。',
-    webdavAdvice: '应用会在此地址下建立自己的文件夹。如服务商提供应用密码，请使用应用密码。',
+    webdavAdvice:
+      'WebDAV 地址可在网盘或文件服务器的设置中找到，应用会在其下建立自己的文件夹。如有应用密码，请优先使用。',
     url: '地址',
     user: '用户名',
     password: '密码',
@@ -117,12 +119,13 @@ export const zh: typeof en = {
     last: '上次同步：{{time}}',
     waiting: '{{total}} 条待发送',
     unreadable: '云端有 {{total}} 项无法读取，已原样保留。它们可能已损坏，或来自更新的版本。',
-    paused: '同步已暂停。您的笔记仍完好地保存在本机。',
+    paused: '同步已暂停，笔记仍在本机。',
     details: '详情',
     reconnect: '重新登录或更换账户',
     replace: '将笔记发送到另一个账户？',
-    replaceAdvice:
-      '本机上次同步的账户是 {{before}}。本机的笔记和收藏将发送到 {{after}}，并与其中的内容合并。',
+    replaceAdvice: '本机的笔记和收藏将与该账户中的内容合并。',
+    replaceBefore: '上次同步的账户',
+    replaceAfter: '将发送到',
     replaceYes: '发送并合并',
     replaceNo: '取消',
     faults: {

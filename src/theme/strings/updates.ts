@@ -7,7 +7,7 @@ export const en = {
       ready: 'Ready',
       saving: 'Saving…',
       failed: 'Not saved yet',
-      refused: 'Not possible in this window',
+      refused: 'Not in this window',
     },
     notSaved: {
       saving: 'Not yet saved for offline use. Stay connected for a moment.',
@@ -34,7 +34,7 @@ export const en = {
   changes: {
     title: 'What changed',
     summary: 'New {{new}} · changed {{changed}} · repealed {{repealed}}',
-    records: 'Your notes and favourites on changed text: {{number}}',
+    records: 'Notes and favourites affected: {{number}}',
     between: 'From version {{from}} to version {{to}}.',
     sameTexts: 'No text was added, changed or repealed.',
     noRecords: 'None of your notes or favourites stands on changed text.',
@@ -80,7 +80,7 @@ export const zh: typeof en = {
   changes: {
     title: '更新内容',
     summary: '新增 {{new}} · 修改 {{changed}} · 废止 {{repealed}}',
-    records: '所在条文有变动的笔记和收藏：{{number}} 条',
+    records: '受影响的笔记和收藏：{{number}} 条',
     between: '从第 {{from}} 版到第 {{to}} 版。',
     sameTexts: '没有新增、修改或废止的文本。',
     noRecords: '您的笔记和收藏所在的条文均无变动。',

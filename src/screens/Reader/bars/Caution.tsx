@@ -27,7 +27,7 @@ export const Caution = memo(function Caution({ isWide }: { isWide: boolean }): R
   if (!editorial && !lacksEnglish && !notice) return null;
 
   const noEnglish = lacksEnglish && (
-    <Text variant="caption" tone="muted">
+    <Text variant="caption" tone="muted" style={styles.lines}>
       {t('reader.noEnglish')}
     </Text>
   );

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ExternalLink } from '../../../component/controls/ExternalLink';
+import { Fact } from '../../../component/Fact';
 import { ModelLegend, ModelWords } from '../../../component/law/ModelWritten';
 import { Text } from '../../../component/Text';
 import type { LawDocument } from '../../../store/library/documents';
@@ -29,9 +30,12 @@ export function DocumentFacts({ source }: { source: LawDocument }): ReactElement
         {text}
       </ModelWords>
     );
-  const facts: [string, ReactNode][] = [
+  // Sentences need the whole width.
+  const prose: [string, ReactNode][] = [
     [t('facts.titleEn'), ours(source.titleEn)],
     [t('facts.holding'), ours(source.holdingEn)],
+  ];
+  const facts: [string, ReactNode][] = [
     [t('facts.issuer'), chinese(source.issuer)],
     [t('facts.number'), chinese(source.docNumber) ?? t('facts.notStated')],
     [t('facts.edition'), chinese(source.edition)],
@@ -52,6 +56,14 @@ export function DocumentFacts({ source }: { source: LawDocument }): ReactElement
 
   return (
     <View style={styles.facts}>
+      {prose.map(
+        ([label, value]) =>
+          value && (
+            <Fact key={label} label={label}>
+              {value}
+            </Fact>
+          ),
+      )}
       {facts.map(
         ([label, value]) =>
           value && (

@@ -83,7 +83,12 @@ function Controls({ article, languages, records }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  room: { height: TOUCH_TARGET },
-  footer: { flexDirection: 'row', marginLeft: -OUTSET.left, marginRight: -OUTSET.right },
+  room: { height: TOUCH_TARGET, marginTop: SPACE.xs },
+  footer: {
+    flexDirection: 'row',
+    marginTop: SPACE.xs,
+    marginLeft: -OUTSET.left,
+    marginRight: -OUTSET.right,
+  },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { LawWords } from '../../../component/law/LawWords';
 import { ModelLegend } from '../../../component/law/ModelWritten';
+import { Fact } from '../../../component/Fact';
 import { Panel } from '../../../component/Panel';
 import { isSecondClick } from '../../../component/controls/secondClick';
 import { Text } from '../../../component/Text';
@@ -10,17 +11,6 @@ import type { Correction } from '../../../store/law/corrections';
 import { useStrings } from '../../../theme/i18n';
 import { GUTTER, SPACE } from '../../../theme/metrics';
 import { useReadingSize } from '../../../theme/theme';
-
-function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
-  return (
-    <View>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-      {children}
-    </View>
-  );
-}
 
 interface Props {
   /** The article's English. */

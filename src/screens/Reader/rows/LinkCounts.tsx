@@ -82,7 +82,7 @@ export function LinkCounts({ article, name, notes, room }: Props): ReactElement[
   const opener = (id: string, { tab, label, total }: Count, short: string): ReactElement => {
     const said = t('related.open', { article: name, group: label, total });
     const figure = (
-      <Text variant="caption" tone={total ? 'accent' : 'muted'} style={total > 0 && styles.total}>
+      <Text variant="caption" tone={total ? 'accent' : 'muted'}>
         {id === 'more' ? `+${total}` : total}
       </Text>
     );
@@ -122,5 +122,4 @@ const styles = StyleSheet.create({
   count: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS },
   short: { flexGrow: 1, maxWidth: 56, borderRadius: RADIUS },
   centred: { textAlign: 'center' },
-  total: { fontWeight: '700' },
 });

@@ -61,7 +61,7 @@ export function SourceRow(): ReactElement {
 
   return (
     <>
-      <LinkRow label={t('daily.source')} detail={chosen.label} onPress={() => setOpen(true)} />
+      <LinkRow label={t('daily.source')} choice={chosen.label} onPress={() => setOpen(true)} />
       {isOpen && (
         <Panel title={t('daily.source')} onClose={() => setOpen(false)}>
           <ScrollView contentContainerStyle={styles.options}>

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { Text } from '../../../component/Text';
 import { DARK } from '../../../theme/colors';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
 import { useColors } from '../../../theme/theme';
-import { TYPE } from '../../../theme/type';
 import type { Props } from './TimeField';
 
 export function TimeField({ label, time, onChange }: Props): ReactElement {
@@ -10,28 +10,30 @@ export function TimeField({ label, time, onChange }: Props): ReactElement {
   // The field's value is empty while a part of it is being retyped.
   const [isIncomplete, setIncomplete] = useState(false);
   return (
-    <input
-      type="time"
-      required
-      data-testid="reminder-time"
-      aria-label={label}
-      value={isIncomplete ? '' : time}
-      onChange={({ target: { value } }) => {
-        setIncomplete(!value);
-        if (value) onChange(value);
-      }}
-      onBlur={() => setIncomplete(false)}
-      style={{
-        boxSizing: 'border-box',
-        height: TOUCH_TARGET,
-        paddingInline: SPACE.md,
-        border: `1px solid ${colors.outline}`,
-        borderRadius: RADIUS,
-        background: colors.surface,
-        color: colors.ink,
-        colorScheme: colors === DARK ? 'dark' : 'light',
-        font: `${TYPE.body.fontSize}px system-ui, sans-serif`,
-      }}
-    />
+    <Text>
+      <input
+        type="time"
+        required
+        data-testid="reminder-time"
+        aria-label={label}
+        value={isIncomplete ? '' : time}
+        onChange={({ target: { value } }) => {
+          setIncomplete(!value);
+          if (value) onChange(value);
+        }}
+        onBlur={() => setIncomplete(false)}
+        style={{
+          boxSizing: 'border-box',
+          height: TOUCH_TARGET,
+          paddingInline: SPACE.md,
+          border: `1px solid ${colors.outline}`,
+          borderRadius: RADIUS,
+          background: colors.surface,
+          color: colors.ink,
+          colorScheme: colors === DARK ? 'dark' : 'light',
+          font: 'inherit',
+        }}
+      />
+    </Text>
   );
 }
