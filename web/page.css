@@ -3,6 +3,10 @@
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
   font-display: block;
 }
+.icon {
+  font: 400 1em Ionicons;
+  user-select: none;
+}
 
 /* The app sets these from its theme once it runs. */
 :root {

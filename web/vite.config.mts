@@ -11,7 +11,10 @@ export default defineConfig({
   root: import.meta.dirname,
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: './isLocaleRTL.js', replacement: `${import.meta.dirname}/isLocaleRTL.ts` },
+    ],
     extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
   },
   worker: { format: 'es' },
@@ -49,6 +52,7 @@ export default defineConfig({
       workbox: {
         // With the pack among its files, a build never takes over without the law.
         globPatterns: ['*.{html,svg,png}', 'assets/*.{js,css,wasm,ttf}', 'packs/*'],
+        globIgnores: ['assets/sqlite3-opfs-async-proxy-*'],
         importScripts: ['reminder.js'],
         maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
         dontCacheBustURLsMatching: /^(assets|packs)\//,

@@ -1,6 +1,7 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
 import { useColors } from '../theme/theme';
+import { Glyph } from './Glyph';
 import type { Tone } from './Text';
 
 export type IconName = IoniconsIconName;
@@ -13,5 +14,5 @@ interface Props {
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 20, tone = 'muted' }: Props): ReactElement {
-  return <Ionicons name={name} size={size} color={useColors()[tone]} aria-hidden />;
+  return <Glyph name={name} size={size} color={useColors()[tone]} aria-hidden />;
 }
