@@ -79,14 +79,26 @@ export type OutlineRow = { id: string; depth: number; isOpen?: boolean } & (
   | { kind: 'article'; article: OutlineArticle }
 );
 
+/** The articles in runs that share a division, so that a closed branch costs one step for each. */
+function runsOf(articles: OutlineArticle[]): OutlineArticle[][] {
+  const runs: OutlineArticle[][] = [];
+  let run: OutlineArticle[] = [];
+  for (const article of articles) {
+    if (run[0]?.divisionId !== article.divisionId) runs.push((run = []));
+    run.push(article);
+  }
+  return runs;
+}
+
+const isNumbered = ({ number }: OutlineArticle): boolean => number !== null;
+
 /** The rows that show when the divisions in `open` are unfolded. */
 export function outlineRows(outline: Outline, open: ReadonlySet<string>, depth = 0): OutlineRow[] {
   const rows: OutlineRow[] = [];
   const branches = new Map<string, OutlineRow & { kind: 'division' }>();
-  let path: Division[] = [];
-  for (const article of outline.articles) {
-    if (path.at(-1)?.id !== article.divisionId)
-      path = divisionPath(outline.divisions, article.divisionId);
+  for (const run of runsOf(outline.articles)) {
+    const path = divisionPath(outline.divisions, run[0]?.divisionId ?? null);
+    const [first, last] = [run.find(isNumbered)?.number, run.findLast(isNumbered)?.number];
     const isVisible = path.every((division, level) => {
       const { id } = division;
       let branch = branches.get(id);
@@ -96,11 +108,11 @@ export function outlineRows(outline: Outline, open: ReadonlySet<string>, depth =
         branches.set(id, branch);
         rows.push(branch);
       }
-      const { number } = article;
-      if (number !== null) branch.range = { first: branch.range?.first ?? number, last: number };
+      if (first && last) branch.range = { first: branch.range?.first ?? first, last };
       return branch.isOpen;
     });
-    if (isVisible) {
+    if (!isVisible) continue;
+    for (const article of run) {
       rows.push({ kind: 'article', id: article.id, depth: depth + path.length, article });
     }
   }

@@ -20,7 +20,8 @@ function buildRows(text: DocumentText): Row[] {
   let batch: string[] = [];
   text.articles.forEach((article, index) => {
     if (index === 0) rows.push({ kind: 'front', key: FRONT_KEY, article });
-    for (const division of divisionPath(text.divisions, article.divisionId)) {
+    const hasMoved = article.divisionId !== text.articles[index - 1]?.divisionId;
+    for (const division of hasMoved ? divisionPath(text.divisions, article.divisionId) : []) {
       if (started.has(division.id)) continue;
       started.add(division.id);
       rows.push({ kind: 'division', key: division.id, article, division });
