@@ -1,7 +1,7 @@
 import { nodeHost } from '../src/store/db/host.node';
 import { documentIdOf } from '../src/store/law/ids';
 import { readArticles } from '../src/store/library/articles';
-import { readCatalogue } from '../src/store/library/documents';
+import { readDocuments } from '../src/store/library/documents';
 
 export const PACK = 'dist/pack.sqlite';
 export const openPack = () => nodeHost(PACK).openPack();
@@ -9,7 +9,7 @@ export const openPack = () => nodeHost(PACK).openPack();
 /** An article of the built pack, with its document. */
 export async function provision(id: string) {
   const pack = await openPack();
-  const { documents } = await readCatalogue(pack);
+  const documents = await readDocuments(pack);
   const article = (await readArticles(pack, [id]))[id];
   return { source: documents.find((source) => source.id === documentIdOf(id)), article };
 }

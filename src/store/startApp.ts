@@ -31,12 +31,12 @@ async function openPack(dispatch: AppDispatch): Promise<void> {
       shown = percent;
     }),
   );
-  // The Library opens on it, and would otherwise be drawn twice.
-  await dispatch(libraryApi.endpoints.outline.initiate(CODE_ID));
 }
 
 /** What nobody waits for. */
 function carryOn(dispatch: AppDispatch): void {
+  // The Library opens on it. It is read while the frame around the Library is drawn.
+  void dispatch(libraryApi.endpoints.outline.initiate(CODE_ID));
   // Only now, so that the offline copy comes from the browser's cache and not a second download.
   void dispatch(saveOfflineCopy());
   void dispatch(inBackground(purgeTombstones));

@@ -76,19 +76,6 @@ export function readDocuments(pack: Sql): Promise<LawDocument[]> {
   return selectAsJson<LawDocument>(pack, DOCUMENT_COLUMNS, 'document ORDER BY position');
 }
 
-export async function readCatalogue(pack: Sql): Promise<Catalogue> {
-  const [documents, subjects, meta] = await Promise.all([
-    readDocuments(pack),
-    pack.all<Subject>('SELECT id, label_zh AS zh, label_en AS en FROM subject ORDER BY position'),
-    pack.all<{ key: string; value: string }>(
-      "SELECT key, value FROM meta WHERE key IN ('content_version', 'law_as_of')",
-    ),
-  ]);
-  const valueOf = (name: string): string => meta.find(({ key }) => key === name)?.value ?? '';
-  return {
-    documents,
-    subjects,
-    contentVersion: valueOf('content_version'),
-    lawAsOf: valueOf('law_as_of'),
-  };
+export function readSubjects(pack: Sql): Promise<Subject[]> {
+  return pack.all('SELECT id, label_zh AS zh, label_en AS en FROM subject ORDER BY position');
 }

@@ -2,7 +2,7 @@ import MarkdownIt from 'markdown-it';
 import { openPack, PACK, provision } from '../../../test/pack';
 import { nodeHost } from '../db/host.node';
 import { openUserData } from '../db/user/userData';
-import { readCatalogue } from '../library/documents';
+import { readDocuments } from '../library/documents';
 import { asList, asMarkdown, readDigest } from './digest';
 import { newRecord } from './record';
 import { writeRecord } from './records';
@@ -18,7 +18,7 @@ async function add(id, fields, kind = 'note') {
 }
 async function digest(tag = null) {
   const pack = await openPack();
-  const { documents } = await readCatalogue(pack);
+  const documents = await readDocuments(pack);
   return readDigest(
     { pack, userData },
     new Map(documents.map((source) => [source.id, source])),

@@ -1,5 +1,5 @@
 import type { Connection, Host, Sql } from '../db/sql';
-import { readCatalogue, type Catalogue } from '../library/documents';
+import { readDocuments, readSubjects, type Catalogue } from '../library/documents';
 import { factsOf, META_QUERY, PACK_FORMAT } from './format';
 import { describeName, packName, type StoredFile } from './names';
 import type { PackStorage } from './storage';
@@ -23,16 +23,22 @@ export async function removeFiles(storage: PackStorage, files: { name: string }[
 
 /** Reads what the app needs to start, and throws unless the pack is this version in our format. */
 export async function checkPack(pack: Sql, version: number): Promise<Catalogue> {
-  const [meta, catalogue] = await Promise.all([
+  const [meta, documents, subjects] = await Promise.all([
     pack.all<Record<string, unknown>>(META_QUERY),
-    readCatalogue(pack),
+    readDocuments(pack),
+    readSubjects(pack),
   ]);
   const facts = factsOf(meta);
   if (facts.format !== PACK_FORMAT || facts.version !== version) {
     throw new Error(`The pack is version ${facts.version} in format ${facts.format}.`);
   }
   // Frozen at the top, so that Immer does not walk every document to freeze it.
-  return Object.freeze(catalogue);
+  return Object.freeze({
+    documents,
+    subjects,
+    contentVersion: String(version),
+    lawAsOf: facts.lawAsOf,
+  });
 }
 
 async function checked(

@@ -53,8 +53,11 @@ export function webHost(settings: BuildSettings): Host {
     }),
 
     async openUserData() {
-      await Promise.all([checkStorageIsAllowed(), started]);
-      return withTransactions(underLock(worker, connection(worker, 'user')));
+      const exclusive = underLock(worker, connection(worker, 'user'));
+      // Asked for at once, so that the worker takes the files while the page runs its scripts.
+      const taking = exclusive(async () => undefined).catch(() => undefined);
+      await Promise.all([checkStorageIsAllowed(), started, taking]);
+      return withTransactions(exclusive);
     },
   };
 }
