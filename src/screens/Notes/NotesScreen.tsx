@@ -1,58 +1,42 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ChipGroup } from '../../component/controls/ChipGroup';
-import { EmptyState } from '../../component/EmptyState';
 import { IconButton } from '../../component/controls/IconButton';
-import { List } from '../../component/List';
+import { EmptyState } from '../../component/EmptyState';
 import { Column, Page } from '../../component/Page';
 import { Segmented } from '../../component/controls/Segmented';
 import { TextField } from '../../component/controls/TextField';
 import { problemOf } from '../../store/api';
 import { termsOf, type RecordFilter } from '../../store/notes/lists';
-import { notesApi, useRecordsInfiniteQuery, useTagsQuery } from '../../store/notes/notesApi';
-import type { AppThunk } from '../../store/store';
+import { useRecordsInfiniteQuery, useTagsQuery } from '../../store/notes/notesApi';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { ExportPanel } from './ExportPanel';
 import { PlayListButton } from './PlayListButton';
-import { RecordRow } from './RecordRow';
+import { RecordList } from './RecordList';
+import { TagFilter } from './TagFilter';
 import { useGuardedDelete } from './useGuardedDelete';
 import { WaitingDrafts } from './WaitingDrafts';
 
 const KINDS = ['note', 'favourite'] as const;
 
-/** Starts to read what the screen first shows, so that the database works while it is drawn. */
-export const prepareNotes = (): AppThunk<void> => (dispatch) => {
-  const { records, tags } = notesApi.endpoints;
-  void dispatch(records.initiate({ kind: 'note', tag: null, query: '' }, { subscribe: false }));
-  void dispatch(tags.initiate({ kind: 'note', query: '' }, { subscribe: false }));
-};
-
 export function NotesScreen(): ReactElement {
   const { t } = useStrings();
-  const [{ kind, tag }, setChosen] = useState<RecordFilter>({ kind: 'note', tag: null });
+  const [kind, setKind] = useState<RecordFilter['kind']>('note');
+  const [tag, setTag] = useState<string | null>(null);
   const [query, setQuery] = useState('');
   const [isExporting, setExporting] = useState(false);
   // What was found stays on screen until the next is, so that typing does not flicker.
-  const { data: offered = [] } = useTagsQuery({ kind, query });
-  const { data, currentData, error, refetch, fetchNextPage } = useRecordsInfiniteQuery({
-    kind,
-    tag,
-    query,
-  });
+  const { data: tags } = useTagsQuery({ kind, query });
+  const filter = useMemo(() => ({ kind, tag, query }), [kind, query, tag]);
+  const { data, currentData, error, refetch } = useRecordsInfiniteQuery(filter);
   const remove = useGuardedDelete();
   const records = useMemo(() => data?.pages.flat(), [data]);
   // The list starts afresh when another filter's rows arrive, and is not drawn again before that.
-  const filterKey = JSON.stringify([kind, tag, query]);
-  const [listKey, setListKey] = useState(filterKey);
-  if (currentData && listKey !== filterKey) setListKey(filterKey);
+  const [listed, setListed] = useState(filter);
+  if (currentData && listed !== filter) setListed(filter);
   // The chosen tag goes when its last record does.
-  if (tag !== null && !query && currentData?.pages[0]?.length === 0) setChosen({ kind, tag: null });
-  const tags =
-    tag === null || offered.some((other) => other.tag === tag)
-      ? offered
-      : [{ tag, total: undefined }, ...offered];
+  if (tag !== null && !query && currentData?.pages[0]?.length === 0) setTag(null);
 
   const body = (): ReactElement | undefined => {
     if (error) {
@@ -86,15 +70,11 @@ export function NotesScreen(): ReactElement {
     }
     return (
       records && (
-        <List
-          key={listKey}
-          data={records}
-          keyExtractor={(record) => record.id}
-          estimatedItemSize={150}
-          drawDistance={100}
-          renderItem={({ item }) => <RecordRow record={item} onDelete={remove} />}
-          onEndReached={() => void fetchNextPage()}
-          onEndReachedThreshold={2}
+        <RecordList
+          key={JSON.stringify(listed)}
+          filter={listed}
+          records={records}
+          onDelete={remove}
         />
       )
     );
@@ -108,7 +88,10 @@ export function NotesScreen(): ReactElement {
           values={KINDS}
           labelOf={(value) => t(`notes.${value}`)}
           chosen={kind}
-          onChoose={(next) => setChosen({ kind: next, tag: null })}
+          onChoose={(next) => {
+            setKind(next);
+            setTag(null);
+          }}
         />
         <View style={styles.finder}>
           <TextField
@@ -121,7 +104,7 @@ export function NotesScreen(): ReactElement {
             onChangeText={(typed) => setQuery(termsOf(typed).join(' '))}
             style={styles.field}
           />
-          {Boolean(records?.length) && <PlayListButton filter={{ kind, tag, query }} />}
+          {Boolean(records?.length) && <PlayListButton filter={filter} />}
           <IconButton
             testID="export-notes"
             icon="share-outline"
@@ -131,20 +114,7 @@ export function NotesScreen(): ReactElement {
         </View>
         <WaitingDrafts />
       </Column>
-      {tags.length > 0 && (
-        <Column>
-          <ChipGroup<string | null>
-            scrolls
-            label={t('notes.tags')}
-            chips={[
-              { value: null, label: t('notes.allTags') },
-              ...tags.map((each) => ({ value: each.tag, label: each.tag, total: each.total })),
-            ]}
-            chosen={tag}
-            onChoose={(next) => setChosen({ kind, tag: next })}
-          />
-        </Column>
-      )}
+      <TagFilter offered={tags} chosen={tag} onChoose={setTag} />
       <GestureHandlerRootView>{body()}</GestureHandlerRootView>
       {isExporting && <ExportPanel tag={tag} onClose={() => setExporting(false)} />}
     </Page>
