@@ -197,10 +197,10 @@ test.describe('in English', () => {
 
   test('the interface follows the device until a language is chosen', async ({ page }) => {
     await page.goto('/settings');
-    await expect(page.getByText('16 May 2026')).toBeVisible();
+    await expect(page.getByText('16 May 2026', { exact: true })).toBeVisible();
     await expect(page.getByText(/^\d+\.\d MB$/)).toBeVisible();
     await choose(page.getByRole('radiogroup', { name: 'Interface language' }), '中文');
-    await expect(page.getByText('2026年5月16日')).toBeVisible();
+    await expect(page.getByText('2026年5月16日', { exact: true })).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('lang', 'zh-Hans');
     await expect(page.getByRole('radio', { name: '对照' })).toBeChecked();
   });

@@ -4,6 +4,7 @@ import {
   choose,
   compose,
   expectAtTop,
+  openTab,
   packLines,
   read,
   result,
@@ -354,4 +355,15 @@ test('ten quick taps on Next hit are ten steps, and no highlight is empty', asyn
     for (let tap = 0; tap < 10; tap++) next.click();
   });
   await expect(article(page, hits[10]).getByTestId('highlight-currentHit')).toBeInViewport();
+});
+
+test('a Search tab that was drawn ahead takes the focus only once it is chosen', async ({
+  page,
+}) => {
+  await page.goto('/library');
+  const field = page.getByTestId('search-input');
+  await expect(field).toBeAttached();
+  await expect(field).not.toBeFocused();
+  await openTab(page, '搜索');
+  await expect(field).toBeFocused();
 });

@@ -8,10 +8,10 @@ import { useMemo, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../component/Icon';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
-import { NotesScreen, prepareNotes } from '../screens/Notes/NotesScreen';
+import { NotesScreen } from '../screens/Notes/NotesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppSelector } from '../store/hooks';
 import { selectOffer } from '../store/pack/packSlice';
 import { useStrings } from '../theme/i18n';
 import { useColors, useIsWide } from '../theme/theme';
@@ -20,6 +20,7 @@ import { useHeaderOptions } from './header';
 import { useStaysMounted } from './mounted';
 import type { StackParams, TabParams } from './routes';
 import { TabScene, USES_NAVIGATORS_HEADER, type TabSceneProps } from './TabScene';
+import { useDrawnAhead } from './useDrawnAhead';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -61,19 +62,21 @@ export function Tabs({
   navigation,
 }: NativeStackScreenProps<StackParams, 'Tabs'>): ReactElement {
   const { t } = useStrings();
-  const dispatch = useAppDispatch();
   const colors = useColors();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const isOverReader = useNavigationState(({ routes }) => routes[0]?.key !== route.key);
   const hasOffer = useAppSelector((state) => selectOffer(state) !== null);
+  const header = useHeaderOptions();
+  const drawnAhead = useDrawnAhead();
   return (
     <Tab.Navigator
       layout={useStaysMounted(route.key) ? undefined : emptyLayout}
       screenLayout={screenLayout}
       backBehavior="history"
-      screenOptions={{
-        ...useHeaderOptions(),
+      screenOptions={({ route: { name } }) => ({
+        ...header,
+        lazy: !drawnAhead.includes(name),
         headerShown: USES_NAVIGATORS_HEADER,
         headerLeft: isOverReader ? () => <BackButton onPress={navigation.goBack} /> : undefined,
         sceneStyle: isWide && { paddingBottom: bottom },
@@ -87,7 +90,7 @@ export function Tabs({
           { backgroundColor: colors.surface },
           isWide ? { minWidth: 200 } : { height: BAR_HEIGHT + bottom },
         ],
-      }}
+      })}
     >
       <Tab.Screen
         name="Library"
@@ -102,7 +105,6 @@ export function Tabs({
       <Tab.Screen
         name="Notes"
         component={NotesScreen}
-        listeners={{ tabPress: () => dispatch(prepareNotes()) }}
         options={tab(t('tabs.notes'), 'bookmark', 'bookmark-outline')}
       />
       <Tab.Screen

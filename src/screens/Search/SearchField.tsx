@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputInstance } from 'react-native';
 import { Icon } from '../../component/Icon';
@@ -42,6 +43,16 @@ export function SearchField({
   useEffect(() => {
     if (needsFocus) field.current?.focus();
   }, [needsFocus, filled]);
+  // A field that was drawn ahead of its tab could not take the focus then.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (navigation.isFocused() || filled.text !== '') return;
+    const stop = navigation.addListener('focus', () => {
+      stop();
+      field.current?.focus();
+    });
+    return stop;
+  }, [filled, navigation]);
 
   return (
     <Column style={styles.form}>

@@ -76,7 +76,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
         <ReferenceResults
           references={references}
           onOpen={openArticle}
-          onFullText={() => setAsWords(answered)}
+          onFullText={() => setAsWords(request.query)}
         />
       );
     }
