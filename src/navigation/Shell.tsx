@@ -19,7 +19,7 @@ import { useStrings } from '../theme/i18n';
 import { useColors } from '../theme/theme';
 import { OfflineBanner } from './OfflineBanner';
 import { LINKING } from './routes';
-import { Stack } from './Stack';
+import { Stack } from './stack/Stack';
 import { useWarmUp } from './useWarmUp';
 import { WithPlayer } from './WithPlayer';
 

@@ -1,5 +1,5 @@
 import { findFocusedRoute } from '@react-navigation/native';
-import { mountedKeys } from './mounted';
+import { mountedKeys } from './stack/mounted';
 import { LINKING } from './routes';
 
 const open = (path) => {

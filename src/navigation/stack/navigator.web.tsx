@@ -14,9 +14,9 @@ import type {
   NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
 import { memo, useState, type ReactElement } from 'react';
-import { useAfterPaint } from '../component/afterPaint';
-import { BackButton } from './BackButton';
-import { Frame, Header } from './Frame.web';
+import { useAfterPaint } from '../../component/afterPaint';
+import { BackButton } from '../BackButton';
+import { Frame, Header } from '../Frame.web';
 import { mountedKeys } from './mounted';
 
 // The native stack's own web view draws every route, and hides the covered ones with

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { WhileNearTop } from './mounted';
-import type { StackParams } from './routes';
+import type { StackParams } from '../routes';
 
 export const Root = createNativeStackNavigator<StackParams>();
 

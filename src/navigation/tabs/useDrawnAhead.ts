@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { startTransition, useCallback, useState } from 'react';
-import type { TabParams } from './routes';
+import type { TabParams } from '../routes';
 import { TABS_DRAWN_AHEAD } from './TabScene';
 
 /** Between two tabs, so that an input never waits for more than one. */

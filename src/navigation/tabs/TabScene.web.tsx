@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Frame, Header } from './Frame.web';
-import type { TabParams } from './routes';
+import { Frame, Header } from '../Frame.web';
+import type { TabParams } from '../routes';
 import type { TabSceneProps } from './TabScene';
 
 export const USES_NAVIGATORS_HEADER = false;

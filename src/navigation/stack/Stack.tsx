@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
-import { useShortcut } from '../component/controls/keyboard';
-import { ChangesScreen } from '../screens/Changes/ChangesScreen';
-import { DailyScreen } from '../screens/Daily/DailyScreen';
-import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen';
-import { NotFound } from '../screens/shared/NotFound';
-import { READER_HEADER } from '../screens/Reader/bars/ReaderHeader';
-import { ReaderScreen } from '../screens/Reader/ReaderScreen';
-import { useOpenSearch } from '../screens/shared/useOpenSearch';
-import { SourcesScreen } from '../screens/Sources/SourcesScreen';
-import { SyncScreen } from '../screens/Sync/SyncScreen';
-import { useStrings } from '../theme/i18n';
-import { useHeaderOptions } from './header';
+import { useShortcut } from '../../component/controls/keyboard';
+import { ChangesScreen } from '../../screens/Changes/ChangesScreen';
+import { DailyScreen } from '../../screens/Daily/DailyScreen';
+import { NoteEditorScreen } from '../../screens/NoteEditor/NoteEditorScreen';
+import { NotFound } from '../../screens/shared/NotFound';
+import { READER_HEADER } from '../../screens/Reader/bars/ReaderHeader';
+import { ReaderScreen } from '../../screens/Reader/ReaderScreen';
+import { useOpenSearch } from '../../screens/shared/useOpenSearch';
+import { SourcesScreen } from '../../screens/Sources/SourcesScreen';
+import { SyncScreen } from '../../screens/Sync/SyncScreen';
+import { useStrings } from '../../theme/i18n';
+import { useHeaderOptions } from '../header';
 import { Root, screenLayout } from './navigator';
-import { useReminderLinks } from './outsideLinks';
-import { Tabs } from './Tabs';
+import { useReminderLinks } from '../outsideLinks';
+import { Tabs } from '../tabs/Tabs';
 
 export function Stack(): ReactElement {
   const { t } = useStrings();

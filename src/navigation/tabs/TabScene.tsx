@@ -1,6 +1,6 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import type { TabParams } from './routes';
+import type { TabParams } from '../routes';
 
 export interface TabSceneProps {
   routeKey: string;
