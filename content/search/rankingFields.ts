@@ -1,6 +1,8 @@
 import type { DatabaseSync } from 'node:sqlite';
-import type { Everyday } from './everyday';
+import { readEveryday } from './everyday';
 import { namesOf, type SearchableRow } from './searchableRows';
+import type { Situation } from './situations';
+import { subjectReader } from './synonyms';
 
 /** What a row is ranked by, besides the texts and names that exact search looks in. */
 export interface Hints {
@@ -8,6 +10,8 @@ export interface Hints {
   names: string;
   asks: string;
   words: string;
+  /** The questions that it helps to decide. */
+  situations: string;
   /** The titles of its document and of the divisions that it stands in. */
   context: string;
   /** The headings and everyday words of the provisions that interpret it. */
@@ -18,8 +22,6 @@ export interface RankedRow extends SearchableRow {
   hints: Hints;
   /** How many texts interpret, apply or explain it. */
   authorities: number;
-  /** The positions of the provisions that interpret it. */
-  interpreters: number[];
   /** Its place in its chapter or section, or else in its document, from 1. */
   place: number;
 }
@@ -40,8 +42,14 @@ const DIVISION_NUMBER = /^(?:第\S+|(?:Book|Part|Chapter|Section) \S+) /gm;
 export function withHints(
   db: DatabaseSync,
   rows: SearchableRow[],
-  everyday: Map<string, Everyday>,
+  situations: Situation[],
 ): RankedRow[] {
+  const everyday = readEveryday();
+  const subjectOf = subjectReader();
+  const questions = new Map<string, string[]>();
+  for (const { subject, answers } of situations) {
+    for (const id of answers) questions.set(id, [...(questions.get(id) ?? []), subject]);
+  }
   const contexts = new Map(
     db
       .prepare(CONTEXTS)
@@ -62,19 +70,14 @@ export function withHints(
       .flatMap(({ source }) => byId.get(String(source)) ?? []);
     const hints = {
       names: namesOf(row).join('\n'),
-      asks: asks.join('\n'),
+      asks: asks.map(subjectOf).join('\n'),
       words: words.join('\n'),
+      situations: questions.get(row.id)?.join('\n') ?? '',
       context: String(context).replace(DIVISION_NUMBER, ''),
       linked: interpreters
         .flatMap(({ id, heading }) => [heading, ...(everyday.get(id)?.words ?? [])])
         .join('\n'),
     };
-    return {
-      ...row,
-      hints,
-      authorities: authorities.length,
-      interpreters: interpreters.map(({ position }) => position),
-      place: Number(place),
-    };
+    return { ...row, hints, authorities: authorities.length, place: Number(place) };
   });
 }

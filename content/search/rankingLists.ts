@@ -3,6 +3,7 @@ import type { DocumentType } from '../../src/store/law/types';
 import { SATURATION, STEPS } from '../../src/store/search/ranked/model';
 import { STEM_MARK, tokensOf } from '../../src/store/search/ranked/tokens';
 import type { HitCounts } from './exactTerms';
+import { learnWeights, type Example } from './learnWeights';
 import type { Hints, RankedRow } from './rankingFields';
 import { namesOf, searchableText } from './searchableRows';
 
@@ -11,16 +12,26 @@ const FIELD_WEIGHTS: Record<keyof Hints, number> = {
   names: 1,
   asks: 2,
   words: 2,
+  situations: 1.5,
   context: 0.7,
   linked: 0.6,
 };
 /** BM25's b: how far a long text, or a long list of hints, is marked down. */
-const LENGTH_EFFECT = { text: 0.9, hints: 0.15 };
+const LENGTH_EFFECT = { text: 0.9, situations: 0.5, hints: 0.15 };
+/** Where a weight was learnt, these shares of it and of BM25F make up a token's worth. */
+const BLEND = { learnt: 0.6, counted: 0.65 };
+/** A hint that adds less to a score is not worth its bytes. */
+const LEAST_WORTH = 1;
 /** What a row gains each time that the texts which rely on it double. */
-const AUTHORITY_GAIN = 0.015;
+const AUTHORITY_GAIN = 0.01;
 /** A chapter's first article defines its subject. */
 const OPENING_GAIN = 0.04;
-const TYPE_PRIORS: Partial<Record<DocumentType, number>> = { case: 0.9, knowledge: 0.9 };
+/** The Code has by far the most hints, and must not crowd out the other texts. */
+const TYPE_PRIORS: Partial<Record<DocumentType, number>> = {
+  code: 0.95,
+  case: 0.9,
+  knowledge: 0.9,
+};
 
 export interface RankedTerm {
   /** Its inverse document frequency, in steps. */
@@ -51,23 +62,30 @@ const textLength = (row: RankedRow): number =>
 const saturated = (count: number): number => (count * (SATURATION + 1)) / (count + SATURATION);
 
 /** `exact` has the lists of exact search, which ranking uses for the Chinese of the texts. */
-export function rankingLists(rows: RankedRow[], exact: Map<string, HitCounts>): Ranking {
+export function rankingLists(
+  rows: RankedRow[],
+  exact: Map<string, HitCounts>,
+  examples: Example[],
+): Ranking {
   const textScale = lengthScale(rows.map(textLength), LENGTH_EFFECT.text);
   const fields = (Object.keys(FIELD_WEIGHTS) as (keyof Hints)[]).map((field) => ({
     field,
     scale: lengthScale(
       rows.map(({ hints }) => chineseLength(hints[field])),
-      LENGTH_EFFECT.hints,
+      LENGTH_EFFECT[field === 'situations' ? field : 'hints'],
     ),
   }));
 
-  const terms = new Map<string, RankedTerm & { rows: number }>();
+  /** By token and position: the weighted count in the row's hints. */
+  const added = new Map<string, Map<number, number>>();
+  const scales = new Map(rows.map((row) => [row.position, textScale(textLength(row))]));
   for (const row of rows) {
     const scale = textScale(textLength(row));
-    const counts = new Map<string, number>();
     const count = (text: string, weight: (key: string) => number): void => {
-      for (const key of tokensOf(foldText(text)))
-        counts.set(key, (counts.get(key) ?? 0) + weight(key));
+      for (const key of tokensOf(foldText(text))) {
+        const counts = added.get(key) ?? new Map<number, number>();
+        added.set(key, counts.set(row.position, (counts.get(row.position) ?? 0) + weight(key)));
+      }
     };
     // Exact search has no lists of stems, so those of the texts count as hints.
     count(searchableText(row), (key) => (key.startsWith(STEM_MARK) ? 1 / scale : 0));
@@ -75,20 +93,22 @@ export function rankingLists(rows: RankedRow[], exact: Map<string, HitCounts>): 
       const weight = FIELD_WEIGHTS[field] / fieldScale(chineseLength(row.hints[field]));
       count(row.hints[field], () => weight);
     }
-
-    for (const [key, added] of counts) {
-      const term = terms.get(key) ?? { rarity: 0, rows: 0, hints: new Map() };
-      terms.set(key, term);
-      term.rows++;
-      const own = (exact.get(key)?.get(row.position) ?? 0) / scale;
-      const gain = Math.round((saturated(own + added) - saturated(own)) * STEPS.hint);
-      if (gain > 0) term.hints.set(row.position, gain);
-    }
   }
-  for (const term of terms.values()) {
-    term.rarity = Math.round(
-      Math.log(1 + (rows.length - term.rows + 0.5) / (term.rows + 0.5)) * STEPS.rarity,
-    );
+
+  const learnt = learnWeights(examples, (key) => [...(added.get(key)?.keys() ?? [])]);
+  const terms = new Map<string, RankedTerm>();
+  for (const [key, counts] of added) {
+    const rarity = Math.log(1 + (rows.length - counts.size + 0.5) / (counts.size + 0.5));
+    const hints = new Map<number, number>();
+    for (const [position, count] of counts) {
+      const own = (exact.get(key)?.get(position) ?? 0) / (scales.get(position) ?? 1);
+      const [counted, weight] = [saturated(own + count), learnt.get(key)?.get(position)];
+      const worth =
+        weight === undefined ? counted : BLEND.counted * counted + (BLEND.learnt * weight) / rarity;
+      const gain = Math.round((worth - saturated(own)) * STEPS.hint);
+      if (gain * rarity >= LEAST_WORTH * STEPS.hint) hints.set(position, gain);
+    }
+    terms.set(key, { rarity: Math.round(rarity * STEPS.rarity), hints });
   }
 
   return {

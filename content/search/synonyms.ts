@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { hasChinese } from '../../src/store/law/fold';
+import { foldText, hasChinese } from '../../src/store/law/fold';
+import { anyOf } from '../../src/store/search/ranked/lexicon';
 import type { RankingData } from '../../src/store/search/ranked/model';
 import { stemsOf } from '../../src/store/search/ranked/tokens';
 import { readDataFile } from '../readDataFile';
@@ -21,4 +22,10 @@ export function readSynonyms(): Pick<RankingData, 'ignored' | 'synonyms'> {
     }
   }
   return { ignored: ignored.split(' '), synonyms: [...synonyms] };
+}
+
+/** Gives a question as the engine reads it: folded, and without its question words. */
+export function subjectReader(): (question: string) => string {
+  const ignored = anyOf(readSynonyms().ignored);
+  return (question) => foldText(question).replace(ignored, ',');
 }

@@ -8,12 +8,13 @@ import { countByType } from '../../src/store/search/exact/filters';
 import { wholeNameKey } from '../../src/store/search/index/keys';
 import { encodeList } from '../../src/store/search/index/postings';
 import type { RankingData } from '../../src/store/search/ranked/model';
-import { readEveryday } from './everyday';
 import { findExactTerms, type HitCounts } from './exactTerms';
+import { examplesOf } from './examples';
 import { nameTable } from './nameTable';
 import { withHints, type RankedRow } from './rankingFields';
 import { rankingLists } from './rankingLists';
 import { namesOf, readSearchableRows, searchableText, type SearchableRow } from './searchableRows';
+import { readSituations } from './situations';
 import { readSynonyms } from './synonyms';
 import { traditionalTable } from './traditionalTable';
 import { soundTable, vocabulary } from './vocabulary';
@@ -56,9 +57,10 @@ function writeRows(db: DatabaseSync, rows: SearchableRow[]): void {
 
 /** Adds the search tables to a pack that has all its articles and links. */
 export function writeSearchIndex(db: DatabaseSync): void {
-  const rows = withHints(db, readSearchableRows(db), readEveryday());
+  const situations = readSituations();
+  const rows = withHints(db, readSearchableRows(db), situations);
   const exact = exactLists(rows);
-  const { terms, lengthOf, priorOf } = rankingLists(rows, exact);
+  const { terms, lengthOf, priorOf } = rankingLists(rows, exact, examplesOf(situations, rows));
   const { traditional, simplified } = traditionalTable(new Set([...terms.keys(), ...exact.keys()]));
   const types = byPosition(rows, (row) => DOCUMENT_TYPES.indexOf(row.documentType) + 1);
   const ranking: RankingData = {
@@ -66,9 +68,6 @@ export function writeSearchIndex(db: DatabaseSync): void {
     lengths: byPosition(rows, lengthOf),
     priors: byPosition(rows, priorOf),
     places: byPosition(rows, ({ place }) => place),
-    interprets: rows.flatMap(({ position, interpreters }) =>
-      interpreters.flatMap((source) => [source, position]),
-    ),
     sounds: soundTable(),
   };
 

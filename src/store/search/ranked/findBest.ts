@@ -4,7 +4,7 @@ import { hasChinese } from '../../law/fold';
 import type { HitPattern } from '../../law/terms';
 import { byScore, positionsOf } from '../index/postings';
 import type { Lexicon } from './lexicon';
-import { liftInterpreted, shareWithinDivisions } from './neighbours';
+import { shareWithinDivisions } from './neighbours';
 import { addToken, applyPriors, readTokens, type Token } from './scoring';
 import { respell } from './spelling';
 import { legalTermsOf } from './synonyms';
@@ -42,20 +42,17 @@ const GRAMMAR = /[的了是在和与或我你他她其之该这那都也就还�
 const isCharacter = (key: string): boolean => key.length === 1;
 
 /**
- * Each token's weight. One that is repeated counts for more, but not in proportion.
+ * Each token's weight, however often it is repeated.
  * Where the query is one everyday word, its legal terms count as much as it does.
  */
 function weigh(text: string, legalTerms: string[], isOneWord: boolean): Map<string, number> {
-  const counts = new Map<string, number>();
   // A space between Chinese words may be a stray one, so the pair across it counts too.
-  for (const key of tokensOf(text.replace(/([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g, '$1'))) {
-    counts.set(key, (counts.get(key) ?? 0) + 1);
-  }
-  const weights = new Map([...counts].map(([key, count]) => [key, Math.sqrt(count)]));
+  const own = new Set(tokensOf(text.replace(/([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g, '$1')));
+  const weights = new Map([...own].map((key) => [key, 1]));
   for (const term of legalTerms) {
     const keys = tokensOf(term);
     // A long term has many tokens, and must not drown a short one.
-    const share = isOneWord ? counts.size : WORD_TOKENS;
+    const share = isOneWord ? own.size : WORD_TOKENS;
     const weight = (isOneWord ? 1 : SYNONYM_WEIGHT) * Math.min(1, Math.sqrt(share / keys.length));
     for (const key of keys) weights.set(key, Math.max(weights.get(key) ?? 0, weight));
   }
@@ -115,7 +112,6 @@ export async function findBest(
   const tokens = [...known.values()].sort((a, b) => worth(b) - worth(a)).slice(0, MOST_TOKENS);
   const scores = new Int32Array(lexicon.lengths.length);
   for (const token of tokens) addToken(scores, token, weights.get(token.key) ?? 0, lexicon);
-  liftInterpreted(scores, lexicon);
   const near = applyPriors(scores, lexicon, LEAST_SHARE);
   shareWithinDivisions(scores, near, lexicon);
   const positions = byScore(near, scores);

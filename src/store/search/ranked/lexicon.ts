@@ -10,14 +10,19 @@ export interface Lexicon extends Omit<RankingData, 'ignored' | 'synonyms'> {
   soundOf(character: string): string | undefined;
 }
 
+/** Finds some Chinese and English words in a folded text. */
+export function anyOf(words: string[]): RegExp {
+  const longestFirst = [...words].sort((a, b) => b.length - a.length);
+  const english = longestFirst.filter((word) => !hasChinese(word)).join('|');
+  return new RegExp(`${longestFirst.filter(hasChinese).join('|')}|\\b(?:${english})\\b`, 'g');
+}
+
 export async function readLexicon(pack: Sql): Promise<Lexicon> {
   const { ignored, synonyms, ...data } = await readSearchData<RankingData>(pack, 'ranking');
-  const longestFirst = ignored.sort((a, b) => b.length - a.length);
-  const english = longestFirst.filter((word) => !hasChinese(word)).join('|');
   const syllables = Object.entries(data.sounds);
   return {
     ...data,
-    ignored: new RegExp(`${longestFirst.filter(hasChinese).join('|')}|\\b(?:${english})\\b`, 'g'),
+    ignored: anyOf(ignored),
     synonyms: new Map(synonyms),
     soundOf: (character) => syllables.find(([, all]) => all.includes(character))?.[0],
   };

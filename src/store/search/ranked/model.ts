@@ -1,5 +1,6 @@
-// Ranking is BM25F. A token's worth in a row has two parts: what the row's own texts give, which is
-// worked out from the lists of exact search, and what our editorial hints add, which is stored.
+// Ranking is BM25F, blended for the Code with weights that the builder learns. A token's worth in a
+// row has two parts: what the row's own texts give, which is worked out from the lists of exact
+// search, and the rest, which is stored.
 
 /** BM25's k1. */
 export const SATURATION = 3;
@@ -15,8 +16,6 @@ export interface RankingData {
   priors: string;
   /** By position: the row's place in its chapter or section, from 1. */
   places: string;
-  /** The position of a provision, then of an article that it interprets, and so on. */
-  interprets: number[];
   /** Words of a question that say nothing of its subject. */
   ignored: string[];
   /** Legal terms by the Chinese words, or the English stems, that stand for them. */
