@@ -1,5 +1,5 @@
 import { hasChinese } from '../../src/store/law/fold';
-import { isUnit } from '../../src/store/search/index/keys';
+import { isUnit, isWordPair, LATIN_WORD, PAIR_ROWS } from '../../src/store/search/index/keys';
 
 /** A string in this many rows gets a list, which bounds the texts that a search must read. */
 const MIN_ROWS = 40;
@@ -16,6 +16,29 @@ export interface FoldedRow {
 }
 
 const isWordCharacter = (char = ''): boolean => /[a-z0-9]/.test(char);
+
+/** Tells whether the two starts of words in a pair are in PAIR_ROWS of the same rows. */
+function oftenTogether(rows: FoldedRow[]): (pair: string) => boolean {
+  const rowsByStart = new Map<string, Set<number>>();
+  for (const { position, text } of rows) {
+    for (const word of new Set(text.match(LATIN_WORD))) {
+      for (let length = 1; length <= word.length; length++) {
+        const start = word.slice(0, length);
+        rowsByStart.set(start, (rowsByStart.get(start) ?? new Set<number>()).add(position));
+      }
+    }
+  }
+  return (pair) => {
+    const [fewer, more] = pair
+      .split(' ')
+      .map((start) => rowsByStart.get(start) ?? new Set<number>())
+      .sort((a, b) => a.size - b.size);
+    let count = 0;
+    for (const position of fewer ?? [])
+      if (more?.has(position) && ++count >= PAIR_ROWS) return true;
+    return false;
+  };
+}
 
 /**
  * Reports each string that gets a list, with its hits. It walks the top of the texts' suffix trie,
@@ -76,8 +99,11 @@ export function findExactTerms(
     return groups;
   }
 
+  const areTogether = oftenTogether(rows);
   const getsList = (term: string, starts: number[]): boolean =>
-    isUnit(term) || (term.length <= MAX_LENGTH && isFrequent(starts));
+    isUnit(term) ||
+    (isWordPair(term) && areTogether(term)) ||
+    (term.length <= MAX_LENGTH && isFrequent(starts));
 
   function visit(term: string, starts: number[]): void {
     const hits = withoutOverlaps(starts, term.length);

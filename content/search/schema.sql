@@ -1,5 +1,5 @@
 -- Terms are folded, with a space for each hyphen. Lists are in the form of
--- src/store/search/index/postings.ts.
+-- src/store/search/index/postings.ts, or for a common Latin string, of tallies.ts beside it.
 
 CREATE TABLE search_meta (
   traditional TEXT NOT NULL, -- character for character beside simplified
@@ -7,9 +7,10 @@ CREATE TABLE search_meta (
   types TEXT NOT NULL -- a character for each row: see indexMeta.ts
 );
 
--- Each Chinese character and pair of them, each start of a Latin word, and each longer string that
--- many rows have. Where a string always goes on in the same way ("obliga"), only its longest form is
--- stored: that is the next key in order. For the other kinds of key, see keys.ts.
+-- Each Chinese character and pair of them, each start of a Latin word, each pair of words that are
+-- often in the same rows, and each longer string that many rows have. Where a string always goes on
+-- in the same way ("obliga"), only its longest form is stored: that is the next key in order. For the
+-- other kinds of key, see keys.ts.
 CREATE TABLE search_term (
   term TEXT PRIMARY KEY,
   hits TEXT NOT NULL, -- how often each row's texts and names have it
@@ -33,5 +34,7 @@ CREATE TABLE search_data (name TEXT PRIMARY KEY, json TEXT NOT NULL);
 CREATE TABLE search_row (
   position INTEGER PRIMARY KEY REFERENCES article (position),
   titles TEXT, -- on the first row of a case or knowledge point, one a line
-  has_wide_letters INTEGER NOT NULL -- full-width letters or digits, which LIKE cannot fold
+  -- Letters or digits that a short cut would miss: full-width ones, which LIKE cannot fold, or any in
+  -- a Chinese text that has English beside it.
+  has_odd_letters INTEGER NOT NULL
 );

@@ -2,11 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { DatabaseSync } from 'node:sqlite';
 import { cleanQuery, foldText } from '../../src/store/law/fold';
-import { unhyphenate } from '../../src/store/law/terms';
+import { mustStartWord, unhyphenate } from '../../src/store/law/terms';
 import { DOCUMENT_TYPES } from '../../src/store/law/types';
 import { countByType } from '../../src/store/search/exact/filters';
 import { wholeNameKey } from '../../src/store/search/index/keys';
 import { encodeList } from '../../src/store/search/index/postings';
+import { encodeTally } from '../../src/store/search/index/tallies';
 import type { RankingData } from '../../src/store/search/ranked/model';
 import { findExactTerms, type HitCounts } from './exactTerms';
 import { examplesOf } from './examples';
@@ -21,6 +22,8 @@ import { soundTable, vocabulary } from './vocabulary';
 
 /** From this many rows on, reading a list's counts is quicker than counting. */
 const LONG_LIST = 50;
+/** A Latin string in this many rows is stored as a tally, unless ranking reads its list. */
+const COMMON = 250;
 
 function exactLists(rows: SearchableRow[]): Map<string, HitCounts> {
   const lists = new Map<string, HitCounts>();
@@ -50,8 +53,10 @@ function byPosition(rows: RankedRow[], code: (row: RankedRow) => number): string
 function writeRows(db: DatabaseSync, rows: SearchableRow[]): void {
   const insert = db.prepare('INSERT INTO search_row VALUES (?, ?, ?)');
   for (const row of rows) {
-    const hasWideLetters = /[０-９Ａ-Ｚａ-ｚ]/.test(searchableText(row));
-    if (row.titles || hasWideLetters) insert.run(row.position, row.titles, Number(hasWideLetters));
+    const hasOddLetters =
+      /[０-９Ａ-Ｚａ-ｚ]/.test(searchableText(row)) ||
+      (!!row.textEn && /[a-z\d]/i.test(row.textZh));
+    if (row.titles || hasOddLetters) insert.run(row.position, row.titles, Number(hasOddLetters));
   }
 }
 
@@ -83,7 +88,7 @@ export function writeSearchIndex(db: DatabaseSync): void {
     const [hits = new Map(), term] = [exact.get(key), terms.get(key)];
     insertTerm.run(
       key,
-      encodeList(hits),
+      hits.size >= COMMON && mustStartWord(key) && !term ? encodeTally(hits) : encodeList(hits),
       hits.size >= LONG_LIST ? JSON.stringify(countByType([...hits.keys()], types)) : null,
       term?.rarity ?? null,
       encodeList(term?.hints ?? []),

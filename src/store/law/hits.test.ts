@@ -23,6 +23,7 @@ test.each([
   ['合同合同', ['合同'], ['合同', '合同']],
   ['a.*[^\\]$ ab', ['a.*[^\\]$'], ['a.*[^\\]$']],
   ['good\nfaith', ['good faith'], []],
+  ['Theft or the other, another', ['the', 'other', 'theft', 'o'], ['Theft', 'o', 'the', 'other']],
   ['合同', [], []],
 ])('marks in %j the terms %j', (text, terms, expected) => {
   expect(marked(text, findHits(text, { terms }))).toEqual(expected);

@@ -1,14 +1,20 @@
 import { stem } from 'porter2';
 import { variantsOf } from './fold';
-import { isLiteral, mustStartWord, type HitPattern } from './terms';
+import { isLiteral, isWord, mustStartWord, type HitPattern } from './terms';
 import type { Span } from './types';
 
 export type { HitPattern };
 
 const WORD_CHARACTER = /[a-zA-Z0-9ａ-ｚＡ-Ｚ０-９]/;
+const WORD_START = `(?<!${WORD_CHARACTER.source})`;
 
-/** Finds the hits in an original text: sorted spans that do not overlap. */
-export type HitFinder = (text: string) => Span[];
+/**
+ * Finds the hits in an original text: sorted spans that do not overlap. It may leave out those that
+ * start more than `reach` after the first one ends.
+ */
+export type HitFinder = (text: string, reach?: number) => Span[];
+
+export const NO_HITS: Span[] = [];
 
 function literalFinder(term: string): HitFinder {
   const { length } = term;
@@ -27,17 +33,18 @@ const variantClass = (plain: string): string =>
 
 /** Matches every variant of each character, so the text needs no folding. */
 function variantFinder(term: string): HitFinder {
-  const regex = new RegExp(term.replace(/[ -~]/g, variantClass), 'g');
-  const startsWord = mustStartWord(term);
-  return (text) => {
+  const variants = term.replace(/[ -~]/g, variantClass);
+  const regex = new RegExp(mustStartWord(term) ? WORD_START + variants : variants, 'g');
+  const { length } = term;
+  return (text, reach = text.length) => {
+    if (!regex.test(text)) return NO_HITS;
     const hits: Span[] = [];
-    while (regex.test(text)) {
-      const end = regex.lastIndex;
-      const start = end - term.length;
-      const before = startsWord && start > 0 ? text.charAt(start - 1) : ' ';
-      if (before !== ' ' && WORD_CHARACTER.test(before)) regex.lastIndex = start + 1;
-      else hits.push({ start, end });
+    let end = regex.lastIndex;
+    for (const last = end + reach + length; end > 0 && end <= last; end = regex.lastIndex) {
+      hits.push({ start: end - length, end });
+      regex.test(text);
     }
+    regex.lastIndex = 0;
     return hits;
   };
 }
@@ -62,31 +69,65 @@ function merge(some: Span[], others: Span[]): Span[] {
   if (others.length === 0) return some;
   const merged: Span[] = [];
   let last: Span | undefined;
-  for (let a = 0, b = 0; a < some.length || b < others.length;) {
-    const takeOther = (others[b]?.start ?? Infinity) < (some[a]?.start ?? Infinity);
-    const hit = (takeOther ? others[b++] : some[a++]) as Span;
-    if (last && hit.start < last.end) last.end = Math.max(last.end, hit.end);
-    else merged.push((last = hit));
+  for (let a = 0, b = 0; ;) {
+    const one = some[a];
+    const other = others[b];
+    const hit = one && (!other || one.start <= other.start) ? (a++, one) : (b++, other);
+    if (!hit) return merged;
+    if (!last || hit.start >= last.end) merged.push((last = hit));
+    else if (hit.end > last.end) last.end = hit.end;
   }
-  return merged;
 }
 
 function together(finders: HitFinder[]): HitFinder {
-  if (finders.length === 0) return () => [];
-  return finders.reduce((first, next) => (text) => merge(first(text), next(text)));
+  if (finders.length === 1) return finders[0] as HitFinder;
+  return (text) => {
+    let hits = NO_HITS;
+    for (let at = 0; at < finders.length; at++)
+      hits = merge(hits, (finders[at] as HitFinder)(text));
+    return hits;
+  };
+}
+
+/**
+ * As `together`, for plain words. Their hits form no chains, so each word need be sought only
+ * within reach of the first hit so far. The shortest is likely to come soonest.
+ */
+function wordsFinder(words: string[]): HitFinder {
+  const finders = [...words].sort((a, b) => a.length - b.length).map(variantFinder);
+  const slack = 2 * Math.max(...words.map(({ length }) => length));
+  return (whole, reach = whole.length) => {
+    let hits = NO_HITS;
+    if (!WORD_CHARACTER.test(whole)) return hits;
+    for (let at = 0, text = whole; at < finders.length; at++) {
+      const more = (finders[at] as HitFinder)(text, reach + slack);
+      if (more === NO_HITS) continue;
+      hits = hits === NO_HITS ? more : merge(hits, more);
+      text = text.slice(0, (hits[0] as Span).end + reach + slack);
+    }
+    return hits;
+  };
+}
+
+function termsFinder(terms: string[]): HitFinder {
+  return terms.length > 1 && terms.every(isWord)
+    ? wordsFinder(terms)
+    : together(terms.map(termFinder));
 }
 
 export function hitFinder({ terms, phrases = [], stems = [] }: HitPattern): HitFinder {
-  const finders = terms.map(termFinder);
-  const findWords = together(stems.length ? [...finders, stemFinder(stems)] : finders);
+  const findTerms = termsFinder(terms);
+  const findWords = stems.length ? together([findTerms, stemFinder(stems)]) : findTerms;
   if (phrases.length === 0) return findWords;
 
   const inPhrases = phrases.join(' ').split(' ');
-  const findPhrases = together(phrases.map(termFinder));
-  const findOthers = together(finders.filter((_, at) => !inPhrases.includes(terms[at] ?? '')));
-  return (text) => {
-    const hits = findPhrases(text);
-    return hits.length > 0 ? merge(hits, findOthers(text)) : findWords(text);
+  const others = terms.filter((term) => !inPhrases.includes(term));
+  const findPhrases = termsFinder(phrases);
+  const findOthers = termsFinder(others);
+  return (text, reach) => {
+    const hits = findPhrases(text, others.length > 0 ? undefined : reach);
+    if (hits.length === 0) return findWords(text, reach);
+    return others.length > 0 ? merge(hits, findOthers(text)) : hits;
   };
 }
 

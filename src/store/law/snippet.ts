@@ -14,9 +14,12 @@ export interface Snippet {
 const LEAD = { zh: 10, en: 28 };
 const TAIL = { zh: 70, en: 150 };
 
-/** How much of a Chinese text a snippet can need before a term's first hit, and from there on. */
-export function excerptBounds(term: string): { lead: number; length: number } {
-  return { lead: LEAD.zh + 1, length: 2 + LEAD.zh + TAIL.zh + 2 * term.length };
+/** No snippet shows a hit that starts further than this after the one that it is made around. */
+export const SNIPPET_REACH = Math.max(TAIL.zh, TAIL.en);
+
+/** How much of a Chinese text a snippet can need before the first hit, and from there on. */
+export function excerptBounds(terms: string[]): { lead: number; length: number } {
+  return { lead: LEAD.zh + 1, length: 2 + LEAD.zh + TAIL.zh + 2 * terms.join('').length };
 }
 
 function startsInsidePair(text: string, index: number): boolean {

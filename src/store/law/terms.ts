@@ -39,6 +39,11 @@ export function mustStartWord(term: string): boolean {
   return /^[a-z0-9]/.test(term) && !hasChinese(term);
 }
 
+/** Whether a term is Latin letters and digits alone. */
+export function isWord(term: string): boolean {
+  return /^[a-z0-9]+$/.test(term);
+}
+
 /** Whether a term has one spelling only, so that it can be looked for in text that is not folded. */
 export function isLiteral(term: string): boolean {
   return !/[ -~]/.test(term);

@@ -2,9 +2,9 @@ import { hasChinese } from '../../law/fold';
 import { hitFinder } from '../../law/hits';
 import type { HitPattern } from '../../law/terms';
 import { DOCUMENT_TYPES } from '../../law/types';
-import { positionsOf, type PostingList } from '../index/postings';
 import type { Marking } from '../rows/resultRow';
 import type { SearchCounts, SearchFilter } from '../types';
+import { rowsOf, type HitList } from './lists';
 
 export const MAX_MATCHES = 200;
 export const PAGE_SIZE = 20;
@@ -67,12 +67,12 @@ export function matchSet(positions: number[], types: string): MatchSet {
 }
 
 /** A long list is ranked and counted already, so it is read only as far as needed. */
-export function storedMatchSet(list: PostingList, byType: number[], types: string): MatchSet {
+export function storedMatchSet(list: HitList, byType: number[], types: string): MatchSet {
   const counts = countsOf(byType);
   return {
     counts,
     first: (filter, limit) =>
-      counts[filter] ? positionsOf(list, limit, WANTED.get(filter), types) : [],
+      counts[filter] ? rowsOf(list, limit, WANTED.get(filter), types) : [],
   };
 }
 

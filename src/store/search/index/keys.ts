@@ -13,6 +13,13 @@ export function isUnit(term: string): boolean {
   return UNIT.test(term);
 }
 
+/** Two words in a row are as good as a unit, if this many rows have both of them, anywhere. */
+export const PAIR_ROWS = 48;
+
+export function isWordPair(term: string): boolean {
+  return /^[a-z0-9]+ [a-z0-9]+$/.test(term);
+}
+
 /** In the index a Latin string starts a word, which the 1 of 1月1日 need not do. */
 export function mayBeStored(term: string): boolean {
   return !(/^[a-z0-9]/.test(term) && hasChinese(term));
@@ -20,9 +27,15 @@ export function mayBeStored(term: string): boolean {
 
 // No cleaned query has a control character, so these keys never pass for a term.
 
-/** The key of a whole heading, alias or title. */
+/**
+ * The key of a whole heading, alias or title: 32 bits of its FNV-1a hash, which is a third of the
+ * bytes. Another query with that hash could only reorder its own matches.
+ */
 export function wholeNameKey(folded: string): string {
-  return `\x01${unhyphenate(folded).replace(/ +/g, ' ').trim()}`;
+  const name = unhyphenate(folded).replace(/ +/g, ' ').trim();
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < name.length; at++) hash = Math.imul(hash ^ name.charCodeAt(at), 0x1000193);
+  return `\x01${(hash >>> 0).toString(36)}`;
 }
 
 /** Every run of `size` characters in a string. */

@@ -1,6 +1,6 @@
 import type { Sql } from '../../db/sql';
 import { excerptBounds } from '../../law/snippet';
-import { isLiteral, type HitPattern } from '../../law/terms';
+import { isLiteral, mustStartWord, type HitPattern } from '../../law/terms';
 import type { ResultRow } from '../types';
 import { LABEL_FIELDS } from './articleLabel';
 import { toResultRow, type Marking, type RowSource } from './resultRow';
@@ -16,16 +16,33 @@ const selectRows = (textZh: string, textEn: string): string => `
   LEFT JOIN search_row ON search_row.position = value`;
 
 const WHOLE_TEXTS = selectRows('text_zh', 'text_en');
-/** A section of a case can have thousands of characters, and those have the most hits. */
-const EXCERPTS = selectRows(
-  'substr(text_zh, max(1, instr(text_zh, ?2) - ?3), ?4)',
-  'iif(instr(text_en, ?2), text_en, NULL)',
-);
+/** Decoding Chinese is half the price of a row, and a Latin word is seldom in it. */
+const LATIN_TEXTS = selectRows('iif(text_en IS NULL OR has_odd_letters, text_zh, NULL)', 'text_en');
 
-/** The term around which a text may be cut before it is marked, if the pattern is that simple. */
-export function onlyLiteral({ terms, stems }: HitPattern): string | undefined {
-  const [term = ' '] = terms;
-  return terms.length === 1 && !stems && isLiteral(term) ? term : undefined;
+const MOST_EXCERPT_TERMS = 3;
+const PAST_ANY_TEXT = 2 ** 30;
+
+/** A section of a case can have thousands of characters, and those have the most hits. */
+function selectExcerpts(termCount: number): string {
+  const terms = Array.from({ length: termCount }, (_, at) => `?${at + 4}`);
+  const starts = terms.map(
+    (term) => `ifnull(nullif(instr(text_zh, ${term}), 0), ${PAST_ANY_TEXT})`,
+  );
+  const firstHit = `min(${starts.join(', ')}, ${PAST_ANY_TEXT}) % ${PAST_ANY_TEXT}`;
+  return selectRows(
+    `substr(text_zh, max(1, ${firstHit} - ?2), ?3)`,
+    `iif(${terms.map((term) => `instr(text_en, ${term})`).join(' OR ')}, text_en, NULL)`,
+  );
+}
+
+const EXCERPTS = Array.from({ length: MOST_EXCERPT_TERMS }, (_, at) => selectExcerpts(at + 1));
+
+/** Whether a text may be cut around its first hit before it is marked: hits must not overlap. */
+export function allowsExcerpts({ terms, stems }: HitPattern): boolean {
+  if (stems || !EXCERPTS[terms.length - 1] || !terms.every(isLiteral)) return false;
+  return terms.every((term, at) =>
+    terms.slice(at + 1).every((other) => ![...other].some((char) => term.includes(char))),
+  );
 }
 
 /** The result rows at some positions, in the order given. */
@@ -36,11 +53,13 @@ export async function readRows(
   marking: Marking,
 ): Promise<ResultRow[]> {
   if (positions.length === 0) return [];
-  const term = onlyLiteral(pattern);
-  const { lead, length } = excerptBounds(term ?? '');
+  const { terms } = pattern;
+  const excerpts = allowsExcerpts(pattern) && EXCERPTS[terms.length - 1];
+  const isLatin = marking.lang === 'en' && terms.every(mustStartWord);
+  const { lead, length } = excerptBounds(terms);
   const [result] = await pack.all<{ fields: string | null }>(
-    term ? EXCERPTS : WHOLE_TEXTS,
-    term ? [JSON.stringify(positions), term, lead, length] : [JSON.stringify(positions)],
+    excerpts || (isLatin ? LATIN_TEXTS : WHOLE_TEXTS),
+    excerpts ? [JSON.stringify(positions), lead, length, ...terms] : [JSON.stringify(positions)],
   );
   const fields = result?.fields?.split('\x1f') ?? [];
   const rows: ResultRow[] = [];

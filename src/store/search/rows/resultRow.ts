@@ -1,5 +1,5 @@
-import type { HitFinder } from '../../law/hits';
-import { densestHit, makeSnippet } from '../../law/snippet';
+import { NO_HITS, type HitFinder } from '../../law/hits';
+import { densestHit, makeSnippet, SNIPPET_REACH } from '../../law/snippet';
 import type { Language, Span } from '../../law/types';
 import type { ArticleLabel, MarkedText, ResultRow } from '../types';
 
@@ -23,32 +23,39 @@ export interface Marking {
 
 /** Of several names, the one that the hits cover most of. */
 function bestName(names: string, findHits: HitFinder): MarkedText | undefined {
-  const anyHits = findHits(names);
-  if (anyHits.length === 0) return undefined;
-  if (!names.includes('\n')) return { text: names, hits: anyHits };
+  const all = findHits(names);
   let best: MarkedText | undefined;
-  let bestShare = 0;
-  for (const text of names.split('\n')) {
-    const hits = findHits(text);
-    const share = hits.reduce((sum, hit) => sum + hit.end - hit.start, 0) / text.length;
-    if (share <= bestShare) continue;
-    best = { text, hits };
-    bestShare = share;
+  for (let at = 0, bestShare = 0; at < all.length;) {
+    const start = names.lastIndexOf('\n', (all[at] as Span).start) + 1;
+    const lineBreak = names.indexOf('\n', start);
+    const end = lineBreak < 0 ? names.length : lineBreak;
+    const hits: Span[] = [];
+    let covered = 0;
+    for (let hit = all[at]; hit && hit.start < end; hit = all[++at]) {
+      hits.push({ start: hit.start - start, end: hit.end - start });
+      covered += hit.end - hit.start;
+    }
+    if (covered / (end - start) <= bestShare) continue;
+    best = { text: names.slice(start, end), hits };
+    bestShare = covered / (end - start);
   }
   return best;
 }
-
-const NO_HITS: Span[] = [];
 
 export function toResultRow(source: RowSource, marking: Marking): ResultRow {
   const { heading, headingEn, aliases, titles, textZh, textEn } = source;
   const { findHits, isLoose } = marking;
   let lang: Language = textEn && isLoose ? marking.lang : 'zh';
   let text = (lang === 'en' && textEn) || textZh;
-  let hits = findHits(text);
+  const reach = isLoose ? undefined : SNIPPET_REACH;
+  let hits = text ? findHits(text, reach) : NO_HITS;
   if (hits.length === 0 && textEn && lang === 'zh') {
-    const english = findHits(textEn);
-    if (english.length > 0 || marking.lang === 'en') [lang, text, hits] = ['en', textEn, english];
+    const english = findHits(textEn, reach);
+    if (english.length > 0 || marking.lang === 'en') {
+      lang = 'en';
+      text = textEn;
+      hits = english;
+    }
   }
   const row: ResultRow = {
     id: source.id,
