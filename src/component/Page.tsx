@@ -1,5 +1,13 @@
+import { useHeaderHeight } from '@react-navigation/elements';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GUTTER, SPACE } from '../theme/metrics';
 
@@ -44,6 +52,19 @@ export function ScrollingPage({ fills, children }: ScrollingProps): ReactElement
         </Column>
       </ScrollView>
     </Page>
+  );
+}
+
+/** Fills a screen under its header, and shrinks to the room that a phone's keyboard leaves. */
+export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useHeaderHeight()}
+      style={styles.page}
+    >
+      {children}
+    </KeyboardAvoidingView>
   );
 }
 

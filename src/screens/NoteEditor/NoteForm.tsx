@@ -1,4 +1,3 @@
-import { useHeaderHeight } from '@react-navigation/elements';
 import {
   CommonActions,
   useNavigation,
@@ -6,11 +5,11 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChoicePanel } from '../../component/ChoicePanel';
 import { Button } from '../../component/controls/Button';
 import { Notice } from '../../component/Notice';
-import { ScrollingPage } from '../../component/Page';
+import { AboveKeyboard, ScrollingPage } from '../../component/Page';
 import { RecordQuote } from '../../component/law/RecordSummary';
 import { Text } from '../../component/Text';
 import { TextField } from '../../component/controls/TextField';
@@ -77,11 +76,7 @@ export function NoteForm({ start, address }: Props): ReactElement {
     : ({ state: 'found' } as const);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={useHeaderHeight()}
-      style={styles.fills}
-    >
+    <AboveKeyboard>
       <ScrollingPage fills={isNote}>
         <View style={styles.form}>
           <RecordQuote
@@ -178,7 +173,7 @@ export function NoteForm({ start, address }: Props): ReactElement {
           <Text tone="muted">{t('editor.leaveAdvice')}</Text>
         </ChoicePanel>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

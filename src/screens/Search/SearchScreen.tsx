@@ -1,9 +1,7 @@
-import { useHeaderHeight } from '@react-navigation/elements';
 import { useCallback, useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { EmptyState, ReadFailure } from '../../component/EmptyState';
 import { hideSoftKeyboard } from '../../component/controls/keyboard';
-import { Page } from '../../component/Page';
+import { AboveKeyboard, Page } from '../../component/Page';
 import { useAppDispatch } from '../../store/hooks';
 import { MAX_QUERY_LENGTH } from '../../store/law/terms';
 import type { DocumentType } from '../../store/law/types';
@@ -109,11 +107,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
 
   const wasChosen = filled.generation > 0 && answered === filled.text;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={useHeaderHeight()}
-      style={styles.fills}
-    >
+    <AboveKeyboard>
       <Page>
         <SearchField
           filled={filled}
@@ -127,8 +121,6 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
         />
         {body()}
       </Page>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
-
-const styles = StyleSheet.create({ fills: { flex: 1 } });

@@ -1,9 +1,8 @@
-import { useHeaderHeight } from '@react-navigation/elements';
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/controls/Button';
 import { Notice } from '../../component/Notice';
-import { ScrollingPage } from '../../component/Page';
+import { AboveKeyboard, ScrollingPage } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { syncNow } from '../../store/sync/connect';
@@ -22,11 +21,7 @@ export function SyncScreen(): ReactElement {
   const [isChanging, setChanging] = useState(false);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={useHeaderHeight()}
-      style={styles.fills}
-    >
+    <AboveKeyboard>
       <ScrollingPage>
         <View style={styles.stack}>
           <Text variant="small" tone="muted">
@@ -55,12 +50,11 @@ export function SyncScreen(): ReactElement {
           )}
         </View>
       </ScrollingPage>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 const styles = StyleSheet.create({
-  fills: { flex: 1 },
   stack: {
     width: '100%',
     maxWidth: FORM_WIDTH,
