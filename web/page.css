@@ -57,6 +57,10 @@ body {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
 }
+/* A second ring inside it, for a button on the accent's own colour or on a toast. */
+button:focus-visible {
+  box-shadow: inset 0 0 0 4px var(--paper);
+}
 /* Focus that the app gave to a whole page, so that the arrow keys scroll it. */
 [data-quiet-focus]:focus-visible {
   outline: none;

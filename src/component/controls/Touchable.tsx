@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
+import { steerChoice } from './keyboard';
 
 export interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
@@ -15,14 +16,9 @@ export function Touchable({ style, role = 'button', ...rest }: Props): ReactElem
   return (
     <Pressable
       role={role}
-      // Browsers press a button on Space, but leave a radio or switch that is not an <input> to us.
       onKeyDown={
         role === 'radio' || role === 'switch'
-          ? (event) => {
-              if (event.nativeEvent.key !== ' ') return;
-              event.preventDefault();
-              rest.onPress();
-            }
+          ? (event) => steerChoice(event, rest.onPress)
           : undefined
       }
       {...rest}

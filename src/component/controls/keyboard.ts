@@ -31,6 +31,9 @@ export const useScrollKeys: (
 export const useFocusWhile: (isActive: boolean) => RefObject<ViewInstance | null> = () =>
   useRef<ViewInstance>(null);
 
+/** Gives a radio or switch the keys that a browser gives only to an <input>. */
+export const steerChoice: (event: unknown, choose: () => void) => void = () => undefined;
+
 /** Puts the cursor in a field, ready for a new entry. */
 export function enterField(field: TextInputInstance): void {
   field.focus();

@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type KeyboardEvent as KeyEvent,
+  type RefObject,
+} from 'react';
 
 function isTyping({ target }: KeyboardEvent): boolean {
   return target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
@@ -85,6 +91,24 @@ export function useFocusWhile(isActive: boolean): RefObject<HTMLElement | null> 
     };
   }, [isActive]);
   return view;
+}
+
+const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1, ArrowUp: -1, ArrowDown: 1 };
+
+/** Space chooses, and the arrows along a group move through it. The other two still scroll. */
+export function steerChoice(event: KeyEvent<HTMLElement>, choose: () => void): void {
+  const { key, currentTarget: choice } = event;
+  if (key === ' ') {
+    event.preventDefault();
+    return choose();
+  }
+  const group = choice.closest('[role=radiogroup]');
+  const step = STEPS[key];
+  if (!group || !step || event.altKey || event.metaKey) return;
+  if (SCROLL_KEY.test(key) !== (getComputedStyle(group).flexDirection === 'column')) return;
+  event.preventDefault();
+  const choices = [...group.querySelectorAll<HTMLElement>('[role=radio]')];
+  choices.at((choices.indexOf(choice) + step) % choices.length)?.focus();
 }
 
 export function enterField(field: HTMLInputElement): void {

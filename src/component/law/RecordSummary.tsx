@@ -61,12 +61,14 @@ interface Props {
     copyOf: string | null;
     whereabouts: Whereabouts;
   };
+  /** The article in the reader's own language, where its reference is in the other. */
+  name?: string;
   /** Cautions on the law, which stand under its quotation. */
   children?: ReactNode;
 }
 
 /** A note or favourite in a list. */
-export function RecordSummary({ record, children }: Props): ReactElement {
+export function RecordSummary({ record, name, children }: Props): ReactElement {
   const { t, language } = useStrings();
   const styles = useStyles();
   const details = [
@@ -75,6 +77,7 @@ export function RecordSummary({ record, children }: Props): ReactElement {
   ];
   return (
     <View style={styles.stack}>
+      {name && <Text variant="label">{name}</Text>}
       <RecordQuote record={record} whereabouts={record.whereabouts} lines={record.body ? 2 : 4} />
       {children}
       {record.body !== '' && <Text numberOfLines={4}>{record.body}</Text>}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { articleName } from '../../component/law/articleName';
 import { documentName } from '../../component/law/documentName';
 import { Icon } from '../../component/Icon';
-import { RecordSummary } from '../../component/law/RecordSummary';
 import { Text } from '../../component/Text';
 import { Touchable } from '../../component/controls/Touchable';
 import { useAppSelector } from '../../store/hooks';
@@ -14,7 +13,7 @@ import type { ListedRecord } from '../../store/notes/notesApi';
 import type { Change } from '../../store/pack/changes';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
-import { RecordCautions } from '../shared/RecordCautions';
+import { RecordEntry } from '../shared/RecordEntry';
 import { useOpenReader } from '../shared/routes';
 
 /** It opens in the editor, which has the words as they read when it was made. */
@@ -27,9 +26,7 @@ export function AffectedRecord({ record }: { record: ListedRecord }): ReactEleme
       style={styles.row}
       onPress={() => navigation.navigate('NoteEditor', { id: record.id })}
     >
-      <RecordSummary record={record}>
-        <RecordCautions articleId={record.articleId} notice={record.notice} />
-      </RecordSummary>
+      <RecordEntry record={record} />
     </Touchable>
   );
 }

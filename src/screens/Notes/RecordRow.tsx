@@ -2,13 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../component/controls/IconButton';
 import { Column } from '../../component/Page';
-import { RecordSummary } from '../../component/law/RecordSummary';
 import { Touchable } from '../../component/controls/Touchable';
 import type { ListedRecord } from '../../store/notes/notesApi';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import { RecordCautions } from '../shared/RecordCautions';
+import { RecordEntry } from '../shared/RecordEntry';
 import { recordParams, useOpenReader, usePush } from '../shared/routes';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -36,9 +35,7 @@ export const RecordRow = memo(function RecordRow({ record, onDelete }: Props): R
         {(isSwiping) => (
           <View testID="note-row" style={styles.row}>
             <Touchable role="link" style={styles.summary} onPress={() => isSwiping || open()}>
-              <RecordSummary record={record}>
-                <RecordCautions articleId={record.articleId} notice={record.notice} />
-              </RecordSummary>
+              <RecordEntry record={record} />
             </Touchable>
             <View style={styles.buttons}>
               <IconButton
@@ -71,7 +68,6 @@ const useStyles = themedStyles((colors) => ({
   },
   summary: {
     flex: 1,
-    gap: 6,
     paddingLeft: GUTTER,
     paddingRight: SPACE.xs,
     paddingVertical: SPACE.md,
