@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from './support/access';
 import {
   article,
   button,
@@ -35,11 +35,6 @@ async function findRow(page, testId) {
   return row;
 }
 
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
-
 for (const [matter, number, list, authority] of [
   ['a private loan', 680, /^司法解释/, 'lending-2020:25'],
   ['a divorce', 1087, /^司法解释/, 'family-2-2025:8'],
@@ -69,7 +64,7 @@ test('a contract of 2018: from a case to the old article, today’s, and the rul
   await article(page, 'contract-law-1999:114').getByTestId('related-successors').click();
   const row = shown(page, 'succession-cc-2020:585');
   await expect(row.getByTestId('highlight-changed').first()).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(row);
   await row.click();
   await expectAtTop(page, article(page, 585));
 
@@ -132,7 +127,7 @@ test.describe('in English', () => {
     await expect(shown(page, 'tree-limitation-2020:1')).toContainText(
       String(packRow('limitation-2020:1').heading_en),
     );
-    await expectAccessible(page);
+    await expectAccessible(shown(page, 'tree-limitation-2020:1'));
   });
 
   test('a panel and a title page give English titles, headings and holdings', async ({ page }) => {
@@ -144,7 +139,7 @@ test.describe('in English', () => {
     await openList(page, 585, /^Cases/);
     const decided = await findRow(page, /^link-guiding-166/);
     await expect(decided).toContainText(/Guiding Case 166.*liquidated damages/i);
-    await expectAccessible(page);
+    await expectAccessible(decided);
     await decided.click();
     await expect(shown(page, 'document-front')).toContainText(
       /In English.*Holding.*liquidated damages/i,

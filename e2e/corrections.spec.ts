@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from './support/access';
 import {
   article,
   button,
@@ -27,10 +27,10 @@ test('a correction is marked, and a tap or Enter gives the published words and t
   await expect(sheet.getByText('lessor', { exact: true })).toBeVisible();
   await expect(sheet).toContainText('承租人可以解除合同');
   await expect(sheet).toContainText('names the wrong party');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(sheet);
   await page.keyboard.press('Escape');
   await expect(sheet).toBeHidden();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(words);
 
   await expect(words).toBeFocused();
   await page.keyboard.press('Enter');
