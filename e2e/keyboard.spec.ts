@@ -102,7 +102,7 @@ test('Settings: each panel and screen takes the focus, and gives it back', async
   await page.goto('/settings');
   const source = button(page, /^Chosen from/);
   await reach(page, source);
-  await reach(page, radio(page, 'The whole Code'), 'ArrowDown');
+  await reach(page, radio(page, /^The whole Code/), 'ArrowDown');
   await page.keyboard.press('Enter');
   await expect(source).toContainText('Book One');
   await expect(source).toBeFocused();
@@ -118,8 +118,8 @@ test('Settings: each panel and screen takes the focus, and gives it back', async
   await expect(shown(page, 'sync-switch')).toBeChecked();
   await expect(shown(page, 'sync-switch')).toBeFocused();
 
-  dav.status = 401;
   await reach(page, page.getByRole('link', { name: /^Last synced/ }));
+  dav.status = 401;
   await reach(page, button(page, 'Sync now'));
   await expect(page.getByRole('alert')).toContainText('refused');
   await reach(page, button(page, 'Back'), 'Enter', 'Shift+Tab');

@@ -75,6 +75,11 @@ export const Shell = memo(function Shell(): ReactElement {
   return (
     <ToastProvider isRaised={useAppSelector(selectIsPlayerOpen)}>
       <WithPlayer navigation={navigation}>
+        <View style={styles.banners}>
+          <OfflineBanner />
+          <StorageBanner />
+          {pause && <SyncBanner key={pause} navigation={navigation} />}
+        </View>
         <View role="main" style={styles.screens}>
           <NavigationContainer
             ref={navigation}
@@ -93,12 +98,9 @@ export const Shell = memo(function Shell(): ReactElement {
             <Stack />
           </NavigationContainer>
         </View>
-        <OfflineBanner />
-        <StorageBanner />
-        {pause && <SyncBanner key={pause} onDetails={() => navigation.navigate('Sync')} />}
       </WithPlayer>
     </ToastProvider>
   );
 });
 
-const styles = StyleSheet.create({ screens: { flex: 1 } });
+const styles = StyleSheet.create({ screens: { flex: 1 }, banners: { zIndex: 1 } });

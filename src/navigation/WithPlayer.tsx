@@ -1,5 +1,6 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Listening } from '../screens/Listening/Listening';
 import { placeParams, type ReaderParams } from '../screens/shared/routes';
@@ -12,6 +13,7 @@ interface Props {
     NavigationContainerRef<ReactNavigation.RootParamList>,
     'getCurrentRoute' | 'dispatch'
   >;
+  /** Stacked upwards from the bar. */
   children: ReactNode;
 }
 
@@ -30,9 +32,16 @@ export function WithPlayer({ navigation, children }: Props): ReactElement {
     else navigation.dispatch(StackActions.push('Reader', placeParams(spoken)));
   };
   return (
-    <>
+    <View style={styles.upwards}>
+      {isOpen && (
+        <View>
+          <Listening onShow={show} />
+        </View>
+      )}
       <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
-      {isOpen && <Listening onShow={show} />}
-    </>
+    </View>
   );
 }
+
+// Reversed, so that a keyboard or screen reader meets the bar before the Reader's endless text.
+const styles = StyleSheet.create({ upwards: { flex: 1, flexDirection: 'column-reverse' } });

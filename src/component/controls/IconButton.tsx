@@ -11,6 +11,7 @@ interface Props {
   onPress: () => void;
   tone?: Tone;
   size?: number;
+  disabled?: boolean;
   testID?: string;
 }
 

@@ -10,7 +10,7 @@ import { useOpenSearch } from '../../screens/shared/useOpenSearch';
 import { SourcesScreen } from '../../screens/Sources/SourcesScreen';
 import { SyncScreen } from '../../screens/Sync/SyncScreen';
 import { useStrings } from '../../theme/i18n';
-import { useHeaderOptions } from '../header';
+import { useHeaderOptions } from '../frame/header';
 import { Root, screenLayout } from './navigator';
 import { useReminderLinks } from '../outsideLinks';
 import { Tabs } from '../tabs/Tabs';

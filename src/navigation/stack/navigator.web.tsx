@@ -15,8 +15,8 @@ import type {
 } from '@react-navigation/native-stack';
 import { memo, useState, type ReactElement } from 'react';
 import { useAfterPaint } from '../../component/afterPaint';
-import { BackButton } from '../BackButton';
-import { Frame, Header } from '../Frame.web';
+import { BackButton } from '../frame/BackButton';
+import { Frame, Header } from '../frame/Frame.web';
 import { mountedKeys } from './mounted';
 
 // The native stack's own web view draws every route, and hides the covered ones with

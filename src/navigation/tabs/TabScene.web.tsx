@@ -1,6 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Frame, Header } from '../Frame.web';
+import { Frame, Header } from '../frame/Frame.web';
 import type { TabParams } from '../routes';
 import type { TabSceneProps } from './TabScene';
 

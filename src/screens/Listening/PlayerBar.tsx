@@ -53,7 +53,7 @@ export function PlayerBar(props: Props): ReactElement {
       <View style={styles.bar}>
         <Touchable
           testID="player-title"
-          aria-label={t('player.show', { title, voice })}
+          accessibilityHint={t('player.show')}
           onPress={props.onShow}
           style={[styles.title, isStacked && styles.ownLine]}
         >

@@ -83,28 +83,19 @@ export function NotesScreen(): ReactElement {
   return (
     <Page>
       <Column style={styles.top}>
-        <Segmented
-          label={t('notes.kinds')}
-          values={KINDS}
-          labelOf={(value) => t(`notes.${value}`)}
-          chosen={kind}
-          onChoose={(next) => {
-            setKind(next);
-            setTag(null);
-          }}
-        />
-        <View style={styles.finder}>
-          <TextField
-            testID="notes-search"
-            label={t('notes.search')}
-            placeholder={t('notes.search')}
-            inputMode="search"
-            autoCapitalize="none"
-            clearButtonMode="while-editing"
-            onChangeText={(typed) => setQuery(termsOf(typed).join(' '))}
-            style={styles.field}
+        <View style={styles.bar}>
+          <Segmented
+            label={t('notes.kinds')}
+            values={KINDS}
+            labelOf={(value) => t(`notes.${value}`)}
+            chosen={kind}
+            style={styles.kinds}
+            onChoose={(next) => {
+              setKind(next);
+              setTag(null);
+            }}
           />
-          {Boolean(records?.length) && <PlayListButton filter={filter} />}
+          <PlayListButton filter={filter} disabled={!records?.length} />
           <IconButton
             testID="export-notes"
             icon="share-outline"
@@ -112,6 +103,15 @@ export function NotesScreen(): ReactElement {
             onPress={() => setExporting(true)}
           />
         </View>
+        <TextField
+          testID="notes-search"
+          label={t('notes.search')}
+          placeholder={t('notes.search')}
+          inputMode="search"
+          autoCapitalize="none"
+          clearButtonMode="while-editing"
+          onChangeText={(typed) => setQuery(termsOf(typed).join(' '))}
+        />
         <WaitingDrafts />
       </Column>
       <TagFilter offered={tags} chosen={tag} onChoose={setTag} />
@@ -122,7 +122,7 @@ export function NotesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  finder: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  field: { flex: 1, minWidth: 0 },
-  top: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
+  bar: { flexDirection: 'row', marginRight: -SPACE.md },
+  kinds: { flex: 1, maxWidth: 360, marginRight: 'auto' },
+  top: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

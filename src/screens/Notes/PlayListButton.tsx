@@ -7,8 +7,13 @@ import type { RecordFilter } from '../../store/notes/lists';
 import { playRecords } from '../../store/player/commands';
 import { useStrings } from '../../theme/i18n';
 
+interface Props {
+  filter: RecordFilter;
+  disabled: boolean;
+}
+
 /** Plays the articles of the records that are listed. */
-export function PlayListButton({ filter }: { filter: RecordFilter }): ReactElement {
+export function PlayListButton({ filter, disabled }: Props): ReactElement {
   const { t } = useStrings();
   const dispatch = useAppDispatch();
   const toast = useToast();
@@ -22,6 +27,7 @@ export function PlayListButton({ filter }: { filter: RecordFilter }): ReactEleme
       testID="play-list"
       icon="headset-outline"
       label={t('player.playList')}
+      disabled={disabled}
       onPress={play}
     />
   );

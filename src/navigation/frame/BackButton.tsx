@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../component/controls/IconButton';
-import { useStrings } from '../theme/i18n';
+import { IconButton } from '../../component/controls/IconButton';
+import { useStrings } from '../../theme/i18n';
 
 /** For a header that has no back button from the platform. */
 export function BackButton({ onPress }: { onPress: () => void }): ReactElement {

@@ -1,4 +1,4 @@
-import { useColors } from '../theme/theme';
+import { useColors } from '../../theme/theme';
 
 interface HeaderOptions {
   headerTintColor: string;

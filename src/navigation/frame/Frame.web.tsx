@@ -2,9 +2,10 @@ import { HeaderHeightContext } from '@react-navigation/elements';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '../component/Text';
-import { SPACE } from '../theme/metrics';
-import { themedStyles } from '../theme/theme';
+import { Text } from '../../component/Text';
+import { SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { useScreenFocus } from './useScreenFocus.web';
 
 const HEADER_HEIGHT = 64;
 
@@ -49,8 +50,9 @@ export function Frame({
   isCovered: boolean;
   children: ReactNode;
 }): ReactElement {
+  const focus = useScreenFocus(!isCovered);
   return (
-    <div className="screen" inert={isCovered} aria-hidden={isCovered}>
+    <div className="screen" inert={isCovered} aria-hidden={isCovered} {...focus}>
       <HeaderHeightContext value={HEADER_HEIGHT}>{children}</HeaderHeightContext>
     </div>
   );
