@@ -37,7 +37,7 @@ documents:
   cc-2020:
     subject: general
     short: Civil Code
-    also: [中国民法典, PRC Civil Code, PRC CC, CC, Chinese Civil Code]
+    also: [中国民法典, PRC Civil Code, PRC CC, CC, CCC, Chinese Civil Code, Minfadian, Min Fa Dian]
   general-2022:
     subject: general
     short: General Part Interpretation
@@ -57,7 +57,7 @@ documents:
     subject: security
     short: Security Interpretation
     en: Interpretation on the Security System of the Civil Code
-    also: [民法典担保解释, 民法典担保制度解释, 担保制度司法解释, 新担保解释, 担保新解释, 担制解释]
+    also: [民法典担保解释, 民法典担保制度解释, 担保制度司法解释, 新担保解释, 担保新解释, 担制解释, Interpretation on the Guarantee System of the Civil Code]
   contract-2023:
     subject: contract
     short: Contracts Interpretation
@@ -147,7 +147,7 @@ documents:
     subject: housing
     short: Property Services Interpretation
     en: Interpretation on Disputes over Property Management Services
-    also: [物业解释, 物业纠纷解释, 物业服务纠纷解释]
+    also: [物业解释, 物业纠纷解释, 物业服务纠纷解释, 物业服务合同纠纷解释]
   travel-2020:
     subject: consumer
     short: Travel Disputes Provisions
@@ -307,7 +307,7 @@ documents:
     subject: procedure
     short: Civil Evidence Provisions
     en: Provisions on Evidence in Civil Proceedings
-    also: [证据规定, 新证据规定, 民诉证据规定, 民事诉讼证据规定, Evidence Provisions]
+    also: [证据规定, 新证据规定, 民诉证据规定, 民事诉讼证据规定, Evidence Provisions, Provisions on Evidence in Civil Procedure]
   enforcement-objection-2025:
     subject: procedure
     short: Enforcement Objection Interpretation
@@ -322,7 +322,7 @@ documents:
     subject: foreign
     short: Law on Choice of Law
     en: Law on Choice of Law for Foreign-Related Civil Relationships
-    also: [法律适用法, 涉外法律适用法, 涉外民事法律适用法]
+    also: [法律适用法, 涉外法律适用法, 涉外民事法律适用法, Law on the Application of Laws to Foreign-Related Civil Relations, Law on the Laws Applicable to Foreign-Related Civil Relations, Conflict of Laws Act, Conflicts Law]
   rural-land-law-2018:
     subject: property
     short: Rural Land Contracting Law
@@ -335,7 +335,7 @@ documents:
     subject: property
     short: Immovable Property Registration Regulations
     en: Interim Regulations on the Registration of Immovable Property
-    also: [不动产登记条例]
+    also: [不动产登记条例, Real Estate Registration Regulations]
   property-management-2018:
     subject: housing
     short: Property Management Regulations
@@ -354,12 +354,12 @@ documents:
   procedure-law-2023:
     subject: procedure
     short: Civil Procedure Law
-    also: [民诉法, CPL]
+    also: [民诉法, 民诉, CPL]
   consumer-law-2013:
     subject: consumer
     short: Consumer Protection Law
     en: Law on the Protection of Consumer Rights and Interests
-    also: [消法, 消保法, 消费者保护法]
+    also: [消法, 消保法, 消费者保护法, Consumer Law]
   consumer-regulation-2024:
     subject: consumer
     short: Consumer Protection Regulations
@@ -405,7 +405,7 @@ documents:
   land-law-2019:
     subject: property
     short: Land Administration Law
-    also: [土管法]
+    also: [土管法, Land Management Law]
   rural-collective-law-2024:
     subject: property
     short: Rural Collective Economic Organisations Law
@@ -430,7 +430,7 @@ documents:
   partnership-law-2006:
     subject: business
     short: Partnership Enterprise Law
-    also: [Partnership Law]
+    also: [Partnership Law, Partnership Business Law]
   bankruptcy-law-2006:
     subject: business
     short: Enterprise Bankruptcy Law
@@ -467,7 +467,7 @@ documents:
     subject: contract
     short: Ninth Civil and Commercial Minutes
     en: Minutes of the National Courts’ Conference on Civil and Commercial Trials
-    also: [九民会议纪要, 九民会纪要, 民商事审判会议纪要, 民商审判会议纪要, Jiumin Minutes, Ninth Minutes]
+    also: [九民, 第九次全国法院民商事审判工作会议纪要, Minutes of the Ninth National Conference on Civil and Commercial Trials, 九民会议纪要, 九民会纪要, 民商事审判会议纪要, 民商审判会议纪要, Jiumin Minutes, Ninth Minutes]
   general-principles-2009:
     subject: general
     short: General Principles of Civil Law
@@ -479,7 +479,7 @@ documents:
   property-law-2007:
     subject: property
     short: Real Right Law
-    also: [Property Law, Property Rights Law, Real Rights Law]
+    also: [Property Law, Property Rights Law, Real Rights Law, Real Property Law]
   guarantee-law-1995:
     subject: security
     short: Security Law

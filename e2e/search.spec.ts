@@ -97,6 +97,9 @@ test('a cited item is marked, and another document can be named', async ({ page 
   await search(page, 'Art. 563(1)(4)');
   await page.keyboard.press('Enter');
   await expect(shown(page, 'marked-line')).toHaveText(packLines(563)[4]);
+  await search(page, 'Art. 1063(3)');
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'marked-line')).toHaveText(packLines(1063)[3]);
   await search(page, '民事诉讼法第144条');
   await expect(result(page, 'procedure-law-2023:144')).toContainText(/2023年.*修正版/);
   await search(page, '担保制度解释17');
@@ -109,6 +112,7 @@ test('never opens a wrong article', async ({ page }) => {
     ['原民间借贷规定第26条', /未收录该版本/],
     ['民法典第十条之一', '民法典没有第10条之一'],
     ['刑法第20条', /未收录.*刑法/],
+    ['Article 577 of the Civil Code (Taiwan)', /未收录.*Civil Code \(Taiwan\)/],
     ['第563条第9款', '没有所输入的款或项'],
     ['第一千一条', '多种理解'],
   ]) {
@@ -287,6 +291,9 @@ test('marks each item of a list or range, and names an article that does not exi
   await search(page, '第563条第1款第（二）、（四）项');
   await page.keyboard.press('Enter');
   await expect(shown(page, 'marked-line')).toHaveText([packLines(563)[2], packLines(563)[4]]);
+  await search(page, '第577-580条');
+  await expect(results(page)).toHaveText([/第577条/, /第578条/, /第579条/, /第580条/]);
+  await expect(shown(page, 'search-total')).toHaveCount(0);
   await search(page, '民法典第509条、第9999条');
   await expect(results(page)).toHaveText([/第509条/]);
   await expect(page.getByText('民法典没有第9999条')).toBeVisible();

@@ -1,11 +1,13 @@
 import type { DatabaseSync } from 'node:sqlite';
 import { nameKey, seriesKey } from '../../src/store/law/citation/names';
 import { CODE_ID } from '../../src/store/law/ids';
-import type {
-  HeldDocument,
-  Named,
-  StoredCatalogue,
+import {
+  CODE_INTERPRETATIONS,
+  type HeldDocument,
+  type Named,
+  type StoredCatalogue,
 } from '../../src/store/search/references/catalogue';
+import { placesAbroad } from './places';
 
 const DOCUMENTS = `
   SELECT document.id, type, edition, short_title AS shortTitle, doc_number AS docNumber,
@@ -23,6 +25,11 @@ const BOOKS = `
     SELECT toc_node.id, book FROM toc_node JOIN division ON parent_id = division.id)
   SELECT book AS label, min(number) AS first, max(number) AS last
   FROM article JOIN division ON toc_node_id = division.id GROUP BY book`;
+
+const SHORT_BOOKS: Record<string, string[]> = {
+  婚姻家庭: ['婚姻编', '婚家编'],
+  侵权责任: ['侵权编'],
+};
 
 interface DocumentRow extends Omit<HeldDocument, 'rows'> {
   first: number;
@@ -61,6 +68,8 @@ export function nameTable(db: DatabaseSync): StoredCatalogue {
         const series = seriesKey(key);
         if (series) add(series, index, { isSeries: true });
       }
+      if (held.type === 'interpretation' && titleZh.includes('民法典'))
+        add(nameKey(CODE_INTERPRETATIONS), index, { isSeries: true });
       return { ...held, rows: [first, last] } satisfies HeldDocument;
     },
   );
@@ -75,9 +84,10 @@ export function nameTable(db: DatabaseSync): StoredCatalogue {
   }[];
   for (const { label, ...book } of books) {
     const [ordinal = '', subject = ''] = label.split(' ');
-    for (const name of [`${subject}编`, ordinal, label]) {
+    const short = SHORT_BOOKS[subject] ?? [];
+    for (const name of [`${subject}编`, ...short, ordinal, label]) {
       for (const form of [name, title + name, title + subject]) add(nameKey(form), code, { book });
     }
   }
-  return { documents, names: [...names] };
+  return { documents, names: [...names], places: placesAbroad() };
 }

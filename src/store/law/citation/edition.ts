@@ -12,7 +12,8 @@ export interface Edition {
 const AMENDMENT_YEAR = /(\d{4})(?:年[\d月日]*)?修[正订]/;
 const DATED = /(\d{4})年?(?:(\d+)月|修[正订])/;
 const DOCUMENT_NUMBER = /法释[〔[（(【](\d{4})[〕\]）)】]第?(\d+)号/;
-const SUPERSEDED = /^[（(]?(?:[原旧老]|former|old|当时|本案适用的是|修[正订改]前)|试行|次修[正订]/;
+const SUPERSEDED =
+  /^[（(]?(?:[原旧老]|former|old|当时|本案适用的是|修[正订改]前)|试行|草案|意见稿|draft|次修[正订]/;
 
 /**
  * Whether a note such as （2015年修正） or 法释〔2020〕25号 describes the edition that we hold;

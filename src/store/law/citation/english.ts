@@ -29,7 +29,8 @@ const REFERENCE = new RegExp(
 
 const OF_ANOTHER_TEXT = /^ of (?!this Code)/;
 
-function divisionNumber(numeral: string): number {
+/** Digits, a capitalised word or a Roman numeral. */
+export function englishNumber(numeral: string): number {
   if (/^\d/.test(numeral)) return Number(numeral);
   if (CARDINALS.includes(numeral)) return CARDINALS.indexOf(numeral) + 1;
   const values = [...numeral].map((letter) => ROMAN[letter] ?? 0);
@@ -43,7 +44,7 @@ function divisionStep(words: string): DivisionStep {
   if (words === GENERAL_PART) return { kind: 'part', title: '通则' };
   const [first = '', second = ''] = words.split(' ');
   if (first === 'this') return { kind: second.toLowerCase() as DivisionKind, enclosing: true };
-  return { kind: first.toLowerCase() as DivisionKind, number: divisionNumber(second) };
+  return { kind: first.toLowerCase() as DivisionKind, number: englishNumber(second) };
 }
 
 /** A member for each entry of a list in the match; the outer two take in the words around it. */

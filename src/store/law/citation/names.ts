@@ -1,14 +1,24 @@
 import { foldText, hasChinese } from '../fold';
 import { toChineseNumeral } from '../numerals';
+import { englishNameAtStart, isInstrument, mayTranslate } from './englishNames';
 
 /** What lawyers leave out of a title, or add to it, without meaning another law. */
 const OPTIONAL_PARTS =
-  /最高人民法院|最高法院?|最高院|中华人民共和国|关于(?:适用|审理)?|的|司法(?=解释)|\b(?:of )?(?:the )?(?:people's republic of china|prc|china's|china|chinese)\b|\bthe\b|[ 《》〈〉<>()〔〕[\]【】"',.]/g;
+  /最高人民法院|最高法院?|最高院|中华人民共和国|关于(?:适用|审理)?|的|司法(?=解释)|年?第(?=\d+号)|\b(?:of )?(?:the )?(?:people's republic of china|p\.?r\.?c|china's|(?:mainland )?china|chinese|spc(?:'s)?|supreme people's court(?:'s)?)\b|\b(?:the|judicial)\b|[《》〈〉<>()〔〕[\]【】"',.·]/g;
+const ROMAN = ['', 'i', 'ii', 'iii', 'iv', 'v'];
 
 /** The form in which names are compared: 《担保制度司法解释》 and 担保制度解释 have the same. */
 export function nameKey(name: string): string {
   return foldText(name)
+    .replace(/\bfa ?shi\W*(\d{4})\W*no\W*(\d+)/, '法释$1$2号')
     .replace(OPTIONAL_PARTS, '')
+    .replace(
+      /\b(interpretation|provisions) ([1-5])\b/,
+      (_, kind, digit) => `${kind} ${ROMAN[digit]}`,
+    )
+    .replace(/\blabor\b/, 'labour')
+    .replace(/[ -]+/g, ' ')
+    .replace(/(?<![a-z]) | (?![a-z])|(?<=\be) /g, '')
     .replace(/(解释|规定)([1-9])$/, (_, kind, digit) => kind + toChineseNumeral(Number(digit)))
     .replace(/^(?:中国|我国)?民法典(?=.*(?:解释|规定).?$)|^中国(?=民法典)/, '')
     .replace(/(?:若干)?(?:解释|规定)(?=[一二三四五六七八九]?$)/, '解释');
@@ -54,6 +64,8 @@ const OTHER_LAWS = ['劳动法'];
  * 土地承包法 of 农村土地承包法. That is ground to offer an article, never to open it.
  */
 export function mayAbbreviate(key: string, titleKey: string): boolean {
+  if (hasChinese(key) !== hasChinese(titleKey)) return false;
+  if (!hasChinese(key)) return mayTranslate(key, titleKey);
   const [, subject, ordinal] = /^(.{2,}|(?=解释.))解释([一二三四五六七八九]?)$/.exec(key) ?? [];
   if (subject === undefined) {
     const [ending] = /法$|条例$/.exec(key) ?? [];
@@ -73,17 +85,20 @@ export function mayAbbreviate(key: string, titleKey: string): boolean {
 }
 
 const KIND_OF_TEXT =
-  /法典?|条例|解释.?$|law|code|act|regulations?|interpretation|provisions|of|on/g;
+  /法典?|条例|解释.?$|law|code|act|regulations?|interpretation|provisions|of|on| /g;
 
-/** How alike the subjects of two names are, from 0 to 1, by the pairs of characters that they share. */
-export function likeness(key: string, other: string): number {
-  const [some = [], others = []] = [key, other].map((name) => {
-    const subject = name.replace(KIND_OF_TEXT, '');
-    const size = hasChinese(name) ? 2 : 4;
-    return [...subject.slice(size - 1)].map((_, at) => subject.slice(at, at + size));
-  });
-  const shared = some.filter((pair) => others.includes(pair)).length;
-  return shared && (2 * shared) / (some.length + others.length);
+const subjectOf = (key: string): string => key.replace(KIND_OF_TEXT, '');
+
+/** How alike the subject of a name is to others, from 0 to 1, by the runs of characters that they share. */
+export function likenessTo(key: string): (other: string) => number {
+  const subject = subjectOf(key);
+  const size = hasChinese(key) ? 2 : 4;
+  const runs = [...subject.slice(size - 1)].map((_, at) => subject.slice(at, at + size));
+  return (otherKey) => {
+    const other = subjectOf(otherKey);
+    const shared = runs.filter((run) => other.includes(run)).length;
+    return shared && (2 * shared) / (runs.length + other.length - size + 1);
+  };
 }
 
 const EDITION = '(?:[一二三四五六七八九1-9]|试行|\\d{4}年?(?:修正|修订)?)?';
@@ -92,21 +107,16 @@ const LAW_ENDING = new RegExp(`(?:.法|法典|.条例|..解释)${EDITION}$`);
 const INSTRUMENT_ENDING = new RegExp(
   `(?:..(?:规定|通则|总则|规则|细则|纪要|意见|批复|决定|公约|通知)${EDITION}|法释\\d+号)$`,
 );
-const ENGLISH_ENDING =
-  /(?:.(?:law|code|act|regulations?|interpretation|provisions|rules|convention)|constitution)$/;
 const ORDINARY_WORD =
-  /(?:[违合非依无立执守做说想看用方该此]法|(?<!公)司法|(?<!预)算法|(?<!基)本法|^办法|[本该此](?:条例|解释|规定|办法)|^司法解释|^th(?:is|at)\w+)$/;
+  /(?:[违合非依无立执守做说想看用方该此]法|(?<!公)司法|(?<!预)算法|(?<!基)本法|^办法|[本该此](?:条例|解释|规定|办法)|^(?:其|相关|有关)?(?:司法)?解释)$/;
 
 /** Whether a folded name that the library does not know reads as some law's. */
 export function looksLikeLaw(name: string, isMarked: boolean): boolean {
   if (/[\d十百千一二三四五六七八九]条/.test(name)) return false;
   if (/^[^《 ]*《.+》(?:\(.+\))?$/.test(name)) return true;
-  const bare = name.replace(
-    /[ ()〔〕[\]]|of (?:the )?(?:people's republic of china|prc|china)$/g,
-    '',
-  );
+  if (!hasChinese(name)) return isMarked ? englishNameAtStart(name) === name : isInstrument(name);
+  const bare = name.replace(/[ "()〔〕[\]]/g, '');
   if (ORDINARY_WORD.test(bare)) return false;
-  if (!hasChinese(name)) return isMarked && ENGLISH_ENDING.test(bare);
   if (/[^ ] [^ (\d]/.test(name)) return false;
   return LAW_ENDING.test(bare) || (isMarked && INSTRUMENT_ENDING.test(bare));
 }

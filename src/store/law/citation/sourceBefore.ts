@@ -9,9 +9,9 @@ const ENDS_LIKE_A_NAME = new RegExp(`(?:${KIND_OF_TEXT}|通则|总则|意见|合
 const TITLE = /(最高人民法院)?《((?:[^《》]|《[^《》]*》)+)》$/;
 const NAMES_ITS_MAKER = /^(?:中华人民共和国|最高人民法院)/;
 const NOTE_AFTER =
-  / ?[（(][^（）()]*(?:\d{4}|(?<=[（(])[原旧](?=[）)])|修正|修订|试行|废止|repealed|以下简?称)(?:[^（）()]|[（(].[）)])*[）)]$/;
+  / ?[（(][^（）()]*(?:\d{4}|(?<=[（(])[原旧](?=[）)])|修正|修订|试行|草案|意见稿|draft|废止|repealed|以下简?称)(?:[^（）()]|[（(].[）)])*[）)]$/;
 const NOTE_BEFORE =
-  /(?:\d{4}(?:年[\d月日起]*)?(?:版|修正|修订|施行|实施|公布|发布|颁布|通过)?|修[正订改]前|当时(?:有效|施行)?|[原旧老]|本案适用的是|\b(?:former|old))的? ?$/;
+  /(?:\d{4}(?:年[\d月日起]*)?(?:版|修正|修订|施行|实施|公布|发布|颁布|通过)?|修[正订改]前|当时(?:有效|施行)?|[原旧老]|本案适用的是|\b(?:former|old|draft))的? ?$/;
 
 /**
  * Chinese has no spaces, so 德国民法典, 某省物业管理条例 and 基本法 each end like a name that we
@@ -30,6 +30,9 @@ const LEAD_IN = new RegExp(
 
 /** Likewise in English, where German Civil Code ends in a name that we know. */
 const ENGLISH_LEAD_IN = /(?:^|[^a-z ]|\b(?:see|under|to|by|of|in|and|or|per|with)) *$/;
+/** The Interpretation of the Civil Code is not the Code, nor is the Republic of China's. */
+const PART_OF_A_NAME =
+  /\b(?:(?:interpretations?|regulations?|measures|implementation|amendments?|provisions(?=.* on ))\b[^,;:.]* (?:of|to)|republic of) (?:the )?$/;
 
 /** Splits off a title in 《》, or one of the known names, from the end of a text. */
 function nameAtEnd(text: string, names: KnownNames): { name: string; start: number } | undefined {
@@ -55,6 +58,7 @@ export function sourceBefore(text: string, names: KnownNames): { source: Source;
     const noteBefore = NOTE_BEFORE.exec(before)?.[0] ?? '';
     const leadIn = hasChinese(name) ? LEAD_IN : ENGLISH_LEAD_IN;
     if (!noteBefore && !NAMES_ITS_MAKER.test(name) && !leadIn.test(before)) return unknown;
+    if (PART_OF_A_NAME.test(before)) return unknown;
     return { source: { type: 'named', name, edition: noteBefore + noteAfter }, start };
   }
 

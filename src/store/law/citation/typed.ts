@@ -4,8 +4,11 @@ import { NUMERAL_CHARACTERS, parseNumeral } from '../numerals';
 import type { Span } from '../types';
 import { chineseArticlesAt } from './chinese';
 import { findEnglishReferences } from './english';
+import { englishNameAtStart } from './englishNames';
 import { nameKey, type KnownNames } from './names';
+import type { Places } from './places';
 import type { Member } from './reference';
+import { EDITION, NUMERAL, spellOut, YEAR } from './shorthand';
 import { sourceBefore } from './sourceBefore';
 
 export interface TypedReference extends Span {
@@ -13,10 +16,14 @@ export interface TypedReference extends Span {
   name: string;
   /** What is said of the edition, such as 原 or (2015年修正). */
   edition: string;
+  /** The place abroad that stands beside it, as in Civil Code (Taiwan). */
+  place?: string;
   members: Member[];
   /** 解释二十条 may also be article 10 of 解释二. */
   rival?: TypedReference;
 }
+
+export type TypedNames = KnownNames & { places: Places };
 
 export interface TypedQuery {
   references: TypedReference[];
@@ -26,51 +33,23 @@ export interface TypedQuery {
   words: string;
 }
 
-const NUMERAL = `(?:\\d+|[${NUMERAL_CHARACTERS}]+)`;
-const LEAD_IN = '根据|依照|依据|按照|参照|参见|(?<!意)见|我国|\\bsee\\b';
+const LEAD_IN =
+  '根据|依照|依据|按照|参照|参见|(?<!意)见|我国|\\b(?:see|under|pursuant to|according to)\\b';
 const OUTER_PUNCTUATION = /^["'【[—]+ ?|[ .,;:!?。、…"'】\]]+$/g;
 const COURTESIES = new RegExp(
-  `${LEAD_IN}|[之的]?规定|[前中后]段|[前后]半?句|但书|第?${NUMERAL}[目句]|以及|[和及与]|\\band\\b|` +
-    `\\([^()]*(?:translation|repealed|废止|\\d{4})[^()]*\\)|[ .,;:!?。、…"'【】()[\\]—]`,
+  `${LEAD_IN}|[之的]?规定|[前中后]段|[前后]半?句|但书|第?${NUMERAL}[目句]|以及|[和及与]|\\band\\b| or |` +
+    `\\b(?:(?:people's republic of )?china|prc)\\b|` +
+    `\\([^()]*(?:translation|repealed|废止|\\d{4})[^()]*\\)|[ .,;:!?。、…"'【】()[\\]—+]`,
   'g',
 );
 
-const YEAR = '(?:19|20)\\d\\d';
-const EDITION = `${YEAR}年?(?:第.次)?(?:修正|修订|版| (?:revision|amendment|version|edition))?`;
 /** An edition may follow the whole reference. (2023)京01民终 begins a case's number. */
 const EDITION_AFTER = new RegExp(
-  `^ ?\\((?:(?:as )?(?:amended|revised) (?:in )?)?(?:${EDITION}|[原旧])\\)(?![\\u3400-\\u9fff]+\\d)`,
+  `^ ?\\((?:(?:as )?(?:amended|revised) (?:in )?)?(?:${EDITION}|[原旧]|草案|draft|(?:act|law|decree) no[^()]*\\d{4})\\)(?![\\u3400-\\u9fff]+\\d)`,
 );
 /** Says only that today's text is meant. */
 const CURRENT = /^(?:现行(?:有效)?|最?新|(?:the )?(?:current|new) )的?/;
 
-const SHORTHAND: [RegExp, string][] = [
-  [new RegExp(`(法|典|条例|解释|规定|》) ?(${EDITION}) ?(?=第)`, 'g'), '$1($2)'],
-  [
-    new RegExp(
-      `\\b(law|code|regulations?|provisions|china|prc)(?: of|,? as (?:amended|revised) in)? (${EDITION})\\b`,
-      'g',
-    ),
-    '$1 ($2)',
-  ],
-  [/((?:\bart(?:icle|\.)?|第) ?1),(?=\d{3}\b)/g, '$1'],
-  // 577-80 is 577 to 580.
-  [/((?:\bart(?:icle)?s?\.?|§|第) ?)(\d{1,2})(\d\d)-(?=\d\d\b)/g, '$1$2$3-$2'],
-  [/(?<=\d) (?:et seq|ff)\b\.?/g, ''],
-  // Alone, Section 2 is a division.
-  [/(?!^section \d+$)\b(?:sections?|sec\.?|s\.) ?(?=\d)/g, '§'],
-  [new RegExp(`第 ?(\\(?${NUMERAL}\\)?) ?(?=[条款项、])`, 'g'), '第$1'],
-  [new RegExp(`(${NUMERAL}) (?=[条款项])`, 'g'), '$1'],
-  [
-    new RegExp(
-      `([条款]),? ?第?(?=\\(?${NUMERAL}\\)?(?:[款项]|[、至-]\\(?${NUMERAL}\\)?[款项]))`,
-      'g',
-    ),
-    '$1第',
-  ],
-  [new RegExp(`([条款]) ?第?(\\([${NUMERAL_CHARACTERS}]+\\))(?![项、至])`, 'g'), '$1第$2项'],
-  [new RegExp(`([条款项\\d]) ?([、,;至到和及~-]?) ?(?=第${NUMERAL})`, 'g'), '$1$2'],
-];
 /** A number with no word to mark it, at the end. 十 and 第三 are words; 一千零六十二 is not. */
 const BARE_DIGITS = /(第 ?)?(\d+(?:\(\d+\))*(?:[、,-]\d+)*)$/;
 const BARE_NUMERAL = new RegExp(`第?([${NUMERAL_CHARACTERS}]*[百千][${NUMERAL_CHARACTERS}]+)$`);
@@ -99,41 +78,48 @@ function findLists(text: string): Member[][] {
 }
 
 const NAME_AFTER = new RegExp(
-  `^(,? (?:of )?(?:the )?)((?:${YEAR}|old|former|current|new) )?([a-z][a-z'.()\\d ]*)`,
+  `^(,? (?:of )?(?:the )?)((?:${YEAR}|old|former|current|new|draft) )?([a-z\\u3400-\\u9fff《][a-zà-ÿ\\u3400-\\u9fff《》'.()[\\]\\d/ -]*)`,
 );
+/** "Civil Code of Germany" and "Civil Code Interpretation" only start like a known name. */
+const GOES_ON =
+  /^(?:of$|interpretation|regulation|rules|implement|judicial|amendment|\(?(?:[iv]+|\d)\)?$)/;
 
 /** In English the name may follow. A name that we know ends where its words do. */
 function nameAfter(
   after: string,
   names: KnownNames,
 ): { name: string; edition: string; length: number } | undefined {
-  const [, joint = '', edition = '', words = ''] = NAME_AFTER.exec(after) ?? [];
-  const parts = words.split(' ').slice(0, 30);
+  const [, joint = '', edition = '', clause = ''] = NAME_AFTER.exec(after) ?? [];
+  const words = clause.replace(/(?: and| or)? *$/, '');
+  const parts = words.split(' ').slice(0, 40);
   for (let count = parts.length; count > 0; count--) {
     const name = parts.slice(0, count).join(' ');
-    // "Civil Code of Germany" and "Civil Code Interpretation" only start like a known name.
-    const goesOn = /^(?:of|interpretation|regulation|rules)/.test(parts[count] ?? '');
-    if (nameKey(name) && names.has(nameKey(name)) && !goesOn)
+    if (name.endsWith('-')) continue;
+    if (nameKey(name) && names.has(nameKey(name)) && !GOES_ON.test(parts[count] ?? ''))
       return { name, edition, length: (joint + edition + name).length };
   }
-  const name = edition + words.replace(/ (?:and |\().*/, '');
-  return joint.includes('of') ? { name, edition: '', length: (joint + name).length } : undefined;
+  const name =
+    englishNameAtStart(edition + words) ??
+    (joint.includes('of') ? edition + words.replace(/ (?:and |\().*/, '') : undefined);
+  return name === undefined ? undefined : { name, edition: '', length: (joint + name).length };
 }
 
 const DIVISIONS = new RegExp(`(?:第${NUMERAL}(?:分编|[章节]))*[ ,:]*$`);
 const LAST_CLAUSE = new RegExp(
-  `^.*(?:[,;:。、]|${LEAD_IN}|违反|适用(?!《))|^ ?(?:和|与|以?及|and )`,
+  `^.*(?:[,;:。、]|${LEAD_IN}|违反|(?<!法律)适用(?!《))|^ ?(?:和|与|以?及|(?:and|or)\\b)`,
 );
 
-/** Gives a list of articles the name that stands by it, in the text from `from` on. */
+/** Gives a list of articles the name that stands by it, in the text between `from` and `to`. */
 function withName(
   text: string,
-  from: number,
+  [from, to]: [number, number],
   members: Member[],
   names: KnownNames,
 ): TypedReference {
   const [start, end] = [members[0]?.start ?? 0, members.at(-1)?.end ?? 0];
-  const after = hasChinese(text.slice(start, end)) ? undefined : nameAfter(text.slice(end), names);
+  const after = hasChinese(text.slice(start, end))
+    ? undefined
+    : nameAfter(text.slice(end, to), names);
   if (after)
     return { name: after.name, edition: after.edition, members, start, end: end + after.length };
 
@@ -151,35 +137,63 @@ function withName(
     : { name, edition: '', ...place };
 }
 
-function findReferences(text: string, names: KnownNames): TypedReference[] {
+/** Gives a reference the place that stands before or after it. Only a name can be qualified. */
+function addPlace(reference: TypedReference, text: string, from: number, places: Places): void {
+  if (!reference.name) return;
+  const before = places.before(text.slice(from, reference.start));
+  const after = places.after(text.slice(reference.end));
+  reference.place = (before ?? after)?.place ?? reference.place;
+  if (before) reference.start = from + before.start;
+  reference.end += after?.length ?? 0;
+}
+
+function findReferences(text: string, names: TypedNames): TypedReference[] {
   const references: TypedReference[] = [];
-  for (const members of findLists(text)) {
+  /** The last references, which have one name or wait for one. */
+  let run: TypedReference[] = [];
+  /** That name stood after its numbers, so the next numbers may have their own. */
+  let wasNamedAfter = true;
+  const lists = findLists(text);
+  for (const [at, members] of lists.entries()) {
     const last = references.at(-1);
     const [from, start] = [last?.end ?? 0, members[0]?.start ?? 0];
     if (start < from) continue;
-    const reference = withName(text, from, members, names);
-    if (!reference.name && start > 0) {
+    const bounds: [number, number] = [from, lists[at + 1]?.[0]?.start ?? text.length];
+    const reference = withName(text, bounds, members, names);
+    const [isNamed, isNamedAfter] = [
+      reference.name !== '',
+      reference.end > (members.at(-1)?.end ?? 0),
+    ];
+    const followsOn = !text.slice(from, start).replace(COURTESIES, '');
+    if (!isNamed && start > 0) {
       // A number without a name continues the reference before it, or else cites nothing.
-      if (!last || text.slice(from, start).replace(COURTESIES, '')) continue;
-      Object.assign(reference, { name: last.name, edition: last.edition });
+      if (!last || !followsOn) continue;
+      Object.assign(reference, { name: last.name, edition: last.edition, place: last.place });
     }
     const [note = ''] = EDITION_AFTER.exec(text.slice(reference.end)) ?? [];
     reference.edition += note;
     reference.end += note.length;
+    addPlace(reference, text, from, names.places);
+    const { name, edition, place } = reference;
+    // In "Art. 5 and Art. 6 of the Contract Law" the name is that of both.
+    if (isNamedAfter && wasNamedAfter && followsOn)
+      for (const one of run) Object.assign(one, { name, edition, place });
+    if (!isNamed) for (const one of run) one.place ??= place;
+    if (isNamed) [run, wasNamedAfter] = [[], isNamedAfter];
+    if (!isNamedAfter) run.push(reference);
+
     const rest =
       /[一二三四五六七八九]/.test(text.charAt(start)) && chineseArticlesAt(text, start + 1);
-    const rival = rest && rest.length > 0 && reference.name && withName(text, from, rest, names);
-    references.push(rival && names.has(nameKey(rival.name)) ? { ...reference, rival } : reference);
+    const rival = rest && rest.length > 0 && name && withName(text, bounds, rest, names);
+    if (rival && names.has(nameKey(rival.name))) reference.rival = rival;
+    references.push(reference);
   }
   return references;
 }
 
 /** The references in a cleaned and folded query, be it one number or a judgment's paragraph. */
-export function readTypedQuery(query: string, names: KnownNames): TypedQuery {
-  let text = SHORTHAND.reduce(
-    (now, [short, full]) => now.replace(short, full),
-    trimReference(query),
-  );
+export function readTypedQuery(query: string, names: TypedNames): TypedQuery {
+  let text = spellOut(trimReference(query));
   let references = findReferences(text, names);
   let isMarked = true;
   if (references.length === 0) {
@@ -215,7 +229,7 @@ export interface TypedCase {
 const CASE_FORMS = [
   `(?:最高人民法院|最高法院?|最高院)? ?指导性?案例 ?第? ?(${NUMERAL}) ?(?:号(.*))?`,
   `(?:最高人民法院|最高法院?|最高院)? ?第? ?(${NUMERAL}) ?号 ?指导性?案例(.*)`,
-  `guiding case (?:no\\.? ?|#)?(\\d+)([,:].*)?`,
+  `(?:spc |supreme people's court )?guiding case (?:no\\.? ?|#)?(\\d+)([,:].*)?`,
 ].map((form) => new RegExp(`^《?${form}$`));
 
 /** Reads 指导案例175号 and its like from a folded query. */

@@ -1,6 +1,7 @@
 import type { Sql } from '../../db/sql';
 import type { Edition } from '../../law/citation/edition';
 import { nameKey } from '../../law/citation/names';
+import { placesNamed, type Places } from '../../law/citation/places';
 import type { DocumentType } from '../../law/types';
 import { readSearchData } from '../index/indexMeta';
 
@@ -27,19 +28,25 @@ export interface Named<Document = HeldDocument> {
 export interface StoredCatalogue {
   documents: HeldDocument[];
   names: [key: string, named: Named<number>][];
+  /** Folded names of the places abroad. */
+  places: string[];
 }
 
 /** The names that a query may use, each under its `nameKey`. The empty name is the Code's. */
-export type Catalogue = Map<string, Named>;
+export type Catalogue = Map<string, Named> & { places: Places };
+
+/** The name under which the interpretations of the Code stand together. */
+export const CODE_INTERPRETATIONS = '民法典各编解释';
 
 export async function readCatalogue(pack: Sql): Promise<Catalogue> {
-  const { documents, names } = await readSearchData<StoredCatalogue>(pack, 'catalogue');
-  return new Map(
+  const { documents, names, places } = await readSearchData<StoredCatalogue>(pack, 'catalogue');
+  const byKey = new Map(
     names.map(([key, named]) => [
       key,
       { ...named, documents: named.documents.flatMap((index) => documents[index] ?? []) },
     ]),
   );
+  return Object.assign(byKey, { places: placesNamed(places) });
 }
 
 /** A name such as 最高人民法院 has an empty key too, but it does not mean the Code. */

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { placesAbroad } from '../../../../content/search/places';
 import { openPack } from '../../../../test/pack';
 import { cleanQuery, foldText } from '../../law/fold';
 import { NUMERAL_CHARACTERS, numeralReadings, toChineseNumeral } from '../../law/numerals';
@@ -138,6 +139,28 @@ test('gives each article of a list to the law named last', () =>
           NAMES[name] ? values.map((value) => `${NAMES[name]}:${value}`) : [],
         );
         expect((await read(text)).found.map(({ id }) => id)).toEqual([...new Set(ids)]);
+      },
+    ),
+    SEED,
+  ));
+
+test('finds none of our articles where a place abroad stands by the name', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...placesAbroad()),
+      fc.constantFrom('民法典', '《公司法》', 'Civil Code', 'Company Law'),
+      number.chain(written),
+      fc.nat(5),
+      async (place, name, provision, form) => {
+        const text = [
+          `${name}${provision} (${place})`,
+          `${name}${provision}，${place}`,
+          `${name}（${place}）${provision}`,
+          `${place} ${name}${provision}`,
+          `[${place}]${name}${provision}`,
+          `Article 5 of the ${name} (${place}, 2020)`,
+        ][form];
+        expect([text, (await read(text)).found]).toEqual([text, []]);
       },
     ),
     SEED,

@@ -1,5 +1,4 @@
-import { PACK_FILE } from '../../../../content/paths';
-import { nodeHost } from '../../db/host.node';
+import { cases, lookUp, opening, short, summary } from '../../../../test/citedSummary';
 import { hasChinese } from '../../law/fold';
 import { documentIdOf } from '../../law/ids';
 import { readArticles } from '../../library/articles';
@@ -7,28 +6,6 @@ import { readDocuments } from '../../library/documents';
 import { toChineseNumeral } from '../../law/numerals';
 import { referenceLine } from '../../law/quotation';
 import { splitLines } from '../../law/structure';
-import { openSearch } from '../engine';
-
-const opening = nodeHost(PACK_FILE).openPack();
-const engine = opening.then(openSearch);
-const lookUp = async (query) => (await (await engine).search(query, 'auto')).references;
-const short = ({ id }) => id.replace('cc-2020:', '');
-
-function described({ kind, article, articles, law, number, pinpoints = [] }) {
-  const parts = pinpoints.map(({ paragraph, item }) => `(${paragraph})${item ? `[${item}]` : ''}`);
-  const ids = article ? [short(article) + parts.join('')] : (articles?.map(short) ?? []);
-  return [kind, ...ids, law, number].filter(Boolean).join(' ');
-}
-
-/** What a query cites. "… and words" means that results by words follow, and Enter opens nothing. */
-async function summary(query) {
-  const { cited, isWhole } = await lookUp(query);
-  if (cited.length === 0) return 'none';
-  return cited.map(described).join('; ') + (isWhole ? '' : ' and words');
-}
-
-const cases = (table) =>
-  Object.entries(table).flatMap(([expected, queries]) => queries.map((query) => [query, expected]));
 
 describe('lookUp', () => {
   test.each(
@@ -291,6 +268,8 @@ describe('lookUp', () => {
   test('gives an old article with today’s', async () => {
     const [{ successors }] = (await lookUp('合同法第52条')).cited;
     expect(successors.map(short)).toEqual(expect.arrayContaining(['146', '153', '154']));
+    const { cited } = await lookUp('合同法第52条、第107条，物权法第106条');
+    expect(cited.slice(1).map((old) => short(old.successors[0]))).toEqual(['577', '311']);
   });
 
   test('finds any article of the Code in digits or numerals, and none beyond it', async () => {

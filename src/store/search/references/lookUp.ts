@@ -1,5 +1,6 @@
 import type { Sql } from '../../db/sql';
 import { namesOurEdition } from '../../law/citation/edition';
+import { isLowerCaseSubject } from '../../law/citation/englishNames';
 import { looksLikeLaw, nameKey } from '../../law/citation/names';
 import { sourceBefore } from '../../law/citation/sourceBefore';
 import {
@@ -9,11 +10,11 @@ import {
   type TypedCase,
   type TypedReference,
 } from '../../law/citation/typed';
-import { foldText } from '../../law/fold';
+import { foldText, hasChinese } from '../../law/fold';
 import { articleId } from '../../law/ids';
 import type { ArticlePreview, Cited, References } from '../types';
 import { namedBy, type Catalogue, type HeldDocument, type Named } from './catalogue';
-import { abbreviated, nearest } from './otherNames';
+import { abbreviated, looselyNamed, nearest } from './otherNames';
 import { foundAt, readOpenings, readPreviews } from './previews';
 import { provisionsOf, type Provision } from './provisions';
 
@@ -23,6 +24,8 @@ export type LookedUp = References & { words: string };
 export const NO_REFERENCES: LookedUp = { cited: [], omitted: 0, isWhole: false, words: '' };
 
 const MOST_CITED = 40;
+/** More than the longest title in English. */
+const LONGEST_NAME = 300;
 /** Enough of a pasted article to tell it from a law's name, and little enough to survive line breaks. */
 const OPENING_WORDS = 12;
 
@@ -66,7 +69,7 @@ function idsIn({ documents, book }: Named, numbers: number[]): string[] {
 async function lookUpProvision(
   pack: Sql,
   named: Named,
-  { numbers, label, parts }: Provision,
+  { numbers, label, parts, isDoubtful }: Provision,
   rivalIds: string[],
 ): Promise<Cited[]> {
   const ids = [...new Set([...idsIn(named, numbers), ...rivalIds])];
@@ -78,7 +81,7 @@ async function lookUpProvision(
     const { shortTitle, lastNumber } = named.documents[0] as HeldDocument;
     return [{ kind: 'no-such-article', documentTitle: shortTitle, number: label, lastNumber }];
   }
-  const isCertain = ids.length === 1 && !named.isSeries && article.number !== null;
+  const isCertain = ids.length === 1 && !named.isSeries && !isDoubtful && article.number !== null;
   return [isCertain ? await foundAt(pack, article, parts) : { kind: 'ambiguous', articles }];
 }
 
@@ -90,17 +93,39 @@ interface Lookup {
   asTyped: (folded: string) => string;
 }
 
+/** Whether a name that the catalogue lacks is some law's. */
+function namesOtherLaw(name: string, isMarked: boolean, catalogue: Catalogue): boolean {
+  const [, unqualified = name, qualifier = ''] = /^(.+?) ?\((.+)\)$/.exec(name) ?? [];
+  if (catalogue.places.isIn(qualifier)) return looksLikeLaw(unqualified, isMarked);
+  // 为了民法典 is a phrase that ends in a law we hold, whereas 德国民法典 is another law.
+  const [, lead] = /^(.+)民法典$/.exec(name) ?? [];
+  if (lead !== undefined) return /[国区省市a-z ]$/.test(lead) || catalogue.places.endsWithOne(lead);
+  return looksLikeLaw(name, isMarked) && sourceBefore(name, catalogue).source.type !== 'named';
+}
+
 async function lookUpReference(
   { pack, catalogue, isMarked, asTyped }: Lookup,
-  { name, edition, rival }: TypedReference,
+  { name, edition, place, rival }: TypedReference,
   provisions: Provision[],
 ): Promise<Cited[]> {
+  if (provisions.length === 0 || name.length > LONGEST_NAME) return [];
   const law = asTyped(name).replace(/^《([^《]*)》$|^the /i, '$1');
+  const notHeld = async (shown: string): Promise<Cited[]> => [
+    { kind: 'not-held', law: shown, nearest: await readOpenings(pack, nearest(name, catalogue)) },
+  ];
   const known = namedBy(name, catalogue);
-  // 民间借贷25 leaves out the kind of text, and 担保解释 a part of its subject.
+  if (place && (known || looksLikeLaw(name, isMarked)))
+    return notHeld(hasChinese(law) ? `${law}（${asTyped(place)}）` : `${law} (${asTyped(place)})`);
+
+  if (catalogue.places.isIn(edition)) return notHeld(law + asTyped(edition));
+
+  const isAbroad = !known && (place !== undefined || catalogue.places.isIn(name));
+  // 担保解释 leaves out a part of its subject.
   const guessed = (): HeldDocument[] =>
-    namedBy(`${name}解释`, catalogue)?.documents ??
-    (isMarked || looksLikeLaw(name, false) ? abbreviated(name, catalogue) : []);
+    isAbroad
+      ? []
+      : (looselyNamed(name, catalogue) ??
+        (isMarked || looksLikeLaw(name, false) ? abbreviated(name, catalogue) : []));
   const documents = known?.documents ?? guessed();
   if (documents.length > 0 && documents.every((held) => namesOurEdition(edition, held) === false)) {
     const note = asTyped(edition);
@@ -120,13 +145,9 @@ async function lookUpReference(
     const cited = outcomes.flat().filter(({ kind }) => known ?? kind === 'ambiguous');
     if (known ?? cited.length > 0) return cited;
   }
-  // 为了民法典 is a phrase that ends in a law we hold, whereas 德国民法典 is another law.
-  const endsInHeldName = sourceBefore(
-    name.replace(/^.*?[^国本士湾区门省市a-z ](?=民法典$)/, ''),
-    catalogue,
-  );
-  if (!looksLikeLaw(name, isMarked) || endsInHeldName.source.type === 'named') return [];
-  return [{ kind: 'not-held', law, nearest: await readOpenings(pack, nearest(name, catalogue)) }];
+  if (isLowerCaseSubject(law)) return [];
+  const isAcronym = isMarked && /^[A-Z]{3,8}$/.test(law) && nameKey(name) !== '';
+  return isAcronym || namesOtherLaw(name, isMarked || isAbroad, catalogue) ? notHeld(law) : [];
 }
 
 /** Words after a number without a name must be the article's own: in 第20条 刑法 they name a law. */
@@ -134,6 +155,8 @@ function areItsWords(
   { textZh, textEn, heading, headingEn }: ArticlePreview,
   words: string,
 ): boolean {
+  // Any text has the letters of Art. 41 OR, which is Swiss.
+  if (/^[a-z]{1,3}$/.test(words.trim())) return false;
   const own = foldText([textZh, textEn, heading, headingEn].join('\n'));
   return own.includes(words.trim().slice(0, OPENING_WORDS));
 }
@@ -190,6 +213,6 @@ export async function lookUp(
 
   // 民间借贷25 may just as well be words, so their results are shown too.
   const isLaw = ({ name }: TypedReference): boolean =>
-    namedBy(name, catalogue) !== undefined || looksLikeLaw(name, true);
+    namedBy(name, catalogue) !== undefined || namesOtherLaw(name, true, catalogue);
   return { cited, omitted: Math.max(0, -room), isWhole: !words && references.every(isLaw), words };
 }

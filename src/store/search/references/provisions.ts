@@ -9,6 +9,8 @@ export interface Provision {
   /** Its number, to say that there is no such article. */
   label: string;
   parts: TypedPart[];
+  /** 184-1 may be a paragraph, or another country's inserted article. */
+  isDoubtful?: boolean;
 }
 
 /** More articles than any text has. */
@@ -50,7 +52,8 @@ export function provisionsOf(members: Member[]): Provision[] {
     }
     if (closesRange && last) {
       // The 80 of 577-80 is not article 80.
-      if ((numbers[0] ?? 0) < (last.numbers[0] ?? 0)) continue;
+      last.isDoubtful = (numbers[0] ?? 0) < (last.numbers[0] ?? 0);
+      if (last.isDoubtful) continue;
       for (const inner of between(last.numbers[0], numbers[0])) {
         provisions.push({ numbers: [inner], label: `${inner}`, parts: [] });
       }
