@@ -21,7 +21,7 @@ import { traditionalTable } from './traditionalTable';
 import { soundTable, vocabulary } from './vocabulary';
 
 /** From this many rows on, reading a list's counts is quicker than counting. */
-const LONG_LIST = 50;
+const LONG_LIST = 150;
 /** A Latin string in this many rows is stored as a tally, unless ranking reads its list. */
 const COMMON = 250;
 
