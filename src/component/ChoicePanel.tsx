@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER, SPACE } from '../theme/metrics';
 import { Button, type Action } from './controls/Button';
+import { isSecondClick } from './controls/secondClick';
 import { Panel } from './Panel';
 
 interface Props {
@@ -14,6 +15,12 @@ interface Props {
   children: ReactNode;
 }
 
+/** The panel may open under the pointer, in the middle of a double click. */
+const guarded = ({ label, onPress }: Action): Action => ({
+  label,
+  onPress: () => isSecondClick() || onPress(),
+});
+
 /** A panel that explains, and then offers two ways on. */
 export function ChoicePanel(props: Props): ReactElement {
   const { title, main, other, disabled, onClose, children } = props;
@@ -22,8 +29,8 @@ export function ChoicePanel(props: Props): ReactElement {
       <ScrollView contentContainerStyle={styles.body}>
         {children}
         <View style={styles.actions}>
-          <Button filled disabled={disabled} {...main} />
-          <Button disabled={disabled} {...other} />
+          <Button filled disabled={disabled} {...guarded(main)} />
+          <Button disabled={disabled} {...guarded(other)} />
         </View>
       </ScrollView>
     </Panel>

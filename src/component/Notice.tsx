@@ -43,8 +43,10 @@ export function Notice({ text, lang, icon, isAlert, style, children }: Props): R
 const useStyles = themedStyles((colors) => ({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.sm,
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS,
     backgroundColor: colors.sunken,
@@ -52,5 +54,6 @@ const useStyles = themedStyles((colors) => ({
   // Their own padding is the margin.
   buttons: { flexDirection: 'row', marginLeft: -SPACE.sm, marginRight: -SPACE.md },
   alert: { backgroundColor: colors.tint },
-  text: { flex: 1, paddingVertical: SPACE.sm },
+  // Where the buttons would leave it less than this, they go under it.
+  text: { flexGrow: 1, flexBasis: 160, paddingVertical: SPACE.sm },
 }));

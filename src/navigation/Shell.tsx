@@ -15,6 +15,7 @@ import { stackChanged } from '../store/reader/readerSlice';
 import { problemDismissed, selectUndismissedProblem } from '../store/settings/storageSlice';
 import { selectPause } from '../store/sync/syncSlice';
 import { DARK } from '../theme/colors';
+import { joinSentences } from '../theme/format';
 import { useStrings } from '../theme/i18n';
 import { useColors } from '../theme/theme';
 import { OfflineBanner } from './OfflineBanner';
@@ -38,7 +39,7 @@ function StorageBanner(): ReactElement | null {
   const problem = useAppSelector(selectUndismissedProblem);
   if (!problem) return null;
   return (
-    <Banner isAlert text={`${t('storage.title')} ${t(`storage.${problem}`)}`}>
+    <Banner isAlert text={joinSentences(t('storage.title'), t(`storage.${problem}`))}>
       <IconButton
         icon="close"
         label={t('common.close')}

@@ -33,6 +33,11 @@ export function formatTime(language: Language, milliseconds: number): string {
   return day === formatMoment(language, Date.now()) ? time : `${day} ${time}`;
 }
 
+/** A Chinese full stop brings its own space. */
+export function joinSentences(...sentences: string[]): string {
+  return sentences.join(' ').replaceAll('。 ', '。');
+}
+
 export function formatBytes(bytes: number): string {
   return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
 }

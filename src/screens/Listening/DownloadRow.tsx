@@ -46,8 +46,8 @@ export function DownloadRow({ id, name }: { id: string; name: string }): ReactEl
   };
   const action = (): [string, () => void] | undefined => {
     if (isRunning) return [t('player.cancel'), () => dispatch(cancelDownload())];
-    if (own) return [t('player.retry'), retry];
-    if (isError) return [t('player.retry'), () => void refetch()];
+    if (own) return [t('common.retry'), retry];
+    if (isError) return [t('common.retry'), () => void refetch()];
     return bytes && !isFetching ? [t('player.download'), start] : undefined;
   };
   const [label, onPress] = action() ?? [];

@@ -30,7 +30,7 @@ export function PlayerNotice(): ReactElement | null {
       }
       isRaised
     >
-      <Button label={t('player.retry')} onPress={retry} />
+      <Button label={t('common.retry')} onPress={retry} />
     </Banner>
   );
 }

@@ -25,7 +25,7 @@ import {
   type Content,
 } from '../../store/notes/content';
 import { locateRecord } from '../../store/notes/record';
-import { formatCount } from '../../theme/format';
+import { formatCount, joinSentences } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
 import { SPACE } from '../../theme/metrics';
 import { RecordCautions } from '../shared/RecordCautions';
@@ -96,7 +96,7 @@ export function NoteForm({ start, address }: Props): ReactElement {
             </Notice>
           )}
           {failure && (
-            <Notice isAlert text={`${t('editor.failed')} ${t(`storage.${failure}`)}`}>
+            <Notice isAlert text={joinSentences(t('editor.failed'), t(`storage.${failure}`))}>
               <Button label={t('common.retry')} onPress={() => void autosave.flush()} />
             </Notice>
           )}

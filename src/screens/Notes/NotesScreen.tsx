@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '../../component/controls/IconButton';
 import { EmptyState } from '../../component/EmptyState';
@@ -38,7 +38,7 @@ export function NotesScreen(): ReactElement {
   // The chosen tag goes when its last record does.
   if (tag !== null && !query && currentData?.pages[0]?.length === 0) setTag(null);
 
-  const body = (): ReactElement | undefined => {
+  const whyNoList = (): ReactElement | undefined => {
     if (error) {
       return (
         <EmptyState
@@ -68,17 +68,9 @@ export function NotesScreen(): ReactElement {
         />
       );
     }
-    return (
-      records && (
-        <RecordList
-          key={JSON.stringify(listed)}
-          filter={listed}
-          records={records}
-          onDelete={remove}
-        />
-      )
-    );
+    return undefined;
   };
+  const absence = whyNoList();
 
   return (
     <Page>
@@ -115,7 +107,22 @@ export function NotesScreen(): ReactElement {
         <WaitingDrafts />
       </Column>
       <TagFilter offered={tags} chosen={tag} onChoose={setTag} />
-      <GestureHandlerRootView>{body()}</GestureHandlerRootView>
+      {absence ? (
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          {absence}
+        </ScrollView>
+      ) : (
+        <GestureHandlerRootView>
+          {records && (
+            <RecordList
+              key={JSON.stringify(listed)}
+              filter={listed}
+              records={records}
+              onDelete={remove}
+            />
+          )}
+        </GestureHandlerRootView>
+      )}
       {isExporting && <ExportPanel tag={tag} onClose={() => setExporting(false)} />}
     </Page>
   );
@@ -124,5 +131,5 @@ export function NotesScreen(): ReactElement {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', marginRight: -SPACE.md },
   kinds: { flex: 1, maxWidth: 360, marginRight: 'auto' },
-  top: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  top: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });

@@ -7,6 +7,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { exportBackup, importBackup, restoreFromBackup } from '../../store/sync/backup/backup';
 import { BackupError, LARGEST_BACKUP_MB } from '../../store/sync/backup/BackupError';
 import type { ImportReport } from '../../store/sync/backup/backupFile';
+import { joinSentences } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
 import { ActionRow } from './rows';
 
@@ -30,7 +31,7 @@ export function BackupRows(): ReactElement {
         error instanceof BackupError
           ? t(`backup.problems.${error.problem}`, { limit: LARGEST_BACKUP_MB })
           : t(`storage.${storageProblemOf(error)}`);
-      setOutcome({ text: `${cause} ${t('backup.unchanged')}`, isFailure: true });
+      setOutcome({ text: joinSentences(cause, t('backup.unchanged')), isFailure: true });
     });
   };
   const save = async (): Promise<Outcome | null> => {
@@ -44,7 +45,7 @@ export function BackupRows(): ReactElement {
     const more = (['removed', 'copied', 'buried'] as const).flatMap((effect) =>
       totals[effect] ? t(`backup.${effect}`, { total: totals[effect] }) : [],
     );
-    return { text: [t('backup.imported', totals), ...more].join(' '), buried };
+    return { text: joinSentences(t('backup.imported', totals), ...more), buried };
   };
   const { buried = [] } = outcome ?? {};
   const restore = async (): Promise<Outcome> => {

@@ -24,10 +24,10 @@ import { Row, Section } from './rows';
 const SAMPLE_ID = articleId(CODE_ID, 4);
 
 /** The room for the longest label, and the least and most for the choice beside it. */
-const WIDTHS = { label: 150, least: 180, most: 360 };
+const WIDTHS = { label: { zh: 80, en: 150 }, least: 180, most: 360 };
 
 export function DisplaySection(): ReactElement {
-  const { t } = useStrings();
+  const { t, language } = useStrings();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const change = (changes: Partial<Settings>): void => void dispatch(changePreferences(changes));
@@ -36,7 +36,7 @@ export function DisplaySection(): ReactElement {
 
   // One width for the three, so that they all stand beside their labels or all under them.
   const { width, fontScale } = useWindowDimensions();
-  const room = width - 2 * GUTTER - WIDTHS.label * fontScale;
+  const room = width - 2 * GUTTER - WIDTHS.label[language] * fontScale;
   const choiceWidth =
     room < WIDTHS.least * fontScale ? '100%' : Math.min(room, WIDTHS.most * fontScale);
 

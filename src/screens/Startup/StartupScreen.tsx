@@ -61,7 +61,7 @@ export function StartupScreen({ percent, failure, onRetry }: Props): ReactElemen
           advice={t('startup.failedAdvice')}
           action={{ label: t('common.retry'), onPress: onRetry }}
         >
-          <Text variant="caption" tone="muted" lang="en" selectable>
+          <Text variant="caption" tone="muted" lang="en" selectable style={styles.centred}>
             {failure}
           </Text>
         </EmptyState>
@@ -79,6 +79,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.paper,
   },
   name: { fontWeight: '700' },
+  centred: { textAlign: 'center' },
   spaced: { letterSpacing: 6 },
   progress: { width: 200 },
 }));

@@ -40,7 +40,6 @@ export const en = {
     unreachable: 'Needs a connection',
     downloadFailed: { server: 'The download did not finish', storage: 'No room on this device' },
     credit: 'The narration is synthetic, made with Kokoro-82M, and may misread. The text prevails.',
-    retry: 'Retry',
     clipFailed: 'The narration could not be played, so the device’s voice is reading.',
     problems: {
       noVoice: {
@@ -99,7 +98,6 @@ export const zh: typeof en = {
     unreachable: '需要联网',
     downloadFailed: { server: '下载未完成', storage: '设备存储空间不足' },
     credit: '朗读音频由 Kokoro-82M 合成，可能读错，请以文本为准。',
-    retry: '重试',
     clipFailed: '朗读音频无法播放，已改用设备语音。',
     problems: {
       noVoice: { zh: '此设备没有中文语音。{{how}}', en: '此设备没有英文语音。{{how}}' },

@@ -15,7 +15,7 @@ export const en = {
       interpretations: 'Interp.',
       cases: 'Cases',
       laws: 'Laws',
-      minutes: 'Min.',
+      minutes: 'Minutes',
       knowledge: 'Points',
       successors: 'Current',
       predecessors: 'Former',

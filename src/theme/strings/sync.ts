@@ -100,7 +100,7 @@ export const zh: typeof en = {
     title: '同步',
     section: '同步与备份',
     switch: '在设备间同步',
-    about: '笔记、收藏、设置和阅读位置保存到您自己的云端，不经过我们的任何服务器。',
+    about: '笔记、收藏、设置和阅读位置经您自己的云端同步，不经过我们的服务器。',
     remote: '同步到',
     icloud: 'iCloud',
     webdav: 'WebDAV',

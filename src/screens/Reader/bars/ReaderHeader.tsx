@@ -64,6 +64,8 @@ function Title(): ReactElement {
   const above = chapter
     ? { lang: name.lang, text: book ? `${name.text} · ${label(book).text}` : name.text }
     : { lang: language, text: source && source.type !== 'code' ? t(`types.${source.type}`) : '' };
+  // A narrow header would cut Chapter VIII to Chapter V….
+  const shown = useIsWide() ? title.text : title.text.replace(/^Chapter /, 'Ch. ');
   const number = row?.kind === 'article' ? articleName(language, row.article) : undefined;
 
   // The browser's tab and history show this. Setting it redraws the navigator, so it can wait.
@@ -85,7 +87,7 @@ function Title(): ReactElement {
             {number.text}
           </Text>
         ) : null}
-        {number?.text ? ` · ${title.text}` : title.text}
+        {number?.text ? ` · ${shown}` : shown}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { isSecondClick } from '../../../component/controls/secondClick';
 import { Icon } from '../../../component/Icon';
 import { Panel } from '../../../component/Panel';
 import { Text } from '../../../component/Text';
@@ -43,6 +44,7 @@ export function SourceRow(): ReactElement {
       aria-checked={source === chosen}
       style={styles.option}
       onPress={() => {
+        if (isSecondClick()) return;
         void dispatch(changePreferences({ dailySource: source.id }));
         setOpen(false);
       }}
