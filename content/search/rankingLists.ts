@@ -28,7 +28,7 @@ const AUTHORITY_GAIN = 0.01;
 const OPENING_GAIN = 0.04;
 /** The Code has by far the most hints, and must not crowd out the other texts. */
 const TYPE_PRIORS: Partial<Record<DocumentType, number>> = {
-  code: 0.95,
+  code: 0.9,
   case: 0.9,
   knowledge: 0.9,
 };

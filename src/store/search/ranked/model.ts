@@ -6,7 +6,7 @@
 export const SATURATION = 3;
 
 /** Fractions are stored as whole numbers of these steps. */
-export const STEPS = { hint: 8, length: 32, prior: 128, rarity: 10 };
+export const STEPS = { hint: 4, length: 32, prior: 128, rarity: 10 };
 
 /** What ranking needs besides the lists. Strings "by position" hold a number in each character. */
 export interface RankingData {
