@@ -4,7 +4,7 @@ import type { AppThunk } from '../../store';
 import { player } from '../playerSlice';
 import type { ClipOffer, Stretch } from './downloads';
 
-export const clipsApi = api.enhanceEndpoints({ addTagTypes: ['Clips'] }).injectEndpoints({
+const clipsApi = api.enhanceEndpoints({ addTagTypes: ['Clips'] }).injectEndpoints({
   endpoints: (build) => ({
     clipOffer: build.query<ClipOffer, Stretch>({
       query: (stretch) => async (services: Services) =>
