@@ -133,7 +133,7 @@ test('a note that is being typed outlasts an update, and says that its law was r
   await expect(shown(page, 'cautions')).toHaveText('已废止。');
   await expect(shown(page, 'note-body')).toHaveValue('利率上限');
   await settings.getByRole('link', { name: /更新内容/ }).click();
-  await expect(shown(settings, 'affected-record')).toContainText(/利率上限[^]*已废止/);
+  await expect(shown(settings, 'affected-record')).toContainText(/已废止[^]*利率上限/);
 });
 
 test('each faulty update is refused, and nothing of it is kept', async ({ page, server }) => {
