@@ -24,12 +24,15 @@ interface List {
   weights: Float64Array;
 }
 
+// Under Jest each use of a global is slow, and these run a hundred million times.
+const { exp, max } = Math;
+
 /** Turns scores into shares that add up to 1. */
 function softmax(scores: Float64Array): void {
   let [best, sum] = [-Infinity, 0];
-  for (let row = 0; row < scores.length; row++) best = Math.max(best, scores[row] as number);
+  for (let row = 0; row < scores.length; row++) best = max(best, scores[row] as number);
   for (let row = 0; row < scores.length; row++)
-    sum += scores[row] = Math.exp((scores[row] as number) - best);
+    sum += scores[row] = exp((scores[row] as number) - best);
   for (let row = 0; row < scores.length; row++) (scores[row] as number) /= sum;
 }
 
