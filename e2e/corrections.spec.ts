@@ -69,7 +69,7 @@ test('a favourite is marked in Notes, and leads back to its words', async ({ pag
   await expect(page.getByText('Saved to favourites')).toBeVisible();
   await page.goto('/notes');
   await choose(page, 'Favourites');
-  await correction(page).click();
+  await correction(shown(page, 'note-row')).click();
   await expect(shown(page, 'highlight-currentHit')).toHaveText(['[lessee]', ' may rescind']);
 });
 
