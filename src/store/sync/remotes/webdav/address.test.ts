@@ -26,3 +26,10 @@ test.each([
 test('plain HTTP is allowed on loopback', () => {
   expect(readAddress('http://127.0.0.1:8080')).toEqual({ url: 'http://127.0.0.1:8080/' });
 });
+
+test.each(['https://网盘.例子.中国/dav/', 'https://BÜCHER.example/dav/'])(
+  '%j is spelt as a reply will spell it',
+  (typed) => {
+    expect(readAddress(typed)).toEqual({ url: new URL(typed).href });
+  },
+);

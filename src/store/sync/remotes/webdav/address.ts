@@ -1,3 +1,5 @@
+import punycode from 'punycode/';
+
 export type AddressFault = 'notAnAddress' | 'notHttps' | 'hasPassword';
 
 const PARTS =
@@ -13,7 +15,8 @@ export function readAddress(typed: string): { url: string } | { fault: AddressFa
   );
   if (!parts) return { fault: 'notAnAddress' };
   const [, given = 'https', credentials, name = '', port, path = ''] = parts;
-  const [scheme, host] = [given.toLowerCase(), name.toLowerCase()];
+  // A reply names a Chinese domain in its ASCII form, which must not pass for a redirect.
+  const [scheme, host] = [given.toLowerCase(), punycode.toASCII(name.toLowerCase())];
   if (credentials) return { fault: 'hasPassword' };
   if (scheme !== 'https' && !(scheme === 'http' && LOOPBACK.test(host)))
     return { fault: 'notHttps' };
