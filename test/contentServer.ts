@@ -105,7 +105,7 @@ export const FAULTS: [string, (server: ContentServer) => unknown, string][] = [
   ['whose download never ends', (s) => (s.onPack = endless), 'invalid'],
   ['whose pack is of another version', (s) => s.resign({ version: 4 }), 'invalid'],
   ['whose pack cannot be read', (s) => s.publishSmall(3, 'DROP TABLE document'), 'invalid'],
-  ['in a newer format', (s) => s.resign({ format: 3 }), 'newerApp'],
+  ['in a newer format', (s) => s.resign({ format: 4 }), 'newerApp'],
   ['whose manifest gives 503', (s) => (s.onManifest = status(503)), 'later'],
   ['whose pack gives 500', (s) => (s.onPack = status(500)), 'later'],
   ['whose pack is missing', (s) => fs.rmSync(s.packFile), 'later'],

@@ -30,7 +30,7 @@ test('writes a compressed pack under the version asked, and a manifest signed ov
   publish({ pack: source, folder, key, version: 7 });
   const manifest = readPublished(folder);
   const served = fs.readFileSync(join(folder, manifest.url));
-  expect(manifest).toMatchObject({ version: 7, format: 2, lawAsOf: expect.stringMatching(/^20/) });
+  expect(manifest).toMatchObject({ version: 7, format: 3, lawAsOf: expect.stringMatching(/^20/) });
   expect(manifest).toMatchObject({ sha256: sha256Of(served), size: served.length });
   const signature = Buffer.from(manifest.signature, 'hex');
   expect(verify(null, Buffer.from(signedText(manifest)), createPublicKey(key), signature)).toBe(

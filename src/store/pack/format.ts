@@ -2,7 +2,7 @@
  * The layout of the pack's tables and search index, which the builder writes and the app must match
  * exactly. Raise it with any change that a released app could not read.
  */
-export const PACK_FORMAT = 2;
+export const PACK_FORMAT = 3;
 
 export interface PackFacts {
   format: number;

@@ -19,7 +19,7 @@ describe.each([
   let app: PhoneApp;
 
   const pathOf = (file) => join(app.phone.data, file);
-  const onlyPack = (version) => [expect.stringMatching(`^${packFolder}/pack-f2-v${version}-`)];
+  const onlyPack = (version) => [expect.stringMatching(`^${packFolder}/pack-f3-v${version}-`)];
   function put(file, text) {
     fs.mkdirSync(dirname(pathOf(file)), { recursive: true });
     fs.writeFileSync(pathOf(file), text);

@@ -15,7 +15,7 @@ const update = async () => {
   await app.store.dispatch(app.require('pack/update/updatePack').updatePack());
   return app.store.getState().pack.update;
 };
-const onlyPack = (version) => [expect.stringMatching(`/pack-f2-v${version}-\\w+\\.sqlite$`)];
+const onlyPack = (version) => [expect.stringMatching(`/pack-f3-v${version}-\\w+\\.sqlite$`)];
 const nextPackRequest = () =>
   new Promise((resolve) => (server.onPack = (...exchange) => resolve(exchange)));
 
