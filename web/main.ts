@@ -2,10 +2,19 @@ import settings from 'build-settings';
 import { webHost } from '../src/store/db/web/host.web';
 import { startApp } from '../src/store/startApp';
 
-// The store starts first, and opens the databases while the screens' script is loaded.
-const store = startApp(webHost(settings));
+/** A first visit has no pack to open until it has been downloaded. */
+const LONGEST_WAIT_MS = 100;
 
-import('./app').then(
-  ({ runApp }) => runApp(store),
-  () => document.documentElement.toggleAttribute('data-broken', true),
-);
+let loadScreens = (): void => undefined;
+const workerIsBusy = new Promise<void>((resolve) => (loadScreens = resolve));
+setTimeout(loadScreens, LONGEST_WAIT_MS);
+
+const store = startApp(webHost(settings, loadScreens));
+
+// The screens' script holds the page for long, so it runs while the worker opens the databases.
+workerIsBusy
+  .then(() => import('./app'))
+  .then(
+    ({ runApp }) => runApp(store),
+    () => document.documentElement.toggleAttribute('data-broken', true),
+  );

@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { withFirstFrame } from './withFirstFrame.mts';
+import { withScreensPreloaded } from './withScreensPreloaded.mts';
 
 const PAPER = '#F7F3EA';
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -26,6 +27,7 @@ export default defineConfig({
   plugins: [
     react(),
     withFirstFrame(),
+    withScreensPreloaded(),
     VitePWA({
       injectRegister: false,
       manifest: {

@@ -3,8 +3,6 @@ import { onChangeInOtherTab } from './db/otherTabs';
 import type { Host, Sql } from './db/sql';
 import { untilSuccess } from './db/untilSuccess';
 import { openUserData } from './db/user/userData';
-import { CODE_ID } from './law/ids';
-import { libraryApi } from './library/libraryApi';
 import { recoverDrafts } from './notes/drafts';
 import { purgeTombstones } from './notes/tombstones';
 import { openInstalledPack, swapPack, tidyPacks } from './pack/installedPack';
@@ -35,8 +33,6 @@ async function openPack(dispatch: AppDispatch): Promise<void> {
 
 /** What nobody waits for. */
 function carryOn(dispatch: AppDispatch): void {
-  // The Library opens on it. It is read while the frame around the Library is drawn.
-  void dispatch(libraryApi.endpoints.outline.initiate(CODE_ID));
   // Only now, so that the offline copy comes from the browser's cache and not a second download.
   void dispatch(saveOfflineCopy());
   void dispatch(inBackground(purgeTombstones));

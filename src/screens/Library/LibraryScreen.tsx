@@ -6,7 +6,7 @@ import { Column, Page } from '../../component/Page';
 import { Text } from '../../component/Text';
 import { useAppSelector } from '../../store/hooks';
 import { CODE_ID, documentIdOf } from '../../store/law/ids';
-import { useOutlineQuery, useOutlines } from '../../store/library/libraryApi';
+import { useOutlines } from '../../store/library/libraryApi';
 import { selectCatalogue, selectDocumentsById } from '../../store/library/librarySlice';
 import { formatDate } from '../../theme/format';
 import { useStrings } from '../../theme/i18n';
@@ -39,7 +39,7 @@ function Footnotes(): ReactElement {
   );
 }
 
-function Tree({ params }: Pick<ScreenProps<'Library'>['route'], 'params'>): ReactElement {
+export function LibraryScreen({ route: { params } }: ScreenProps<'Library'>): ReactElement {
   const catalogue = useAppSelector(selectCatalogue);
   const { documents } = catalogue;
   const openReader = useOpenReader();
@@ -90,26 +90,22 @@ function Tree({ params }: Pick<ScreenProps<'Library'>['route'], 'params'>): Reac
   );
 
   return (
-    <List
-      ref={list}
-      data={rows}
-      extraData={shown}
-      keyExtractor={(row) => row.id}
-      getItemType={(row) => row.kind}
-      estimatedItemSize={46}
-      renderItem={({ item }) => (
-        <TreeRowView row={item} isCurrent={item.id === shown?.rowId} onPress={onPress} />
-      )}
-      ListHeaderComponent={Suggestions}
-      ListFooterComponent={Footnotes}
-    />
+    <Page>
+      <List
+        ref={list}
+        data={rows}
+        extraData={shown}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => row.kind}
+        estimatedItemSize={46}
+        renderItem={({ item }) => (
+          <TreeRowView row={item} isCurrent={item.id === shown?.rowId} onPress={onPress} />
+        )}
+        ListHeaderComponent={Suggestions}
+        ListFooterComponent={Footnotes}
+      />
+    </Page>
   );
-}
-
-export function LibraryScreen({ route }: ScreenProps<'Library'>): ReactElement {
-  // The tree opens on the Code's Books, and would otherwise be drawn twice.
-  const { isLoading } = useOutlineQuery(CODE_ID);
-  return <Page>{!isLoading && <Tree params={route.params} />}</Page>;
 }
 
 const styles = StyleSheet.create({

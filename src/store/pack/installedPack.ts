@@ -1,5 +1,7 @@
 import { api, refreshQueries, type Services } from '../api';
 import { oneAtATime } from '../db/transactions';
+import { CODE_ID } from '../law/ids';
+import { libraryApi } from '../library/libraryApi';
 import { catalogueRead } from '../library/librarySlice';
 import { openSearch } from '../search/engine';
 import type { AppThunk } from '../store';
@@ -11,13 +13,18 @@ const inTurn = oneAtATime();
 
 function readFrom(pack: OpenPack): AppThunk<void> {
   return (dispatch, _, services) => {
-    const { connection, catalogue } = pack;
+    const { connection, catalogue, codeOutline } = pack;
     Object.assign(services, {
       openPack: pack,
       pack: connection,
       search: openSearch(connection),
     } satisfies Partial<Services>);
     dispatch(catalogueRead(catalogue));
+    dispatch(
+      libraryApi.util.upsertQueryEntries([
+        { endpointName: 'outline', arg: CODE_ID, value: codeOutline },
+      ]),
+    );
     dispatch(packOpened(pack.version));
   };
 }

@@ -1,14 +1,21 @@
 import type { Connection, Host, Sql } from '../db/sql';
+import { CODE_ID } from '../law/ids';
 import { readDocuments, readSubjects, type Catalogue } from '../library/documents';
+import { readOutline, type Outline } from '../library/outline';
 import { factsOf, META_QUERY, PACK_FORMAT } from './format';
 import { describeName, packName, type StoredFile } from './names';
 import type { PackStorage } from './storage';
 
-export interface OpenPack {
+/** What the first screen shows. */
+interface Contents {
+  catalogue: Catalogue;
+  codeOutline: Outline;
+}
+
+export interface OpenPack extends Contents {
   name: string;
   version: number;
   connection: Connection;
-  catalogue: Catalogue;
 }
 
 /** A storage that cannot be listed, as in some private windows, holds nothing. */
@@ -22,23 +29,25 @@ export async function removeFiles(storage: PackStorage, files: { name: string }[
 }
 
 /** Reads what the app needs to start, and throws unless the pack is this version in our format. */
-export async function checkPack(pack: Sql, version: number): Promise<Catalogue> {
-  const [meta, documents, subjects] = await Promise.all([
+export async function checkPack(pack: Sql, version: number): Promise<Contents> {
+  const [meta, documents, subjects, outline] = await Promise.all([
     pack.all<Record<string, unknown>>(META_QUERY),
     readDocuments(pack),
     readSubjects(pack),
+    readOutline(pack, CODE_ID),
   ]);
   const facts = factsOf(meta);
   if (facts.format !== PACK_FORMAT || facts.version !== version) {
     throw new Error(`The pack is version ${facts.version} in format ${facts.format}.`);
   }
-  // Frozen at the top, so that Immer does not walk every document to freeze it.
-  return Object.freeze({
+  const catalogue = {
     documents,
     subjects,
     contentVersion: String(version),
     lawAsOf: facts.lawAsOf,
-  });
+  };
+  // Frozen at the top, so that Immer does not walk every row to freeze it.
+  return { catalogue: Object.freeze(catalogue), codeOutline: Object.freeze(outline) };
 }
 
 async function checked(
@@ -47,7 +56,7 @@ async function checked(
 ): Promise<OpenPack> {
   const connection = await opening;
   try {
-    return { name, version, connection, catalogue: await checkPack(connection, version) };
+    return { name, version, connection, ...(await checkPack(connection, version)) };
   } catch (error) {
     connection.close();
     throw error;

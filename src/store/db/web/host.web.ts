@@ -8,10 +8,13 @@ import { underLock } from './underLock.web';
 import { webClips } from './webClips.web';
 import { webPacks } from './webPacks.web';
 
-function connection(worker: Remote<SqliteWorker>, id: ConnectionId): Sql {
+/** A statement does not wait for `opened`: the worker takes them in order, and that saves a trip. */
+function connection(worker: Remote<SqliteWorker>, id: ConnectionId, opened?: Promise<void>): Sql {
   return {
-    all: <Row>(statement: string, params: readonly SqlValue[] = []) =>
-      worker.all(id, statement, params) as Promise<Row[]>,
+    async all<Row>(statement: string, params: readonly SqlValue[] = []) {
+      const [, rows] = await Promise.all([opened, worker.all(id, statement, params)]);
+      return rows as Row[];
+    },
   };
 }
 
@@ -27,8 +30,11 @@ async function checkStorageIsAllowed(): Promise<void> {
   }
 }
 
-/** The browser's host. Both databases live in one worker, so that no query blocks the page. */
-export function webHost(settings: BuildSettings): Host {
+/**
+ * The browser's host. Both databases live in one worker, so that no query blocks the page.
+ * `onPackAsked` tells when the worker has been given a pack to open.
+ */
+export function webHost(settings: BuildSettings, onPackAsked: () => void): Host {
   const thread = new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' });
   const worker = wrap<SqliteWorker>(thread);
   // A worker whose script failed to load never answers.
@@ -39,6 +45,12 @@ export function webHost(settings: BuildSettings): Host {
   // Whatever uses the worker reports the failure.
   started.catch(() => undefined);
 
+  // Until the worker has run its script, messages wait in the page, and need its thread to go on.
+  const listening = new Promise((resolve) =>
+    thread.addEventListener('message', resolve, { once: true }),
+  );
+  let packsOpened = 0;
+
   return {
     settings,
 
@@ -47,8 +59,10 @@ export function webHost(settings: BuildSettings): Host {
     packs: webPacks(settings.bundledPack, {
       gunzip: (blob) => started.then(() => worker.gunzip(blob)),
       async open(blob) {
-        const id = await started.then(() => worker.openPack(blob));
-        return { ...connection(worker, id), close: () => void worker.closePack(id) };
+        const id = ++packsOpened;
+        const opened = Promise.race([crashed, worker.openPack(id, blob)]);
+        void listening.then(onPackAsked);
+        return { ...connection(worker, id, opened), close: () => void worker.closePack(id) };
       },
     }),
 

@@ -9,7 +9,7 @@ import { statementCache } from '../statementCache';
 import { installBlobVfs } from './blobVfs.web';
 import { installUserPool } from './userPool.web';
 
-/** `user`, or the number that `openPack` gave. */
+/** `user`, or the number that `openPack` was given. */
 export type ConnectionId = 'user' | number;
 
 type Select = (statement: string, params: readonly SqlValue[]) => unknown[];
@@ -26,7 +26,6 @@ const sqliteReady = initSqlite().then((sqlite) => ({ sqlite, openBlob: installBl
 sqliteReady.catch(() => undefined);
 
 const connections = new Map<ConnectionId, { database: Database; select: Select }>();
-let packsOpened = 0;
 let pool: SAHPoolUtil | undefined;
 
 function selectFrom(database: Database): Select {
@@ -66,11 +65,10 @@ const worker = {
     return new Response(blob.stream().pipeThrough(new DecompressionStream('gzip'))).blob();
   },
 
-  async openPack(blob: Blob): Promise<number> {
+  async openPack(id: number, blob: Blob): Promise<void> {
     const pack = (await sqliteReady).openBlob(blob);
     pack.exec(`PRAGMA cache_size = -${PACK_CACHE}`);
-    keep(++packsOpened, pack);
-    return packsOpened;
+    keep(id, pack);
   },
 
   closePack: close,
@@ -87,7 +85,9 @@ const worker = {
     pool?.pauseVfs();
   },
 
-  all(id: ConnectionId, statement: string, params: readonly SqlValue[]): unknown[] {
+  async all(id: ConnectionId, statement: string, params: readonly SqlValue[]): Promise<unknown[]> {
+    // It keeps its turn behind the opening, which waits for the same.
+    await sqliteReady;
     const connection = connections.get(id);
     if (!connection) throw new Error(`Database ${id} is not open.`);
     return connection.select(statement, params);
@@ -96,3 +96,4 @@ const worker = {
 
 export type SqliteWorker = typeof worker;
 expose(worker);
+postMessage('listening');

@@ -35,7 +35,7 @@ function install(manifest: Manifest, signal: AbortSignal): AppThunk {
       shown = Math.max(shown, step);
     };
     const check = async (pack: Sql): Promise<void> => {
-      const catalogue = await checkPack(pack, version).catch(() =>
+      const { catalogue } = await checkPack(pack, version).catch(() =>
         Promise.reject(new UpdateError('invalid')),
       );
       if (openPack) await recordChanges(openPack, { version, connection: pack, catalogue });
