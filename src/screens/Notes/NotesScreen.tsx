@@ -1,16 +1,15 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '../../component/controls/IconButton';
 import { EmptyState } from '../../component/EmptyState';
 import { Column, Page } from '../../component/Page';
-import { Segmented } from '../../component/controls/Segmented';
-import { TextField } from '../../component/controls/TextField';
 import { problemOf } from '../../store/api';
-import { termsOf, type RecordFilter } from '../../store/notes/lists';
-import { useRecordsInfiniteQuery, useTagsQuery } from '../../store/notes/notesApi';
+import { useRecordsInfiniteQuery } from '../../store/notes/notesApi';
+import type { RecordKind } from '../../store/notes/record';
 import { useStrings } from '../../theme/i18n';
 import { GUTTER, SPACE } from '../../theme/metrics';
+import { FindField, KindChoice } from './controls';
 import { ExportPanel } from './ExportPanel';
 import { PlayListButton } from './PlayListButton';
 import { RecordList } from './RecordList';
@@ -18,16 +17,17 @@ import { TagFilter } from './TagFilter';
 import { useGuardedDelete } from './useGuardedDelete';
 import { WaitingDrafts } from './WaitingDrafts';
 
-const KINDS = ['note', 'favourite'] as const;
-
 export function NotesScreen(): ReactElement {
   const { t } = useStrings();
-  const [kind, setKind] = useState<RecordFilter['kind']>('note');
+  const [kind, setKind] = useState<RecordKind>('note');
   const [tag, setTag] = useState<string | null>(null);
   const [query, setQuery] = useState('');
+  const chooseKind = useCallback((next: RecordKind) => {
+    setKind(next);
+    setTag(null);
+  }, []);
   const [isExporting, setExporting] = useState(false);
   // What was found stays on screen until the next is, so that typing does not flicker.
-  const { data: tags } = useTagsQuery({ kind, query });
   const filter = useMemo(() => ({ kind, tag, query }), [kind, query, tag]);
   const { data, currentData, error, refetch } = useRecordsInfiniteQuery(filter);
   const remove = useGuardedDelete();
@@ -76,17 +76,7 @@ export function NotesScreen(): ReactElement {
     <Page>
       <Column style={styles.top}>
         <View style={styles.bar}>
-          <Segmented
-            label={t('notes.kinds')}
-            values={KINDS}
-            labelOf={(value) => t(`notes.${value}`)}
-            chosen={kind}
-            style={styles.kinds}
-            onChoose={(next) => {
-              setKind(next);
-              setTag(null);
-            }}
-          />
+          <KindChoice chosen={kind} onChoose={chooseKind} />
           <PlayListButton filter={filter} disabled={!records?.length} />
           <IconButton
             testID="export-notes"
@@ -95,18 +85,10 @@ export function NotesScreen(): ReactElement {
             onPress={() => setExporting(true)}
           />
         </View>
-        <TextField
-          testID="notes-search"
-          label={t('notes.search')}
-          placeholder={t('notes.search')}
-          inputMode="search"
-          autoCapitalize="none"
-          clearButtonMode="while-editing"
-          onChangeText={(typed) => setQuery(termsOf(typed).join(' '))}
-        />
+        <FindField onFind={setQuery} />
         <WaitingDrafts />
       </Column>
-      <TagFilter offered={tags} chosen={tag} onChoose={setTag} />
+      <TagFilter kind={kind} query={query} chosen={tag} onChoose={setTag} />
       {absence ? (
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           {absence}
@@ -130,6 +112,5 @@ export function NotesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', marginRight: -SPACE.md },
-  kinds: { flex: 1, maxWidth: 360, marginRight: 'auto' },
   top: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });
