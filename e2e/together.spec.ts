@@ -29,7 +29,15 @@ import {
   skipWithoutAac,
   speakUntil,
 } from './support/listening';
-import { check, expectVersion, openOneNoteOnBoth, test } from './support/servers';
+import {
+  check,
+  expectVersion,
+  fillWebDav,
+  openOneNoteOnBoth,
+  test,
+  turnOn,
+} from './support/servers';
+import { delayLocalStorage, newTab } from './support/tabs';
 import { expect } from './support/test';
 
 const change = (number, set) => `UPDATE article SET ${set} WHERE id = 'cc-2020:${number}';`;
@@ -37,11 +45,7 @@ const reword = (number, text) => change(number, `text_zh = '${text}', text_en = 
 const remove = (number) => `DELETE FROM article WHERE id = 'cc-2020:${number}';`;
 const isSpeaking = (page) => page.evaluate(() => speechSynthesis.speaking);
 
-async function newTab(page, path = '/settings') {
-  const tab = await page.context().newPage();
-  await tab.goto(path);
-  return tab;
-}
+test.beforeEach(({ context }) => delayLocalStorage(context));
 
 /** Installs the law with these changes from another tab, which closes as soon as it has. */
 async function update(page, server, changes) {
@@ -191,6 +195,13 @@ test('an update ends a selection, whose offsets could now be other words', async
   await expect(button(page, /^复制$/)).toBeHidden();
 });
 
+test('a tab that was open lists what another tab’s update changed', async ({ page, server }) => {
+  await page.goto('/settings');
+  await expectVersion(page, 2);
+  await update(page, server, reword(1062, '改动。'));
+  await expect(page.getByRole('link', { name: /更新内容/ })).toContainText('修改 1');
+});
+
 test('two tabs that update at once download once, and a third forgets its failure', async ({
   page,
   server,
@@ -267,6 +278,28 @@ test('a sync, run by either tab, leaves an open editor its text and its caret', 
   await page.keyboard.insertText('，甲');
   await expect(shown(page, 'note-body')).toHaveValue('原的正文，乙，甲');
   await expectSaved(page);
+});
+
+test('a sync on a full disk says why it has paused, and goes on once there is room', async ({
+  page,
+  dav,
+}) => {
+  await turnOn(page, (device) => fillWebDav(device, dav));
+  await page.goto('/settings/sync');
+  // Chromium's IndexedDB remembers its room for a while, so a lower quota would not show.
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.makeRoom = () => (IDBObjectStore.prototype.put = put);
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  const alert = page.getByRole('alert').filter({ hasText: '本机存储空间已满' });
+  await button(page, '立即同步').click();
+  await expect(alert).toBeVisible();
+  await page.evaluate(() => void window.makeRoom());
+  await button(page, '立即同步').click();
+  await expect(alert).toBeHidden();
 });
 
 test('an import on a full disk changes nothing, says why, and works once there is room', async ({

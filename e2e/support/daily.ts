@@ -12,7 +12,7 @@ export const allowNotifications = (context) =>
     window.notified = [];
     window.Notification = class {
       static get permission() {
-        return localStorage.getItem('test-permission') ?? 'default';
+        return localStorage['test-permission'] ?? 'default';
       }
       static async requestPermission() {
         localStorage.setItem('test-permission', 'granted');

@@ -1,5 +1,7 @@
 import { signingKey } from '../../content/publish/keys';
+import { buildSite } from '../../scripts/browser/site';
 import { environment } from '../../scripts/buildSettings';
+import { CloudKitStandIn } from '../../scripts/remotes/cloudKitStandIn';
 import { startRclone } from '../../scripts/remotes/rclone';
 import { metered, serve } from '../../scripts/remotes/server';
 import { sender } from '../../src/store/sync/remotes/http';
@@ -28,6 +30,20 @@ export const test = base.extend<{ server: ContentServer }>({
     front.stop();
     rclone.stop();
   },
+  /** iCloud's stand-in, with a build of the site that is set up for it. */
+  cloudKit: async ({ site, chosenRemotes }, use, testInfo) => {
+    const cloudKit = new CloudKitStandIn();
+    const server = await serve(cloudKit.send);
+    chosenRemotes.push((cloudKit.url = server.url));
+    site.folder = testInfo.outputPath('site');
+    buildSite('dist/pack.sqlite', site.folder, {
+      ICLOUD_URL: server.url,
+      ICLOUD_CONTAINER: 'iCloud.test',
+      ICLOUD_API_TOKEN: 'api',
+    });
+    await use(cloudKit);
+    server.stop();
+  },
 });
 
 export const check = (page) => shown(page, 'check-updates').click();
@@ -39,6 +55,11 @@ export async function fillWebDav(page, { url, user, password }) {
   await shown(page, 'webdav-url').fill(url);
   await shown(page, 'webdav-user').fill(user);
   await shown(page, 'webdav-password').fill(password);
+  await shown(page, 'sync-connect').click();
+}
+
+export async function signIn(page) {
+  await shown(page, 'sync-icloud').click();
   await shown(page, 'sync-connect').click();
 }
 

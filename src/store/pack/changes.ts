@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { selectAsJson } from '../db/json';
+import { sharedValue } from '../db/sharedValue';
 import type { Sql } from '../db/sql';
 import type { Catalogue, LawDocument } from '../library/documents';
 
-const KEY = 'content-changes';
+const lastChanges = sharedValue<Changes>('content-changes');
 
 export const CHANGE_KINDS = ['new', 'changed', 'repealed'] as const;
 
@@ -102,12 +102,12 @@ async function compare(before: Edition, after: Edition): Promise<Changes> {
 /** The report is a courtesy: the law is updated whether or not it can be made. */
 export async function recordChanges(before: Edition, after: Edition): Promise<void> {
   await compare(before, after)
-    .then((changes) => AsyncStorage.setItem(KEY, JSON.stringify(changes)))
+    .then(lastChanges.write)
     .catch(() => undefined);
 }
 
 /** What the update to this version changed, or null if it replaced no readable pack. */
 export async function readChanges(version: number): Promise<Changes | null> {
-  const changes = JSON.parse((await AsyncStorage.getItem(KEY)) ?? 'null') as Changes | null;
+  const changes = await lastChanges.read();
   return changes?.to === version ? changes : null;
 }

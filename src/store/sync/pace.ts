@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { sharedValue } from '../db/sharedValue';
 import type { SyncProblem } from './remotes/remote';
 
 /**
@@ -64,12 +64,10 @@ export function paceAfter(pace: Pace, outcome: Outcome, now: number): Pace {
   return { ...tried, retryAt, failures: pace.failures + 1, problem: outcome.problem };
 }
 
-const KEY = 'sync-pace';
+const stored = sharedValue<Pace>('sync-pace');
 
 export async function readPace(): Promise<Pace> {
-  return { ...FRESH_PACE, ...(JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}') as object) };
+  return { ...FRESH_PACE, ...(await stored.read()) };
 }
 
-export function keepPace(pace: Pace): Promise<void> {
-  return AsyncStorage.setItem(KEY, JSON.stringify(pace));
-}
+export const keepPace = stored.write;

@@ -79,7 +79,14 @@ export class Scheduler {
       this.dispatch(syncMoved({ isRunning: true }));
       const outcome = await this.cycle(stop);
       this.dispatch(syncMoved({ isRunning: false }));
-      if (!stop.aborted) await keepPace((pace = paceAfter(pace, outcome, Date.now())));
+      if (!stop.aborted) {
+        pace = paceAfter(pace, outcome, Date.now());
+        await keepPace(pace).catch((error: unknown) => {
+          // The pace is how a problem is shown, and a full disk has no room for it.
+          this.dispatch(syncMoved({ problem: 'storage' }));
+          throw error;
+        });
+      }
       await this.show();
       tellOtherTabs('sync');
     }

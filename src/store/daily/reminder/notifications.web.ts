@@ -1,9 +1,10 @@
 import { inOneTab } from '../../db/otherTabs';
+import { sharedValue } from '../../db/sharedValue';
 import type { Reminder } from './plan';
 import { reminderPressed } from './presses.web';
 
 /** The last reminder that any tab showed. */
-const SHOWN = 'reminded';
+const lastShown = sharedValue<string>('reminded');
 
 /** A timer stands still while the computer sleeps, so the clock is read this often. */
 const LONGEST_WAIT_MS = 60_000;
@@ -19,8 +20,9 @@ export async function mayNotify({ ask = false } = {}): Promise<boolean> {
 export const openSystemSettings = null;
 
 async function show({ id, title, body, url }: Reminder): Promise<void> {
-  if (localStorage.getItem(SHOWN) === id) return;
-  localStorage.setItem(SHOWN, id);
+  if ((await lastShown.read()) === id) return;
+  // On a full disk, twice is better than never.
+  await lastShown.write(id).catch(() => undefined);
   const options = { body, tag: id, icon: '/icon-192.png', data: url };
   try {
     const notification = new Notification(title, options);
