@@ -36,6 +36,7 @@ interface DocumentRow extends Omit<HeldDocument, 'rows'> {
   last: number;
   titleZh: string;
   titleEn: string | null;
+  shortTitle: string;
   shortTitleEn: string | null;
   others: string;
 }
@@ -50,19 +51,12 @@ export function nameTable(db: DatabaseSync): StoredCatalogue {
 
   const rows = db.prepare(DOCUMENTS).all() as unknown as DocumentRow[];
   const documents = rows.map(
-    ({ first, last, titleZh, titleEn, shortTitleEn, others, ...held }, index) => {
+    ({ first, last, titleZh, titleEn, shortTitle, shortTitleEn, others, ...held }, index) => {
       // Alone, a knowledge point's title is just a legal term: "违约金 30" cites nothing.
       const own: (string | null)[] =
         held.type === 'knowledge'
           ? [`知识点${titleZh}`, `knowledge point ${titleEn}`]
-          : [
-              titleZh,
-              held.shortTitle,
-              titleEn,
-              shortTitleEn,
-              held.docNumber,
-              ...JSON.parse(others),
-            ];
+          : [titleZh, shortTitle, titleEn, shortTitleEn, held.docNumber, ...JSON.parse(others)];
       for (const key of own.map((name) => nameKey(name ?? '')).filter(Boolean)) {
         add(key, index);
         const series = seriesKey(key);
@@ -75,7 +69,7 @@ export function nameTable(db: DatabaseSync): StoredCatalogue {
   );
 
   const code = documents.findIndex(({ id }) => id === CODE_ID);
-  const title = documents[code]?.shortTitle;
+  const title = rows[code]?.shortTitle;
   if (title) add('', code);
   const books = db.prepare(BOOKS).all({ code: CODE_ID }) as {
     label: string;

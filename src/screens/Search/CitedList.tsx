@@ -75,9 +75,9 @@ function CitedView({ cited, ...shared }: Shared & { cited: Cited }): ReactElemen
         </>
       );
     case 'no-such-article': {
-      const { documentTitle, lastNumber: last } = cited;
-      const source = [...documents.values()].find(({ shortTitle }) => shortTitle === documentTitle);
-      const title = worded(language, documentTitle, source?.shortTitleEn ?? null).text;
+      const { documentId, lastNumber: last } = cited;
+      const { shortTitle = '', shortTitleEn = null } = documents.get(documentId) ?? {};
+      const title = worded(language, shortTitle, shortTitleEn).text;
       const [number, inserted] = cited.number.split('之');
       const brief = t('search.noSuchNumber', {
         title,

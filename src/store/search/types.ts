@@ -100,7 +100,7 @@ export type Cited =
   /** Offer these, and open none unasked. There may be one only: the library may lack the others. */
   | { kind: 'ambiguous'; articles: ArticlePreview[] }
   /** `number` is in digits, but for the 之一 of an inserted article. */
-  | { kind: 'no-such-article'; documentTitle: string; number: string; lastNumber: number }
+  | { kind: 'no-such-article'; documentId: string; number: string; lastNumber: number }
   /** `law` is the name as typed, and `nearest` the first rows of held texts with names like it. */
   | { kind: 'not-held' | 'other-edition'; law: string; nearest: ArticlePreview[] };
 

@@ -8,7 +8,6 @@ import { readSearchData } from '../index/indexMeta';
 export interface HeldDocument extends Edition {
   id: string;
   type: DocumentType;
-  shortTitle: string;
   /** 0 for a text without numbered articles. */
   lastNumber: number;
   /** The positions of its first and last rows. */

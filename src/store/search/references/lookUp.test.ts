@@ -246,7 +246,7 @@ describe('lookUp', () => {
 
   test('says how far a document goes, and how much of a range it leaves out', async () => {
     expect((await lookUp('担保制度解释72')).cited).toEqual([
-      { kind: 'no-such-article', documentTitle: '担保制度解释', number: '72', lastNumber: 71 },
+      { kind: 'no-such-article', documentId: 'security-2020', number: '72', lastNumber: 71 },
     ]);
     const { cited, omitted } = await lookUp('第1条至第1260条');
     expect(cited.length + omitted).toBe(1260);

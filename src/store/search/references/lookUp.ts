@@ -78,8 +78,8 @@ async function lookUpProvision(
   const articles = await readPreviews(pack, 'id', ids);
   const [article] = articles;
   if (!article) {
-    const { shortTitle, lastNumber } = named.documents[0] as HeldDocument;
-    return [{ kind: 'no-such-article', documentTitle: shortTitle, number: label, lastNumber }];
+    const { id, lastNumber } = named.documents[0] as HeldDocument;
+    return [{ kind: 'no-such-article', documentId: id, number: label, lastNumber }];
   }
   const isCertain = ids.length === 1 && !named.isSeries && !isDoubtful && article.number !== null;
   return [isCertain ? await foundAt(pack, article, parts) : { kind: 'ambiguous', articles }];
