@@ -27,6 +27,9 @@ CREATE TABLE search_word (
   PRIMARY KEY (sound, word)
 ) WITHOUT ROWID;
 
+-- The words that a misspelt English one may be read as.
+CREATE TABLE search_english_word (word TEXT PRIMARY KEY, uses INTEGER NOT NULL) WITHOUT ROWID;
+
 -- Tables that are read whole at the first search: the catalogue of names, and RankingData.
 CREATE TABLE search_data (name TEXT PRIMARY KEY, json TEXT NOT NULL);
 

@@ -1,4 +1,5 @@
 import { pinyin } from 'pinyin-pro';
+import { SHORTEST_RESPELT } from '../../src/store/search/ranked/englishSpelling';
 import type { RankedRow } from './rankingFields';
 
 const WORD = /^[\u4e00-\u9fff]{2,8}$/;
@@ -50,4 +51,18 @@ export function vocabulary(
     // A word that stands once only is too odd to guess at.
     return uses > 1 ? [...sounds].map((sound) => ({ sound, word, uses })) : [];
   });
+}
+
+/** A slip may have added a letter. */
+const ENGLISH_WORD = new RegExp(`[a-z]{${SHORTEST_RESPELT - 1},}`, 'g');
+
+/** The English words that a slip may be read as, each with the number of rows that use it. */
+export function englishVocabulary(rows: RankedRow[]): [word: string, uses: number][] {
+  const counts = new Map<string, number>();
+  for (const { textEn, hints } of rows) {
+    const text = [textEn, hints.names, hints.words, hints.context].join(' ').toLowerCase();
+    for (const word of new Set(text.match(ENGLISH_WORD)))
+      counts.set(word, (counts.get(word) ?? 0) + 1);
+  }
+  return [...counts].filter(([, uses]) => uses > 1);
 }

@@ -18,7 +18,7 @@ import { namesOf, readSearchableRows, searchableText, type SearchableRow } from 
 import { readSituations } from './situations';
 import { readSynonyms } from './synonyms';
 import { traditionalTable } from './traditionalTable';
-import { soundTable, vocabulary } from './vocabulary';
+import { englishVocabulary, soundTable, vocabulary } from './vocabulary';
 
 /** From this many rows on, reading a list's counts is quicker than counting. */
 const LONG_LIST = 150;
@@ -103,6 +103,8 @@ export function writeSearchIndex(db: DatabaseSync): void {
   )) {
     insertWord.run(sound, word, uses);
   }
+  const insertEnglish = db.prepare('INSERT INTO search_english_word VALUES (?, ?)');
+  for (const entry of englishVocabulary(rows)) insertEnglish.run(...entry);
   writeRows(db, rows);
   db.exec('RELEASE search_index');
 }

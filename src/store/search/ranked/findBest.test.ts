@@ -47,17 +47,29 @@ test.each([
   ['不当得力', '不当得利', '985'],
   ['善意耳得', '善意取得', '311'],
   ['juzhuquan', '居住权', '366'],
+  ['morgage', 'mortgage', '394'],
+  ['gaurantor', 'guarantor', '681'],
+  ['tennant rights', 'tenant', '726'],
+  ['divorse cooling off', 'divorce', '1077'],
+  ['statute of limitaions', 'limitations', '188'],
 ])('%s is read as %s', async (query, word, id) => {
   expect((await search(query)).readAs).toContain(word);
   expect(await firstTen(query)).toContain(id);
 });
 
-test.each(['定金', '权利', 'lien', 'license', '买房违约', 'can a minor make a gift'])(
-  '%s is not respelt',
-  async (query) => {
-    expect((await search(query)).readAs).toEqual([]);
-  },
-);
+test.each([
+  '定金',
+  '权利',
+  'lien',
+  'license',
+  '买房违约',
+  'can a minor make a gift',
+  'stolen earrings',
+  'a singer was filmed',
+  'void contrac',
+])('%s is not respelt', async (query) => {
+  expect((await search(query)).readAs).toEqual([]);
+});
 
 test.each([
   ['contract void', 'void contract'],

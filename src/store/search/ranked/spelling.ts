@@ -1,6 +1,7 @@
 // Reads pinyin, and words typed with a wrong character, as the words of search_word.
 import type { Sql } from '../../db/sql';
 import { gramsOf, HAN_RUN } from '../index/keys';
+import { readMisspelt } from './englishSpelling';
 import type { Lexicon } from './lexicon';
 
 interface Word {
@@ -144,6 +145,7 @@ export async function respell(
   if (query.length > LONGEST_TYPED) return [];
   const readings = await Promise.all([
     readPinyin(pack, query, isKnown),
+    readMisspelt(pack, query, isKnown),
     readMistyped(pack, query.replace(lexicon.ignored, ','), lexicon, isKnown),
   ]);
   return [...new Set(readings.flat())];
