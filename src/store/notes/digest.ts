@@ -61,35 +61,33 @@ export async function readDigest(
     });
 }
 
-/** Text that no Markdown reader takes for markup, with its line breaks and indents kept. */
-function literal(text: string): string[] {
-  return text.split(/\r\n?|\n/).map((line) =>
-    line
-      .replace(/[\\`*_[\]<>&#|~$=!]/g, '\\$&')
-      .replace(
-        /^(\s*)([-+:]|\d+[.)])/,
-        (_, indent: string, marker: string) =>
-          `${indent}${marker.slice(0, -1)}\\${marker.slice(-1)}`,
-      )
-      .replace(/^[ \t]+/, (indent) => '\u00A0'.repeat(indent.length)),
-  );
+const MARKUP = /[\\`*_[\]<>&#|~$=!]/g;
+/** An indent, or what would make a line an item or a table's rule. */
+const LINE_OPENING = /^(?=[^\S\r\n]|[-+:\d])([^\S\r\n]*)(?:([-+:])|(\d+)([.)]))?/gm;
+
+/** Text that no Markdown reader takes for markup, with its indents kept and its lines joined by `joint`. */
+function literal(text: string, joint: string): string {
+  return text
+    .replace(MARKUP, '\\$&')
+    .replace(LINE_OPENING, (_, indent: string, bullet = '', digits = '', stop = '') => {
+      const marker = `${bullet}${stop}`;
+      return indent.replace(/[ \t]/g, '\u00A0') + digits + (marker && `\\${marker}`);
+    })
+    .replace(/\r\n?|\n/g, joint);
 }
 
-const paragraph = (text: string, prefix = ''): string =>
-  literal(text)
-    .map((line) => prefix + line)
-    .join('  \n');
+const paragraph = (text: string, prefix = ''): string => prefix + literal(text, `  \n${prefix}`);
 const tagsOf = ({ tags }: UserRecord): string => tags.map((tag) => `#${tag}`).join(' ');
 
 export function asMarkdown(items: DigestItem[], { title, states }: DigestWords): string {
   const sections = items.flatMap(({ record, reference, quoted, state }) => [
-    `## ${literal(reference).join(' ')}`,
+    `## ${literal(reference, ' ')}`,
     paragraph(quoted, '> '),
     state !== 'found' && `*${states[state]}*`,
     paragraph(record.body),
     paragraph(tagsOf(record)),
   ]);
-  return `${[`# ${literal(title).join(' ')}`, ...sections].filter(Boolean).join('\n\n')}\n`;
+  return `${[`# ${literal(title, ' ')}`, ...sections].filter(Boolean).join('\n\n')}\n`;
 }
 
 /** A numbered list in plain text, to paste into a brief. */

@@ -5,7 +5,7 @@ import { DatabaseSync } from 'node:sqlite';
 import { PACK } from '../../../../test/pack';
 import { listRecords, listTags } from '../../notes/lists';
 import { readPreferences, valuesOf, writePreferences } from '../../settings/storedPreferences';
-import { eachHeld } from '../../sync/engine/ledger';
+import { eachUnsent } from '../../sync/engine/ledger';
 import { readEntry } from '../../sync/engine/entry';
 import { nodeHost } from '../host.node';
 import { MIGRATIONS } from './migrations';
@@ -67,7 +67,7 @@ test.each([1, 2])('a format %i database opens whole', async (format) => {
 });
 
 test('all that format 1 held is ready to sync, its tombstone too, but for the font size', async () => {
-  const held = await Array.fromAsync(eachHeld(open(), 'unsent'));
+  const held = await Array.fromAsync(eachUnsent(open()));
   expect(held.map(({ entry }) => readEntry(entry))).toEqual(held.map(({ entry }) => entry));
   expect(
     held

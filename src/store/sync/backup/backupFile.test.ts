@@ -22,6 +22,12 @@ test.each([
   expect(await to.records()).toEqual(await from.records());
 });
 
+test.each([0, 1_000, 2_001])('a backup of %i notes has each once', async (count) => {
+  const device = new Device();
+  for (let added = 0; added < count; added++) await device.add({ body: `${added}` });
+  expect(await load(to, await writeBackup(device.db))).toMatchObject({ added: count, skipped: 0 });
+});
+
 test('holds no words of a deleted note', () => {
   expect(backup).not.toContain('已删除');
 });

@@ -4,7 +4,7 @@ import { writeRecord } from '../../notes/records';
 import type { SortedRecord } from '../../notes/recordTable';
 import { absorb, type Effect } from '../engine/absorb';
 import { ENTRY_FORMAT, readEntry, type Entry } from '../engine/entry';
-import { eachHeld, ENTRIES_AT_ONCE, readHeld } from '../engine/ledger';
+import { ENTRIES_AT_ONCE, entriesAsJson, readHeld } from '../engine/ledger';
 import { parseJson } from '../remotes/http';
 import { BackupError } from './BackupError';
 
@@ -17,10 +17,8 @@ const BODY = v.object({ title: v.string(), entries: v.array(v.unknown()) });
 
 /** Every record and synced preference, one a line, with the versions that a merge needs. */
 export async function writeBackup(database: Database): Promise<string> {
-  const lines: string[] = [];
-  for await (const { entry } of eachHeld(database, 'all')) lines.push(JSON.stringify(entry));
   const head = JSON.stringify({ kind: KIND, format: ENTRY_FORMAT, title: TITLE }).slice(0, -1);
-  return `${head},"entries":[\n${lines.join(',\n')}\n]}\n`;
+  return `${head},"entries":[\n${await entriesAsJson(database)}\n]}\n`;
 }
 
 /** Throws a `BackupError` unless the whole file can be read. */

@@ -4,7 +4,7 @@ import { readDevice } from './device';
 import { readEntry } from './entry';
 import {
   countAt,
-  eachHeld,
+  eachUnsent,
   ENTRIES_AT_ONCE,
   markSent,
   resendFrom,
@@ -94,7 +94,7 @@ class Cycle {
   private async *batches(): AsyncGenerator<Held[]> {
     let batch: Held[] = [];
     let characters = 0;
-    for await (const held of eachHeld(this.database, 'unsent')) {
+    for await (const held of eachUnsent(this.database)) {
       const { body = '', quote = '' } = held.entry.record ?? {};
       characters += body.length + quote.length;
       if (batch.push(held) < this.remote.entriesPerPush && characters < CHARACTERS_PER_PUSH)

@@ -33,17 +33,33 @@ export function readHeld(sql: Sql, keys: string[]): Promise<Held[]> {
 /** Few enough that reading or merging them never holds up a keystroke. */
 export const ENTRIES_AT_ONCE = 100;
 
-/** Every entry, or those in the outbox, in the order of their keys. */
-export async function* eachHeld(sql: Sql, which: 'all' | 'unsent'): AsyncGenerator<Held> {
-  const source = which === 'all' ? 'WHERE' : 'INDEXED BY outbox WHERE unsent > 0 AND';
+/** The entries in the outbox, in the order of their keys. */
+export async function* eachUnsent(sql: Sql): AsyncGenerator<Held> {
+  const rest = `INDEXED BY outbox WHERE unsent > 0 AND key > ? ORDER BY key LIMIT ${ENTRIES_AT_ONCE}`;
   for (let after = ''; ;) {
-    const page = await selectHeld(sql, `${source} key > ? ORDER BY key LIMIT ${ENTRIES_AT_ONCE}`, [
-      after,
-    ]);
+    const page = await selectHeld(sql, rest, [after]);
     yield* page;
     const last = page[ENTRIES_AT_ONCE - 1];
     if (!last) return;
     after = last.entry.key;
+  }
+}
+
+/** Text that is not parsed costs little, so more can cross at once. */
+const LINES_AT_ONCE = 1_000;
+
+/** Every entry as a line of JSON, with commas between. SQLite writes them, off the page's thread. */
+export async function entriesAsJson(sql: Sql): Promise<string> {
+  const pages: string[] = [];
+  for (let after = ''; ;) {
+    const [page] = await sql.all<{ lines: string | null; last: string }>(
+      `SELECT group_concat(entry, ',' || char(10)) AS lines, max(key) AS last FROM
+       (SELECT key, ${ENTRY} AS entry FROM version WHERE key > ? ORDER BY key LIMIT ${LINES_AT_ONCE})`,
+      [after],
+    );
+    if (!page?.lines) return pages.join(',\n');
+    pages.push(page.lines);
+    after = page.last;
   }
 }
 
