@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/access';
 import {
   article,
   button,
@@ -238,6 +239,7 @@ test('12,000 pasted characters get a message; nothing is cut, and nothing is los
 
   await page.goto('/notes');
   await expect(shown(page, 'note-row')).toContainText('已写');
+  await expectAccessible(button(page, '查看'));
   await button(page, '查看').click();
   await expect(shown(page, 'note-body')).toHaveValue(pasted);
   await button(page, '完成').click();
