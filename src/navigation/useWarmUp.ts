@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { prepareRows } from '../screens/Reader/rows/rows';
 import { useAppDispatch } from '../store/hooks';
 import { keepCodeAtHand } from '../store/reader/prepareReading';
 import { buildStyles, useColors } from '../theme/theme';
@@ -12,7 +13,7 @@ export function useWarmUp(): void {
   const colors = useColors();
   useEffect(() => {
     const timer = setTimeout(() => {
-      dispatch(keepCodeAtHand());
+      void dispatch(keepCodeAtHand()).then((text) => text && prepareRows(text));
       buildStyles(colors);
     }, AFTER_START_MS);
     return () => clearTimeout(timer);

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { EmptyState, ReadFailure } from '../../component/EmptyState';
 import { hideSoftKeyboard } from '../../component/controls/keyboard';
 import { AboveKeyboard, Page } from '../../component/Page';
@@ -7,7 +7,12 @@ import { MAX_QUERY_LENGTH } from '../../store/law/terms';
 import type { DocumentType } from '../../store/law/types';
 import { searchApi, useSearchQuery } from '../../store/search/searchApi';
 import { useStrings } from '../../theme/i18n';
-import { useOpenReader, type ReaderParams, type ScreenProps } from '../shared/routes';
+import {
+  LIKELY_AFTER_MS,
+  useOpenReader,
+  type ReaderParams,
+  type ScreenProps,
+} from '../shared/routes';
 import { CitedList } from './CitedList';
 import { useIsComposing } from './composing';
 import { citedParams } from './Preview';
@@ -43,7 +48,6 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   // Enter can come before the answer to the last keystroke, so it asks for that answer itself.
   const submit = async (query: string): Promise<void> => {
     hideSoftKeyboard();
-    setSubmitted(query);
     keep(query);
     const asked = searchApi.endpoints.search.initiate({ ...request, query }, { subscribe: false });
     const { data } = await dispatch(asked);
@@ -51,9 +55,18 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
     remember(query);
     const found = asWords !== query && articleToOpen(data.references);
     if (found) openReader(citedParams(found.article, found.pinpoints));
+    else setSubmitted(query);
   };
 
   const answered = answer?.query ?? '';
+  const namesArticle = answer !== undefined && articleToOpen(answer.references) !== undefined;
+  // Enter is likely next, and should not have to wait for the address as well as the Reader.
+  useEffect(() => {
+    if (!namesArticle || answered !== request.query) return;
+    const timer = setTimeout(() => keep(answered), LIKELY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [answered, keep, namesArticle, request.query]);
+
   const view = answer?.byWords.status === 'done' ? answer.byWords.view : 'auto';
   const openHit = useCallback(
     (id: string, documentType: DocumentType) => {
@@ -112,9 +125,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
         <SearchField
           filled={filled}
           hasText={request.query !== ''}
-          needsFocus={
-            wasChosen && answer !== undefined && articleToOpen(answer.references) !== undefined
-          }
+          needsFocus={wasChosen && namesArticle}
           onType={type}
           onSubmit={(query) => void submit(query)}
           onClear={() => fill('')}

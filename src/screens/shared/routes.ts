@@ -51,7 +51,7 @@ export function usePrepareReading(): (id: string) => void {
 }
 
 /** Long enough for a list to have come to rest, and shorter than it takes to choose from it. */
-const LIKELY_AFTER_MS = 200;
+export const LIKELY_AFTER_MS = 200;
 
 /** For a link that is likely to be followed, once it has stayed on screen a moment. */
 export function useLikelyReading(id: string | undefined): void {

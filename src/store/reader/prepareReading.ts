@@ -1,4 +1,5 @@
 import { CODE_ID, documentIdOf } from '../law/ids';
+import type { DocumentText } from '../library/documentText';
 import { libraryApi } from '../library/libraryApi';
 import { linksApi } from '../links/linksApi';
 import type { AppThunk } from '../store';
@@ -13,10 +14,11 @@ export function prepareReading(id: string): AppThunk<void> {
 }
 
 /** Reads the Code, which is the longest text and the one most opened, and keeps it. */
-export function keepCodeAtHand(): AppThunk<void> {
-  return (dispatch) => {
+export function keepCodeAtHand(): AppThunk<Promise<DocumentText | undefined>> {
+  return async (dispatch) => {
     void dispatch(libraryApi.endpoints.outline.initiate(CODE_ID));
-    void dispatch(libraryApi.endpoints.documentText.initiate(CODE_ID));
+    const text = dispatch(libraryApi.endpoints.documentText.initiate(CODE_ID));
     void dispatch(linksApi.endpoints.linkCounts.initiate(CODE_ID));
+    return (await text).data;
   };
 }

@@ -52,6 +52,11 @@ export function indexOfRow(rows: Row[], key: string | undefined): number {
   return index.get(key) ?? -1;
 }
 
+/** Builds a text's rows and their index ahead of its first opening. */
+export function prepareRows(text: DocumentText): void {
+  indexOfRow(rowsOf(text), FRONT_KEY);
+}
+
 /** The article of a row, or the one that follows a title. */
 export function articleOf(text: DocumentText, key: string): Article | undefined {
   const rows = rowsOf(text);
