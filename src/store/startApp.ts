@@ -3,7 +3,7 @@ import { onChangeInOtherTab } from './db/otherTabs';
 import type { Host, Sql } from './db/sql';
 import { untilSuccess } from './db/untilSuccess';
 import { openUserData } from './db/user/userData';
-import { recoverDrafts } from './notes/drafts';
+import { onDraftDroppedInOtherTab, recoverDrafts } from './notes/drafts';
 import { purgeTombstones } from './notes/tombstones';
 import { openInstalledPack, swapPack, tidyPacks } from './pack/installedPack';
 import { saveOfflineCopy } from './pack/offlineCopy';
@@ -79,5 +79,6 @@ export function startApp(host: Host): AppStore {
     dispatch(api.util.invalidateTags(['Records', 'Drafts']));
     void dispatch(loadPreferences());
   });
+  onDraftDroppedInOtherTab(() => dispatch(api.util.invalidateTags(['Drafts'])));
   return store;
 }

@@ -6,6 +6,10 @@ export const tellOtherTabs: (changed?: Changed) => void = () => undefined;
 
 export const onChangeInOtherTab: (listener: (changed: Changed) => void) => void = () => undefined;
 
+/** Tells when this tab can see that another has removed an AsyncStorage key with this prefix. */
+export const onKeyRemovedInOtherTab: (prefix: string, listener: () => void) => void = () =>
+  undefined;
+
 /** Runs a task while no other tab runs one of that name. */
 export const inOneTab: <Result>(name: string, task: () => Promise<Result>) => Promise<Result> = (
   _,

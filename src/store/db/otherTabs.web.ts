@@ -10,6 +10,12 @@ export function onChangeInOtherTab(listener: (changed: Changed) => void): void {
   channel.addEventListener('message', ({ data }) => listener(data as Changed));
 }
 
+export function onKeyRemovedInOtherTab(prefix: string, listener: () => void): void {
+  addEventListener('storage', ({ key, newValue }) => {
+    if (newValue === null && key?.startsWith(prefix)) listener();
+  });
+}
+
 export function inOneTab<Result>(name: string, task: () => Promise<Result>): Promise<Result> {
   return navigator.locks.request(`civil-code-${name}`, task);
 }

@@ -1,4 +1,4 @@
-import { idsBeingEdited, tellOtherTabs } from '../db/otherTabs';
+import { idsBeingEdited, onKeyRemovedInOtherTab, tellOtherTabs } from '../db/otherTabs';
 import type { Database } from '../db/sql';
 import { aside } from '../db/user/aside';
 import { bodyProblem, tagsProblem } from './content';
@@ -17,10 +17,15 @@ export interface Draft extends Edit {
   key: string;
 }
 
-const drafts = aside<Edit>('draft:');
+const PREFIX = 'draft:';
+const drafts = aside<Edit>(PREFIX);
 
 export const keepDraft = ({ key, ...edit }: Draft): Promise<void> => drafts.keep(key, edit);
 export const dropDraft = drafts.drop;
+
+/** This may come after the news of the save that made the draft needless, or with no save at all. */
+export const onDraftDroppedInOtherTab = (listener: () => void): void =>
+  onKeyRemovedInOtherTab(PREFIX, listener);
 
 /** The drafts that were left behind. One whose editor is still open is that editor's own. */
 export async function listDrafts(): Promise<Draft[]> {
