@@ -13,7 +13,7 @@ const AMENDMENT_YEAR = /(\d{4})(?:年[\d月日]*)?修[正订]/;
 const DATED = /(\d{4})年?(?:(\d+)月|修[正订])/;
 const DOCUMENT_NUMBER = /法释[〔[（(【](\d{4})[〕\]）)】]第?(\d+)号/;
 const SUPERSEDED =
-  /^[（(]?(?:[原旧老]|former|old|当时|本案适用的是|修[正订改]前)|试行|草案|意见稿|draft|次修[正订]/;
+  /^ ?[（(]?(?:[原旧老]|former|old|当时|本案适用的是|修[正订改]前)|试行|草案|意见稿|draft|次修[正订]/;
 
 /**
  * Whether a note such as （2015年修正） or 法释〔2020〕25号 describes the edition that we hold;
@@ -21,8 +21,11 @@ const SUPERSEDED =
  */
 export function namesOurEdition(note: string, held: Edition): boolean | undefined {
   // 原合同法 is only a way to say that the law is repealed.
-  if (held.type === 'repealed' && /^[（(]?(?:[原旧老]|former |old )[）)]?$/.test(note))
+  if (held.type === 'repealed' && /^ ?[（(]?(?:[原旧老]|former |old ?)[）)]?$/.test(note))
     return undefined;
+  // A year that merely follows, as in 公司法第16条 2018, asks for the law of that year.
+  const asOf = /^ (\d{4})年?$/.exec(note)?.[1];
+  if (asOf) return asOf >= (held.publishedDate ?? '').slice(0, 4);
   if (held.edition && note.replace('年', '').includes(held.edition.replace('年', ''))) return true;
   if (SUPERSEDED.test(note)) return false;
 

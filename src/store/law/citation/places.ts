@@ -7,6 +7,7 @@ export interface Places {
   /** The place that qualifies the reference after a text, and where the words for it start. */
   before(text: string): { place: string; start: number } | undefined;
   isIn(name: string): boolean;
+  isOne(name: string): boolean;
   endsWithOne(text: string): boolean;
 }
 
@@ -49,6 +50,7 @@ export function placesNamed(names: string[]): Places {
       return match ? { place: placeOf(match), start: match.index } : undefined;
     },
     isIn: (name) => find(name, (place) => place) !== null,
+    isOne: (name) => find(name, (place) => `^${place}$`) !== null,
     endsWithOne: (text) => find(text, (place) => `${place}的?$`) !== null,
   };
 }

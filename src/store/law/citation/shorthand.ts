@@ -1,10 +1,12 @@
 // Rewrites the ways in which lawyers type a reference into the one that statutes print.
+import { hasChinese } from '../fold';
 import { NUMERAL_CHARACTERS } from '../numerals';
 import { englishNumber } from './english';
 
 export const NUMERAL = `(?:\\d+|[${NUMERAL_CHARACTERS}]+)`;
 export const YEAR = '(?:19|20)\\d\\d';
-export const EDITION = `${YEAR}年?(?:第.次)?(?:修正|修订|版| (?:revision|amendment|version|edition))?`;
+const REVISED = '年?(?:第.次)?(?:修正|修订|版| (?:revision|amendment|version|edition))';
+export const EDITION = `${YEAR}(?:${REVISED}|年?(?:第.次)?)`;
 
 const ARTICLE = '(?:\\bart(?:icle)?s?\\.?|§) ?';
 const DIVISION = '(?:book|part|chapter) (?:\\d+|[ivx]+|one|two|three|four|five|six|seven)\\b';
@@ -73,7 +75,16 @@ const SPELLINGS: Rule[] = [
   ],
 ];
 
-const SHORTHAND: Rule[] = [
+const AFTER_ARTICLE = '(?<=[条款项)]|\\d(?=[ ,])|law|code)[ ,]*';
+const CLAUSE_END = '(?=[ ,;。]|$)';
+
+/** What is said of an edition becomes 旧 or "old" before the name, or a note in brackets. */
+const EDITIONS: Rule[] = [
+  [/[旧老](?:版本?的?|法(?![\u3400-\u9fff]))/g, '旧'],
+  [/(?<!\d)\d\d(?=版)/g, (year) => (Number(year) < 50 ? '20' : '19') + year],
+  [/\b(?:old|former|previous|earlier) (?:version|edition)(?: of(?: the)?)?\b/g, 'old'],
+  [/\bbefore (?:the|its) (?:\d{4} )?(?:revision|amendment)\b/g, 'old'],
+  [/\b(?:previous|pre-\d{4})(?= [a-z ]*(?:law|code|regulations?|provisions)\b)/g, 'old'],
   [new RegExp(`(法|典|条例|解释|规定|》) ?(${EDITION}) ?(?=第)`, 'g'), '$1($2)'],
   [
     new RegExp(
@@ -82,9 +93,18 @@ const SHORTHAND: Rule[] = [
     ),
     '$1 ($2)',
   ],
+  [
+    new RegExp(`${AFTER_ARTICLE}(${YEAR}${REVISED}|旧|草案|old$)${CLAUSE_END}`, 'g'),
+    (_, note) => (hasChinese(note) ? `(${note})` : ` (${note})`),
+  ],
+  [new RegExp(`${AFTER_ARTICLE}\\(?修[正订改]前\\)?${CLAUSE_END}`, 'g'), '(旧)'],
+];
+
+const SHORTHAND: Rule[] = [
   [/((?:\bart(?:icle|\.)?|第) ?1),(?=\d{3}\b)/g, '$1'],
   // 577-80 is 577 to 580.
   [/((?:\bart(?:icle)?s?\.?|§|第) ?)(\d{1,2})(\d\d)-(?=\d\d\b)/g, '$1$2$3-$2'],
+  [/(?<=\d) (?:vs\.?|versus) (?=\d|art)/g, ' and '],
   [/(?<=\d) (?:et seq|ff)\b\.?/g, ''],
   // Alone, Section 2 is a division.
   [/(?!^section \d+$)\b(?:sections?|sec\.?|s\.) ?(?=\d)/g, '§'],
@@ -103,7 +123,7 @@ const SHORTHAND: Rule[] = [
 
 /** Takes a folded query. */
 export function spellOut(query: string): string {
-  return [...SPELLINGS, ...SHORTHAND].reduce(
+  return [...SPELLINGS, ...EDITIONS, ...SHORTHAND].reduce(
     (text, [short, full]) => text.replace(short, full as string),
     query,
   );

@@ -2,6 +2,7 @@
 import { hasChinese } from '../fold';
 import { NUMERAL_CHARACTERS, parseNumeral } from '../numerals';
 import type { Span } from '../types';
+import { withoutAsking } from './asking';
 import { chineseArticlesAt } from './chinese';
 import { findEnglishReferences } from './english';
 import { englishNameAtStart } from './englishNames';
@@ -45,7 +46,7 @@ const COURTESIES = new RegExp(
 
 /** An edition may follow the whole reference. (2023)京01民终 begins a case's number. */
 const EDITION_AFTER = new RegExp(
-  `^ ?\\((?:(?:as )?(?:amended|revised) (?:in )?)?(?:${EDITION}|[原旧]|草案|draft|(?:act|law|decree) no[^()]*\\d{4})\\)(?![\\u3400-\\u9fff]+\\d)`,
+  `^ ?\\((?:(?:as )?(?:amended|revised) (?:in )?)?(?:${EDITION}|[原旧]|old|草案|draft|(?:act|law|decree) no[^()]*\\d{4})\\)(?![\\u3400-\\u9fff]+\\d)|^ ${YEAR}年?$`,
 );
 /** Says only that today's text is meant. */
 const CURRENT = /^(?:现行(?:有效)?|最?新|(?:the )?(?:current|new) )的?/;
@@ -109,6 +110,14 @@ const LAST_CLAUSE = new RegExp(
   `^.*(?:[,;:。、]|${LEAD_IN}|违反|(?<!法律)适用(?!《))|^ ?(?:和|与|以?及|(?:and|or)\\b)`,
 );
 
+/** In Chinese a name follows only as in a search box, where it is all the rest: 第52条 合同法. */
+function nameAlone(rest: string, names: KnownNames): ReturnType<typeof nameAfter> {
+  const name = rest.replace(/^[ ,]*\((.*)\)$|^[ ,]+/, '$1');
+  return nameKey(name) && names.has(nameKey(name))
+    ? { name, edition: '', length: rest.length }
+    : undefined;
+}
+
 /** Gives a list of articles the name that stands by it, in the text between `from` and `to`. */
 function withName(
   text: string,
@@ -118,7 +127,7 @@ function withName(
 ): TypedReference {
   const [start, end] = [members[0]?.start ?? 0, members.at(-1)?.end ?? 0];
   const after = hasChinese(text.slice(start, end))
-    ? undefined
+    ? start === 0 && nameAlone(text.slice(end), names)
     : nameAfter(text.slice(end, to), names);
   if (after)
     return { name: after.name, edition: after.edition, members, start, end: end + after.length };
@@ -137,10 +146,9 @@ function withName(
     : { name, edition: '', ...place };
 }
 
-/** Gives a reference the place that stands before or after it. Only a name can be qualified. */
+/** Gives a reference the place that stands before or after it. */
 function addPlace(reference: TypedReference, text: string, from: number, places: Places): void {
-  if (!reference.name) return;
-  const before = places.before(text.slice(from, reference.start));
+  const before = reference.name ? places.before(text.slice(from, reference.start)) : undefined;
   const after = places.after(text.slice(reference.end));
   reference.place = (before ?? after)?.place ?? reference.place;
   if (before) reference.start = from + before.start;
@@ -191,9 +199,8 @@ function findReferences(text: string, names: TypedNames): TypedReference[] {
   return references;
 }
 
-/** The references in a cleaned and folded query, be it one number or a judgment's paragraph. */
-export function readTypedQuery(query: string, names: TypedNames): TypedQuery {
-  let text = spellOut(trimReference(query));
+function readTrimmed(trimmed: string, names: TypedNames): TypedQuery {
+  let text = spellOut(trimmed);
   let references = findReferences(text, names);
   let isMarked = true;
   if (references.length === 0) {
@@ -209,6 +216,18 @@ export function readTypedQuery(query: string, names: TypedNames): TypedQuery {
   );
   const words = gaps.filter((gap) => gap.replace(COURTESIES, '')).join(' ');
   return { references, isMarked, words: words.replace(/^[ ,:;.。"【]+/, '') };
+}
+
+/** The references in a cleaned and folded query, be it one number or a judgment's paragraph. */
+export function readTypedQuery(query: string, names: TypedNames): TypedQuery {
+  const trimmed = trimReference(query);
+  const asked = withoutAsking(trimmed);
+  if (asked !== trimmed) {
+    const read = readTrimmed(asked, names);
+    // In 什么是996 nothing says that the number is an article's.
+    if (!read.words && read.references.some(({ name }) => name || read.isMarked)) return read;
+  }
+  return readTrimmed(trimmed, names);
 }
 
 /** A whole text's title, as the app cites it: 《…批复》, or 知识点“…” with its caution. */
@@ -234,7 +253,7 @@ const CASE_FORMS = [
 
 /** Reads 指导案例175号 and its like from a folded query. */
 export function readCaseReference(query: string): TypedCase | null {
-  const text = trimReference(query);
+  const text = withoutAsking(trimReference(query));
   const match = CASE_FORMS.map((form) => form.exec(text)).find(Boolean);
   const number = parseNumeral(match?.[1] ?? '');
   return number === null ? null : { number, rest: match?.[2] ?? '' };

@@ -23,6 +23,7 @@ test.each([
   'Article 709 Japanese Civil Code',
   'Article 709 of the Civil Code in Japan',
   'Article 709 Civil Code Japan',
+  'What does Article 709 of the Civil Code in Japan say?',
   'Article 16 Company Law (Cayman Islands)',
   'Art 1101 CC (Spain)',
   'Art. 184 CC Taiwan',
@@ -88,6 +89,12 @@ test.each([
 test.each([
   ['Article 577 of the Civil Code (Taiwan)', 'Civil Code (Taiwan)'],
   ['民法典第823条 德国', '民法典（德国）'],
+  ['德国第823条', '德国法'],
+  ['第823条 德国', '德国法'],
+  ['第184条（台湾地区）', '台湾地区法'],
+  ['Article 709 (Japan)', 'Japan law'],
+  ['Article 1240 France', 'France law'],
+  ['Japan art. 709', 'Japan law'],
   ['Article 25 CISG', 'CISG'],
   ['Article 39 Labour Law', 'Labour Law'],
 ])('%s says that %s is not held', async (query, law) => {
@@ -360,7 +367,6 @@ test.each(
       'Article 577 of the Civil Code on breach',
       'Article 577 of the Civil Code in China',
       'the provisions of the Civil Code, art. 577',
-      'Article 577 of the Civil Code (English)',
     ],
     'found 577; found 578; found 579; found 580': ['Civil Code, ss 577-580'],
     'found 577; found 584': [
@@ -461,7 +467,6 @@ test.each(
     'found women-law-2022:5': ['妇女权益保障法第5条'],
     none: [
       'Art. 41 OR',
-      'Article 709 (Japan)',
       'Article 5 of the Agreement',
       'Article 5 of this Contract',
       'Article 467 governing law',

@@ -113,6 +113,12 @@ async function lookUpReference(
   const notHeld = async (shown: string): Promise<Cited[]> => [
     { kind: 'not-held', law: shown, nearest: await readOpenings(pack, nearest(name, catalogue)) },
   ];
+  // 德国第823条 names no law, but it is none of ours.
+  const onlyPlace = name ? isMarked && catalogue.places.isOne(name) && name : place;
+  if (onlyPlace) {
+    const shown = asTyped(onlyPlace) + (hasChinese(onlyPlace) ? '法' : ' law');
+    return [{ kind: 'not-held', law: shown, nearest: [] }];
+  }
   const known = namedBy(name, catalogue);
   if (place && (known || looksLikeLaw(name, isMarked)))
     return notHeld(hasChinese(law) ? `${law}（${asTyped(place)}）` : `${law} (${asTyped(place)})`);
@@ -129,7 +135,7 @@ async function lookUpReference(
   const documents = known?.documents ?? guessed();
   if (documents.length > 0 && documents.every((held) => namesOurEdition(edition, held) === false)) {
     const note = asTyped(edition);
-    const whole = /[)）]$/.test(note) ? law + note : note + law;
+    const whole = /^ |[)）]$/.test(note) ? law + note : note + law;
     return [{ kind: 'other-edition', law: whole, nearest: await readOpenings(pack, documents) }];
   }
 
@@ -213,6 +219,8 @@ export async function lookUp(
 
   // 民间借贷25 may just as well be words, so their results are shown too.
   const isLaw = ({ name }: TypedReference): boolean =>
-    namedBy(name, catalogue) !== undefined || namesOtherLaw(name, true, catalogue);
+    namedBy(name, catalogue) !== undefined ||
+    namesOtherLaw(name, true, catalogue) ||
+    catalogue.places.isOne(name);
   return { cited, omitted: Math.max(0, -room), isWhole: !words && references.every(isLaw), words };
 }
