@@ -24,7 +24,7 @@ export function namesOurEdition(note: string, held: Edition): boolean | undefine
   if (held.type === 'repealed' && /^ ?[（(]?(?:[原旧老]|former |old ?)[）)]?$/.test(note))
     return undefined;
   // A year that merely follows, as in 公司法第16条 2018, asks for the law of that year.
-  const asOf = /^ (\d{4})年?$/.exec(note)?.[1];
+  const asOf = /^ (?:as of |in )?(\d{4})年?$/.exec(note)?.[1];
   if (asOf) return asOf >= (held.publishedDate ?? '').slice(0, 4);
   if (held.edition && note.replace('年', '').includes(held.edition.replace('年', ''))) return true;
   if (SUPERSEDED.test(note)) return false;

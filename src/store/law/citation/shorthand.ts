@@ -1,12 +1,9 @@
 // Rewrites the ways in which lawyers type a reference into the one that statutes print.
-import { hasChinese } from '../fold';
 import { NUMERAL_CHARACTERS } from '../numerals';
+import { EDITIONS, YEAR, type Rule } from './editionNotes';
 import { englishNumber } from './english';
 
 export const NUMERAL = `(?:\\d+|[${NUMERAL_CHARACTERS}]+)`;
-export const YEAR = '(?:19|20)\\d\\d';
-const REVISED = '年?(?:第.次)?(?:修正|修订|版| (?:revision|amendment|version|edition))';
-export const EDITION = `${YEAR}(?:${REVISED}|年?(?:第.次)?)`;
 
 const ARTICLE = '(?:\\bart(?:icle)?s?\\.?|§) ?';
 const DIVISION = '(?:book|part|chapter) (?:\\d+|[ivx]+|one|two|three|four|five|six|seven)\\b';
@@ -19,8 +16,6 @@ function itemNumber(letters: string): number {
     ? englishNumber(letters.toUpperCase())
     : parseInt(letters, 36) - 9;
 }
-
-type Rule = [RegExp, string | ((...groups: string[]) => string)];
 
 const SPELLINGS: Rule[] = [
   [/\b(?:artikel|art[ií]culo|article no\.?) ?(?=\d)/g, 'article '],
@@ -67,37 +62,11 @@ const SPELLINGS: Rule[] = [
   ],
   [new RegExp(`弟(?=${NUMERAL}条)`, 'g'), '第'],
   [new RegExp(`(纪要》?第${NUMERAL})[点段]`, 'g'), '$1条'],
-  [/(?<=[法典》])(草案|征求意见稿)(?=》? ?第?\d|》?第)/g, '($1)'],
-  [/(?<=[典法》] ?第?(?:\d+[、/ ])*\d{3,4})[/ ](?=\d{3,4}(?:[、/ 条]|$))/g, '、'],
+  [/(?<=[典法》] ?第?(?:\d+[、/ ])*\d{3,4})[/ ](?!(?:19|20)\d\d)(?=\d{3,4}(?:[、/ 条]|$))/g, '、'],
   [
     new RegExp(`(?<=民法典|解释[一二]?)(?!${YEAR})(\\d{2,4})(?=[ ,;+(][^第年版条款项 -~]|$)`, 'g'),
     '第$1条',
   ],
-];
-
-const AFTER_ARTICLE = '(?<=[条款项)]|\\d(?=[ ,])|law|code)[ ,]*';
-const CLAUSE_END = '(?=[ ,;。]|$)';
-
-/** What is said of an edition becomes 旧 or "old" before the name, or a note in brackets. */
-const EDITIONS: Rule[] = [
-  [/[旧老](?:版本?的?|法(?![\u3400-\u9fff]))/g, '旧'],
-  [/(?<!\d)\d\d(?=版)/g, (year) => (Number(year) < 50 ? '20' : '19') + year],
-  [/\b(?:old|former|previous|earlier) (?:version|edition)(?: of(?: the)?)?\b/g, 'old'],
-  [/\bbefore (?:the|its) (?:\d{4} )?(?:revision|amendment)\b/g, 'old'],
-  [/\b(?:previous|pre-\d{4})(?= [a-z ]*(?:law|code|regulations?|provisions)\b)/g, 'old'],
-  [new RegExp(`(法|典|条例|解释|规定|》) ?(${EDITION}) ?(?=第)`, 'g'), '$1($2)'],
-  [
-    new RegExp(
-      `\\b(law|code|regulations?|provisions|china|prc)(?: of|,? as (?:amended|revised) in)? (${EDITION})\\b`,
-      'g',
-    ),
-    '$1 ($2)',
-  ],
-  [
-    new RegExp(`${AFTER_ARTICLE}(${YEAR}${REVISED}|旧|草案|old$)${CLAUSE_END}`, 'g'),
-    (_, note) => (hasChinese(note) ? `(${note})` : ` (${note})`),
-  ],
-  [new RegExp(`${AFTER_ARTICLE}\\(?修[正订改]前\\)?${CLAUSE_END}`, 'g'), '(旧)'],
 ];
 
 const SHORTHAND: Rule[] = [

@@ -4,12 +4,13 @@ import { NUMERAL_CHARACTERS, parseNumeral } from '../numerals';
 import type { Span } from '../types';
 import { withoutAsking } from './asking';
 import { chineseArticlesAt } from './chinese';
+import { EDITION, YEAR } from './editionNotes';
 import { findEnglishReferences } from './english';
 import { englishNameAtStart } from './englishNames';
 import { nameKey, type KnownNames } from './names';
 import type { Places } from './places';
 import type { Member } from './reference';
-import { EDITION, NUMERAL, spellOut, YEAR } from './shorthand';
+import { NUMERAL, spellOut } from './shorthand';
 import { sourceBefore } from './sourceBefore';
 
 export interface TypedReference extends Span {
@@ -46,7 +47,7 @@ const COURTESIES = new RegExp(
 
 /** An edition may follow the whole reference. (2023)京01民终 begins a case's number. */
 const EDITION_AFTER = new RegExp(
-  `^ ?\\((?:(?:as )?(?:amended|revised) (?:in )?)?(?:${EDITION}|[原旧]|old|草案|draft|(?:act|law|decree) no[^()]*\\d{4})\\)(?![\\u3400-\\u9fff]+\\d)|^ ${YEAR}年?$`,
+  `^ ?\\((?:(?:as )?(?:amended|revised) (?:in )?)?(?:${EDITION}|[原旧]|old|(?:修[正订])?草案|征求意见稿|draft|(?:act|law|decree) no[^()]*\\d{4})\\)(?![\\u3400-\\u9fff]+\\d)|^ (?:as of |in )?${YEAR}年?$`,
 );
 /** Says only that today's text is meant. */
 const CURRENT = /^(?:现行(?:有效)?|最?新|(?:the )?(?:current|new) )的?/;
