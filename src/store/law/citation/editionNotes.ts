@@ -12,6 +12,10 @@ const EARLIER = 'old|former|previous|earlier|prior|original|pre-\\d{4}';
 const AFTER_ARTICLE = '(?<=[条款项)]|\\d(?=[ ,])|law|code)[ ,]*';
 const CLAUSE_END = '(?=[ ,;。]|$)';
 
+const inFull = (year: string): string => (Number(year) < 50 ? '20' : '19') + year;
+const bracketed = (_: string, note: string): string =>
+  hasChinese(note) ? `(${note})` : ` (${note})`;
+
 /** The many ways to say "an earlier edition" become 旧 or "old". */
 const EARLIER_EDITION: Rule[] = [
   [/[旧老](?:版本?的?|条文|法(?![\u3400-\u9fff]))|历史版本|(?<=[条款项] ?)原条文/g, '旧'],
@@ -33,7 +37,7 @@ const EARLIER_EDITION: Rule[] = [
 /** Rewrites what is said of an edition to stand before the name, or in brackets. */
 export const EDITIONS: Rule[] = [
   ...EARLIER_EDITION,
-  [/(?<!\d)\d\d(?=版)/g, (year) => (Number(year) < 50 ? '20' : '19') + year],
+  [/(?<!\d)\d\d(?=版)/g, inFull],
   [new RegExp(`(?<=[法典》])(${DRAFT})(?=》? ?第?\\d|》?第)`, 'g'), '($1)'],
   [new RegExp(`(法|典|条例|解释|规定|》) ?(${EDITION}) ?(?=第|\\d+条)`, 'g'), '$1($2)'],
   [
@@ -45,6 +49,6 @@ export const EDITIONS: Rule[] = [
   ],
   [
     new RegExp(`${AFTER_ARTICLE}(${YEAR}${REVISED}|旧|${DRAFT}|(?:old|draft)$)${CLAUSE_END}`, 'g'),
-    (_, note) => (hasChinese(note) ? `(${note})` : ` (${note})`),
+    bracketed,
   ],
 ];
