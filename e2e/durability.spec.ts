@@ -105,13 +105,13 @@ test('when two tabs edit one note at once, both texts are kept', async ({ contex
   await expectSaved(other);
   // Either tab may have been the first to ask for the lock.
   const [later, copy, original] = (await other.getByRole('alert').isVisible())
-    ? [other, /乙的补充/, /甲的补充/]
-    : [page, /甲的补充/, /乙的补充/];
+    ? [other, '原文，乙的补充', '原文，甲的补充']
+    : [page, '原文，甲的补充', '原文，乙的补充'];
   await expect(later.getByRole('alert')).toContainText('两份内容均已保留');
   await expectAccessible(later.getByRole('alert'));
   await later.reload();
   await expect(shown(later, 'note-body')).toHaveValue(copy);
-  await expectNotes(page, [copy, original]);
+  await expectNotes(page, [new RegExp(copy), new RegExp(original)]);
 });
 
 test('an editor whose note is deleted in another tab says so, and can keep it', async ({

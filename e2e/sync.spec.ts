@@ -1,18 +1,14 @@
 import { readdirSync } from 'node:fs';
 import { button, choose, expectSaved, read, shown, writeNote } from './support/app';
+import { readStore } from './support/indexedDb';
 import { fillWebDav, openOneNoteOnBoth, signIn, test, turnOn } from './support/servers';
 import { delayLocalStorage, newTab } from './support/tabs';
 import { expect } from './support/test';
 
 /** All that the page keeps outside its two databases. */
-const keptValues = (page) =>
-  page.evaluate(async () => {
-    const result = (request) =>
-      new Promise((done) => (request.onsuccess = () => done(request.result)));
-    const database = await result(indexedDB.open('keyval-store'));
-    const shared = await result(database.transaction('keyval').objectStore('keyval').getAll());
-    return JSON.stringify([localStorage, shared]);
-  });
+const keptValues = async (page) =>
+  (await page.evaluate(() => JSON.stringify(localStorage))) +
+  JSON.stringify(await readStore(page, 'keyval-store', 'keyval', 'getAll'));
 
 /** B is open and idle, and nothing prompts it. */
 async function expectNoteToCross(a, b, connect) {

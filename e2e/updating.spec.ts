@@ -16,6 +16,7 @@ import {
   topLine,
   writeNote,
 } from './support/app';
+import { readStore } from './support/indexedDb';
 import { check, expectVersion, test } from './support/servers';
 import { expect } from './support/test';
 
@@ -23,14 +24,10 @@ const SAYS = { invalid: /^更新失败/, later: /^请稍后再试/, newerApp: /�
 const status = (page) => shown(page, 'update-status');
 
 /** Each stored file, as its version and kind. */
-const stored = (page) =>
-  page.evaluate(async () => {
-    const result = (request) =>
-      new Promise((done) => (request.onsuccess = () => done(request.result)));
-    const database = await result(indexedDB.open('civil-code-packs'));
-    const keys = await result(database.transaction('files').objectStore('files').getAllKeys());
-    return [...new Set(keys.map(([name]) => name.replace(/.*-(v\d+)-\w+/, '$1')))];
-  });
+async function stored(page) {
+  const keys = await readStore(page, 'civil-code-packs', 'files', 'getAllKeys');
+  return [...new Set(keys.map(([name]) => name.replace(/.*-(v\d+)-\w+/, '$1')))];
+}
 
 test('acceptance 11: the real command serves version 3, one tap installs it, and notes remain', async ({
   launch,

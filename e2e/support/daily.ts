@@ -12,6 +12,7 @@ export const allowNotifications = (context) =>
     window.notified = [];
     window.Notification = class {
       static get permission() {
+        // Not `getItem`, which `delayLocalStorage` would keep from the other tab.
         return localStorage['test-permission'] ?? 'default';
       }
       static async requestPermission() {

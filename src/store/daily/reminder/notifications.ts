@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 import notifee, {
   AlarmType,
@@ -6,12 +5,13 @@ import notifee, {
   AuthorizationStatus,
   TriggerType,
 } from 'react-native-notify-kit';
+import { sharedValue } from '../../db/sharedValue';
 import type { Reminder } from './plan';
 
 const CHANNEL = 'daily';
 
 /** The reminders handed to the system. One that it no longer holds has been shown. */
-const HANDED_OVER = 'reminders';
+const handedOver = sharedValue<string[]>('reminders');
 
 /** No change of time zone moves a reminder further than this. */
 const FURTHEST_MOVE_MS = 26 * 3_600_000;
@@ -60,7 +60,7 @@ async function handOver({ id, at, title, body, url }: Reminder): Promise<void> {
 
 /** Makes these the only reminders. `plan` starts with today's, though its time may have passed. */
 export async function replaceReminders(plan: Reminder[], channelName: string): Promise<void> {
-  const before = JSON.parse((await AsyncStorage.getItem(HANDED_OVER)) ?? '[]') as string[];
+  const before = (await handedOver.read()) ?? [];
   if (!plan.length && !before.length) return;
 
   // Today's stays though it is overdue: Android may deliver it some minutes late.
@@ -80,6 +80,6 @@ export async function replaceReminders(plan: Reminder[], channelName: string): P
       handed.add(reminder.id);
     }
   } finally {
-    await AsyncStorage.setItem(HANDED_OVER, JSON.stringify([...handed]));
+    await handedOver.write([...handed]);
   }
 }

@@ -1,3 +1,5 @@
+import { YEAR } from './editionNotes';
+
 /** What tells the edition that we hold from others. */
 export interface Edition {
   type: string;
@@ -12,6 +14,8 @@ export interface Edition {
 const AMENDMENT_YEAR = /(\d{4})(?:年[\d月日]*)?修[正订]/;
 const DATED = /(\d{4})年?(?:(\d+)月|修[正订])/;
 const DOCUMENT_NUMBER = /法释[〔[（(【](\d{4})[〕\]）)】]第?(\d+)号/;
+/** A year that merely follows, as in 公司法第16条 2018, asks for the law of that year. */
+export const AS_OF_YEAR = new RegExp(`^ (?:as of |in )?(${YEAR})年?$`);
 const SUPERSEDED =
   /^ ?[（(]?(?:[原旧老]|former|old|当时|本案适用的是|修[正订改]前)|试行|草案|意见稿|draft|次修[正订]/;
 
@@ -23,8 +27,7 @@ export function namesOurEdition(note: string, held: Edition): boolean | undefine
   // 原合同法 is only a way to say that the law is repealed.
   if (held.type === 'repealed' && /^ ?[（(]?(?:[原旧老]|former |old ?)[）)]?$/.test(note))
     return undefined;
-  // A year that merely follows, as in 公司法第16条 2018, asks for the law of that year.
-  const asOf = /^ (?:as of |in )?(\d{4})年?$/.exec(note)?.[1];
+  const asOf = AS_OF_YEAR.exec(note)?.[1];
   if (asOf) return asOf >= (held.publishedDate ?? '').slice(0, 4);
   if (held.edition && note.replace('年', '').includes(held.edition.replace('年', ''))) return true;
   if (SUPERSEDED.test(note)) return false;

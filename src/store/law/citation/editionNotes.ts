@@ -8,7 +8,7 @@ export const YEAR = '(?:19|20)\\d\\d';
 const REVISED = '年?(?:第.次)?(?:修[正订](?:版本?)?|版本?| (?:revision|amendment|version|edition))';
 export const EDITION = `${YEAR}(?:${REVISED}|年?(?:第.次)?)`;
 
-const DRAFT = '(?:修[正订])?草案|征求意见稿';
+export const DRAFT = '(?:修[正订])?草案|征求意见稿';
 const EARLIER = 'old|former|previous|earlier|prior|original|pre-\\d{4}';
 const AFTER_ARTICLE = '(?<=[条款项)]|\\d(?=[ ,])|law|code)[ ,]*';
 const CLAUSE_END = '(?=[ ,;。]|$)';

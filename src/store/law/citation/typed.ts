@@ -4,7 +4,8 @@ import { NUMERAL_CHARACTERS, parseNumeral } from '../numerals';
 import type { Span } from '../types';
 import { withoutAsking } from './asking';
 import { chineseArticlesAt } from './chinese';
-import { EDITION, YEAR } from './editionNotes';
+import { AS_OF_YEAR } from './edition';
+import { DRAFT, EDITION, YEAR } from './editionNotes';
 import { findEnglishReferences } from './english';
 import { englishNameAtStart } from './englishNames';
 import { nameKey, type KnownNames } from './names';
@@ -47,7 +48,7 @@ const COURTESIES = new RegExp(
 
 /** An edition may follow the whole reference. (2023)京01民终 begins a case's number. */
 const EDITION_AFTER = new RegExp(
-  `^ ?\\((?:(?:as )?(?:amended|revised) (?:in )?)?(?:${EDITION}|[原旧]|old|(?:修[正订])?草案|征求意见稿|draft|(?:act|law|decree) no[^()]*\\d{4})\\)(?![\\u3400-\\u9fff]+\\d)|^ (?:as of |in )?${YEAR}年?$`,
+  `^ ?\\((?:(?:as )?(?:amended|revised) (?:in )?)?(?:${EDITION}|[原旧]|old|${DRAFT}|draft|(?:act|law|decree) no[^()]*\\d{4})\\)(?![\\u3400-\\u9fff]+\\d)|${AS_OF_YEAR.source}`,
 );
 /** Says only that today's text is meant. */
 const CURRENT = /^(?:现行(?:有效)?|最?新|(?:the )?(?:current|new) )的?/;

@@ -1,4 +1,5 @@
 // Reads pinyin, and words typed with a wrong character, as the words of search_word.
+import { IN_LIST } from '../../db/json';
 import type { Sql } from '../../db/sql';
 import { gramsOf, HAN_RUN } from '../index/keys';
 import { readMisspelt } from './englishSpelling';
@@ -22,7 +23,7 @@ const WELL_KNOWN = 3;
 function readBySound(pack: Sql, sounds: string[]): Promise<Word[]> {
   return pack.all<Word>(
     `SELECT sound, word, uses FROM search_word
-     WHERE sound IN (SELECT value FROM json_each(?)) ORDER BY uses DESC`,
+     WHERE sound ${IN_LIST} ORDER BY uses DESC`,
     [JSON.stringify(sounds)],
   );
 }

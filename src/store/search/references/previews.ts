@@ -1,3 +1,4 @@
+import { IN_LIST } from '../../db/json';
 import type { Sql } from '../../db/sql';
 import { lineUnits, linesAt } from '../../law/structure';
 import type { Pinpoint } from '../../law/types';
@@ -14,7 +15,7 @@ export async function readPreviews(
   const rows = await pack.all<ArticlePreview>(
     `SELECT ${LABEL_COLUMNS}, article.position, text_zh AS textZh, text_en AS textEn
      FROM article
-     WHERE article.${column} IN (SELECT value FROM json_each(?)) ORDER BY article.position`,
+     WHERE article.${column} ${IN_LIST} ORDER BY article.position`,
     [JSON.stringify(values)],
   );
   // A binding's rows may have a prototype of their own, or none.
